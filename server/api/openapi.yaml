@@ -1,0 +1,1182 @@
+# Code generated from api/src. DO NOT EDIT.
+openapi: 3.0.3
+info:
+  title: Madang API
+  version: "1"
+security:
+  - bearer: []
+paths:
+  /auth/login:
+    post:
+      operationId: logIn
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoginInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tokens'
+          description: Tokens of a new login session.
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      tags:
+        - auth
+      x-access:
+        - public
+  /auth/logout:
+    post:
+      operationId: logOut
+      responses:
+        "204":
+          description: The login session is revoked.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - auth
+      x-access:
+        - user
+  /auth/password:
+    put:
+      operationId: changePassword
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeInput'
+        required: true
+      responses:
+        "204":
+          description: Changed. The other login sessions are revoked.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - auth
+      x-access:
+        - user
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      responses:
+        "204":
+          description: A code is mailed if the account exists.
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      tags:
+        - auth
+      x-access:
+        - public
+    put:
+      operationId: resetPassword
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetInput'
+        required: true
+      responses:
+        "204":
+          description: Changed. Every login session is revoked.
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      tags:
+        - auth
+      x-access:
+        - public
+  /auth/refresh:
+    post:
+      description: Rotates the refresh token. Reuse revokes the login session, except for a retry within 60 seconds.
+      operationId: refreshTokens
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tokens'
+          description: The next tokens.
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      tags:
+        - auth
+      x-access:
+        - public
+  /auth/signup:
+    post:
+      operationId: signUp
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignUpInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tokens'
+          description: Tokens of the new account.
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      tags:
+        - auth
+      x-access:
+        - public
+  /calendar:
+    get:
+      operationId: getCalendar
+      parameters:
+        - in: query
+          name: month
+          required: true
+          schema:
+            $ref: '#/components/schemas/Month'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarEntryList'
+          description: The month's entries in date order.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - home
+      x-access:
+        - applicant
+        - incoming
+        - resident
+        - guard
+        - manager
+  /complexes:
+    get:
+      description: Matches the name or address, ignoring spaces and letter case. Returns at most 30 complexes.
+      operationId: searchComplexes
+      parameters:
+        - $ref: '#/components/parameters/Search'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ComplexList'
+          description: Matching complexes.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - complexes
+      x-access:
+        - user
+  /complexes/{id}/buildings:
+    get:
+      operationId: listBuildings
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BuildingList'
+          description: Buildings with an active unit, in numeric order.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - complexes
+      x-access:
+        - user
+  /doors:
+    get:
+      operationId: listDoors
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DoorList'
+          description: Entrances that the caller may open, own building first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - doors
+      x-access:
+        - resident
+        - guard
+        - manager
+  /doors/{id}/open:
+    post:
+      operationId: openDoor
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DoorOpenInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DoorOpening'
+          description: The logged result.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - doors
+      x-access:
+        - resident
+        - guard
+        - manager
+  /healthz:
+    get:
+      operationId: getLiveness
+      responses:
+        "200":
+          description: The process is running.
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      tags:
+        - health
+      x-access:
+        - public
+  /home:
+    get:
+      operationId: getHome
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Home'
+          description: Everything that Home or the console shows.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - home
+      x-access:
+        - incoming
+        - resident
+        - guard
+        - manager
+  /me:
+    get:
+      operationId: getProfile
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: The caller's account and current membership.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - profile
+      x-access:
+        - user
+    patch:
+      operationId: updateProfile
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProfileInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: The updated profile.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - profile
+      x-access:
+        - user
+  /me/invitation:
+    post:
+      operationId: redeemInvitation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationRedemption'
+        required: true
+      responses:
+        "204":
+          description: The caller is a verified member.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - memberships
+      x-access:
+        - user
+  /me/membership:
+    delete:
+      operationId: cancelMembershipRequest
+      responses:
+        "204":
+          description: The request is deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - memberships
+      x-access:
+        - applicant
+    post:
+      operationId: requestMembership
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MembershipRequest'
+        required: true
+      responses:
+        "204":
+          description: The request is pending. It replaces a rejected one.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - memberships
+      x-access:
+        - user
+  /members:
+    get:
+      operationId: listMembers
+      parameters:
+        - in: query
+          name: status
+          required: true
+          schema:
+            $ref: '#/components/schemas/MembershipStatus'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberPage'
+          description: Resident memberships, oldest first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - memberships
+      x-access:
+        - manager
+  /members/{id}/approval:
+    post:
+      operationId: approveMember
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: The member is verified.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - memberships
+      x-access:
+        - manager
+  /members/{id}/rejection:
+    post:
+      operationId: rejectMember
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonInput'
+        required: true
+      responses:
+        "204":
+          description: The request is rejected.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - memberships
+      x-access:
+        - manager
+  /notices:
+    get:
+      operationId: listNotices
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NoticePage'
+          description: Pinned notices first, then newest first. Applicants get public notices only.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - notices
+      x-access:
+        - applicant
+        - incoming
+        - resident
+        - guard
+        - manager
+    post:
+      operationId: createNotice
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoticeInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notice'
+          description: The notice.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - notices
+      x-access:
+        - manager
+  /notices/{id}:
+    delete:
+      operationId: deleteNotice
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - notices
+      x-access:
+        - manager
+    get:
+      operationId: getNotice
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notice'
+          description: The notice.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - notices
+      x-access:
+        - applicant
+        - incoming
+        - resident
+        - guard
+        - manager
+    put:
+      operationId: updateNotice
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoticeInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notice'
+          description: The notice.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - notices
+      x-access:
+        - manager
+  /notices/{id}/read:
+    put:
+      operationId: markNoticeRead
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Marked as read.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - notices
+      x-access:
+        - applicant
+        - incoming
+        - resident
+        - guard
+        - manager
+  /readyz:
+    get:
+      operationId: getReadiness
+      responses:
+        "200":
+          description: PostgreSQL answers.
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      tags:
+        - health
+      x-access:
+        - public
+components:
+  parameters:
+    Cursor:
+      in: query
+      name: cursor
+      schema:
+        maxLength: 300
+        type: string
+    ID:
+      in: path
+      name: id
+      required: true
+      schema:
+        format: uuid
+        type: string
+    Limit:
+      description: 20 by default.
+      in: query
+      name: limit
+      schema:
+        maximum: 100
+        minimum: 1
+        type: integer
+    Search:
+      in: query
+      name: search
+      schema:
+        maxLength: 100
+        type: string
+  responses:
+    Problem:
+      content:
+        application/problem+json:
+          schema:
+            $ref: '#/components/schemas/Problem'
+      description: The request was refused or failed.
+  schemas:
+    Access:
+      enum:
+        - user
+        - applicant
+        - incoming
+        - resident
+        - guard
+        - manager
+      type: string
+    BuildingList:
+      properties:
+        items:
+          items:
+            type: string
+          type: array
+      required:
+        - items
+      type: object
+    CalendarEntry:
+      properties:
+        block:
+          enum:
+            - am
+            - pm
+          type: string
+        date:
+          format: date
+          type: string
+        id:
+          format: uuid
+          type: string
+        kind:
+          enum:
+            - notice
+            - booking
+            - move
+            - inspection
+            - elevator
+            - ladderTruck
+            - feeDue
+          type: string
+        link:
+          description: App route of the subject.
+          type: string
+        startAt:
+          format: date-time
+          type: string
+        title:
+          description: Empty when the kind says everything.
+          type: string
+      required:
+        - id
+        - kind
+        - date
+        - title
+      type: object
+    CalendarEntryList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/CalendarEntry'
+          type: array
+      required:
+        - items
+      type: object
+    Complex:
+      properties:
+        address:
+          type: string
+        id:
+          format: uuid
+          type: string
+        latitude:
+          format: double
+          type: number
+        longitude:
+          format: double
+          type: number
+        name:
+          type: string
+        timezone:
+          type: string
+      required:
+        - id
+        - name
+        - address
+        - latitude
+        - longitude
+        - timezone
+      type: object
+    ComplexList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Complex'
+          type: array
+      required:
+        - items
+      type: object
+    Door:
+      properties:
+        building:
+          description: Absent for a common door.
+          type: string
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+      required:
+        - id
+        - name
+      type: object
+    DoorList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Door'
+          type: array
+      required:
+        - items
+      type: object
+    DoorOpenInput:
+      additionalProperties: false
+      properties:
+        method:
+          $ref: '#/components/schemas/DoorOpenMethod'
+      required:
+        - method
+      type: object
+    DoorOpenMethod:
+      enum:
+        - auto
+        - manual
+      type: string
+    DoorOpenResult:
+      enum:
+        - opened
+        - failed
+      type: string
+    DoorOpening:
+      properties:
+        elevatorFloor:
+          description: Present when the elevator confirmed the call.
+          type: integer
+        result:
+          $ref: '#/components/schemas/DoorOpenResult'
+      required:
+        - result
+      type: object
+    Email:
+      maxLength: 254
+      pattern: ^\s*[^@\s]+@[^@\s]+\.[^@\s]+\s*$
+      type: string
+    FieldError:
+      properties:
+        code:
+          type: string
+        field:
+          type: string
+      required:
+        - field
+        - code
+      type: object
+    Home:
+      properties:
+        doors:
+          items:
+            $ref: '#/components/schemas/Door'
+          type: array
+        notices:
+          items:
+            $ref: '#/components/schemas/NoticeSummary'
+          type: array
+        queues:
+          description: Empty for residents.
+          items:
+            $ref: '#/components/schemas/WorkQueue'
+          type: array
+      required:
+        - notices
+        - doors
+        - queues
+      type: object
+    InvitationRedemption:
+      additionalProperties: false
+      properties:
+        code:
+          maxLength: 40
+          type: string
+        name:
+          $ref: '#/components/schemas/PersonName'
+        phone:
+          $ref: '#/components/schemas/PhoneNumber'
+      required:
+        - code
+        - name
+        - phone
+      type: object
+    LoginInput:
+      additionalProperties: false
+      properties:
+        deviceName:
+          maxLength: 100
+          type: string
+        email:
+          $ref: '#/components/schemas/Email'
+        password:
+          maxLength: 200
+          minLength: 1
+          type: string
+      required:
+        - email
+        - password
+      type: object
+    Member:
+      properties:
+        createdAt:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+        phone:
+          type: string
+        rejectionReason:
+          type: string
+        status:
+          $ref: '#/components/schemas/MembershipStatus'
+        unit:
+          $ref: '#/components/schemas/UnitAddress'
+      required:
+        - id
+        - status
+        - name
+        - phone
+        - unit
+        - createdAt
+      type: object
+    MemberPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Member'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    MembershipRequest:
+      additionalProperties: false
+      properties:
+        building:
+          maxLength: 20
+          type: string
+        complexId:
+          format: uuid
+          type: string
+        name:
+          $ref: '#/components/schemas/PersonName'
+        number:
+          maxLength: 20
+          type: string
+        phone:
+          $ref: '#/components/schemas/PhoneNumber'
+      required:
+        - complexId
+        - building
+        - number
+        - name
+        - phone
+      type: object
+    MembershipStatus:
+      enum:
+        - pending
+        - verified
+        - rejected
+        - left
+      type: string
+    Month:
+      pattern: ^(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])$
+      type: string
+    NewPassword:
+      description: At most 72 bytes of UTF-8.
+      maxLength: 72
+      minLength: 8
+      type: string
+    Nickname:
+      maxLength: 20
+      pattern: \S
+      type: string
+    Notice:
+      properties:
+        body:
+          type: string
+        eventDate:
+          format: date
+          type: string
+        id:
+          format: uuid
+          type: string
+        pinned:
+          type: boolean
+        public:
+          type: boolean
+        publishedAt:
+          format: date-time
+          type: string
+        title:
+          type: string
+      required:
+        - id
+        - title
+        - body
+        - pinned
+        - public
+        - publishedAt
+      type: object
+    NoticeInput:
+      additionalProperties: false
+      properties:
+        body:
+          maxLength: 10000
+          pattern: \S
+          type: string
+        eventDate:
+          format: date
+          type: string
+        pinned:
+          type: boolean
+        public:
+          description: Applicants can read it.
+          type: boolean
+        title:
+          maxLength: 100
+          pattern: \S
+          type: string
+      required:
+        - title
+        - body
+        - pinned
+        - public
+      type: object
+    NoticePage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/NoticeSummary'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    NoticeSummary:
+      properties:
+        eventDate:
+          format: date
+          type: string
+        id:
+          format: uuid
+          type: string
+        pinned:
+          type: boolean
+        publishedAt:
+          format: date-time
+          type: string
+        title:
+          type: string
+        unread:
+          type: boolean
+      required:
+        - id
+        - title
+        - pinned
+        - unread
+        - publishedAt
+      type: object
+    PasswordChangeInput:
+      additionalProperties: false
+      properties:
+        currentPassword:
+          maxLength: 200
+          minLength: 1
+          type: string
+        newPassword:
+          $ref: '#/components/schemas/NewPassword'
+      required:
+        - currentPassword
+        - newPassword
+      type: object
+    PasswordResetInput:
+      additionalProperties: false
+      properties:
+        code:
+          pattern: ^[0-9]{8}$
+          type: string
+        email:
+          $ref: '#/components/schemas/Email'
+        newPassword:
+          $ref: '#/components/schemas/NewPassword'
+      required:
+        - email
+        - code
+        - newPassword
+      type: object
+    PasswordResetRequest:
+      additionalProperties: false
+      properties:
+        email:
+          $ref: '#/components/schemas/Email'
+      required:
+        - email
+      type: object
+    PersonName:
+      maxLength: 40
+      pattern: \S
+      type: string
+    PhoneNumber:
+      pattern: ^\+?[0-9][0-9 -]{6,18}[0-9]$
+      type: string
+    Problem:
+      properties:
+        code:
+          description: Stable identifier that clients map to a message.
+          type: string
+        detail:
+          type: string
+        errors:
+          items:
+            $ref: '#/components/schemas/FieldError'
+          type: array
+        status:
+          type: integer
+        title:
+          type: string
+      required:
+        - status
+        - code
+        - title
+        - detail
+      type: object
+    Profile:
+      properties:
+        access:
+          $ref: '#/components/schemas/Access'
+        email:
+          type: string
+        id:
+          format: uuid
+          type: string
+        membership:
+          $ref: '#/components/schemas/ProfileMembership'
+        nickname:
+          type: string
+      required:
+        - id
+        - email
+        - nickname
+        - access
+      type: object
+    ProfileInput:
+      additionalProperties: false
+      properties:
+        nickname:
+          $ref: '#/components/schemas/Nickname'
+      type: object
+    ProfileMembership:
+      properties:
+        complex:
+          $ref: '#/components/schemas/Complex'
+        createdAt:
+          format: date-time
+          type: string
+        floor:
+          type: integer
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+        rejectionReason:
+          type: string
+        status:
+          $ref: '#/components/schemas/MembershipStatus'
+        unit:
+          $ref: '#/components/schemas/UnitAddress'
+      required:
+        - id
+        - status
+        - name
+        - complex
+        - createdAt
+      type: object
+    ReasonInput:
+      additionalProperties: false
+      properties:
+        reason:
+          maxLength: 300
+          pattern: \S
+          type: string
+      required:
+        - reason
+      type: object
+    RefreshInput:
+      additionalProperties: false
+      properties:
+        refreshToken:
+          maxLength: 200
+          type: string
+      required:
+        - refreshToken
+      type: object
+    SignUpInput:
+      additionalProperties: false
+      properties:
+        ageConfirmed:
+          description: The user is 14 or older.
+          type: boolean
+        deviceName:
+          maxLength: 100
+          type: string
+        email:
+          $ref: '#/components/schemas/Email'
+        nickname:
+          $ref: '#/components/schemas/Nickname'
+        password:
+          $ref: '#/components/schemas/NewPassword'
+        termsAccepted:
+          type: boolean
+      required:
+        - email
+        - password
+        - nickname
+        - termsAccepted
+        - ageConfirmed
+      type: object
+    Tokens:
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+      required:
+        - accessToken
+        - refreshToken
+      type: object
+    UnitAddress:
+      properties:
+        building:
+          description: Without the suffix 동.
+          type: string
+        number:
+          description: Without the suffix 호.
+          type: string
+      required:
+        - building
+        - number
+      type: object
+    WorkQueue:
+      description: Items that wait for staff.
+      properties:
+        count:
+          type: integer
+        name:
+          type: string
+        oldestAt:
+          format: date-time
+          type: string
+      required:
+        - name
+        - count
+      type: object
+  securitySchemes:
+    bearer:
+      scheme: bearer
+      type: http

@@ -1,0 +1,51 @@
+paths:
+  /home:
+    get:
+      operationId: getHome
+      x-access: [incoming, resident, guard, manager]
+      responses:
+        '200':
+          description: Everything that Home or the console shows.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Home' } } }
+  /calendar:
+    get:
+      operationId: getCalendar
+      x-access: [applicant, incoming, resident, guard, manager]
+      parameters: [{ name: month, in: query, required: true, schema: { $ref: '#/components/schemas/Month' } }]
+      responses:
+        '200':
+          description: The month's entries in date order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CalendarEntryList' } } }
+components:
+  schemas:
+    Home:
+      type: object
+      required: [notices, doors, queues]
+      properties:
+        notices: { type: array, items: { $ref: '#/components/schemas/NoticeSummary' } }
+        doors: { type: array, items: { $ref: '#/components/schemas/Door' } }
+        queues: { type: array, description: Empty for residents., items: { $ref: '#/components/schemas/WorkQueue' } }
+    WorkQueue:
+      type: object
+      description: Items that wait for staff.
+      required: [name, count]
+      properties:
+        name: { type: string }
+        count: { type: integer }
+        oldestAt: { type: string, format: date-time }
+    CalendarEntry:
+      type: object
+      required: [id, kind, date, title]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { type: string, enum: [notice, booking, move, inspection, elevator, ladderTruck, feeDue] }
+        date: { type: string, format: date }
+        title: { type: string, description: Empty when the kind says everything. }
+        startAt: { type: string, format: date-time }
+        block: { type: string, enum: [am, pm] }
+        link: { type: string, description: App route of the subject. }
+    CalendarEntryList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/CalendarEntry' } }

@@ -1,0 +1,5 @@
+package seed
+
+import "context"
+
+func (d *Demo) seedCalls(context.Context) error { return nil }

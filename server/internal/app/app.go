@@ -1,0 +1,106 @@
+// Package app wires the features, middleware and background work into one server.
+package app
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net"
+	"net/http"
+	"time"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jonboulle/clockwork"
+	"github.com/redis/go-redis/v9"
+	"golang.org/x/sync/errgroup"
+
+	"madang/server/internal/backend"
+	"madang/server/internal/platform/config"
+	"madang/server/internal/platform/live"
+	"madang/server/internal/platform/mail"
+	"madang/server/internal/platform/ratelimit"
+	"madang/server/internal/platform/tasks"
+)
+
+const shutdownTimeout = 15 * time.Second
+
+// Adapters are the external systems. The entry point passes production implementations or fakes.
+type Adapters struct {
+	Clock    clockwork.Clock
+	Logger   *slog.Logger
+	Pool     *pgxpool.Pool
+	Redis    redis.UniversalClient
+	Mailer   mail.Mailer
+	Push     PushAdapters
+	Media    MediaAdapters
+	Entry    EntryAdapters
+	Calls    CallAdapters
+	Chargers ChargerAdapters
+}
+
+// App is a wired server.
+type App struct {
+	Services backend.Services
+	// Handler serves the API. An entry point may wrap it before Run.
+	Handler http.Handler
+}
+
+// New wires every feature. It fails when an operation of the contract has no access list.
+func New(settings config.Config, adapters Adapters) (*App, error) {
+	services := backend.Services{
+		Config: settings, Pool: adapters.Pool, Clock: adapters.Clock, Logger: adapters.Logger,
+		Limiter: ratelimit.Limiter{Pool: adapters.Pool, Clock: adapters.Clock},
+		Tasks:   tasks.NewQueue(adapters.Redis, adapters.Clock, adapters.Logger),
+		Live:    live.NewHub(adapters.Redis, adapters.Logger),
+		Hooks:   &backend.Hooks{},
+	}
+	features, err := wireFeatures(services, adapters)
+	if err != nil {
+		return nil, err
+	}
+	router, err := newRouter(services, features)
+	if err != nil {
+		return nil, err
+	}
+	return &App{Services: services, Handler: router}, nil
+}
+
+// OpenRedis returns a client that connects on first use and honours context deadlines.
+func OpenRedis(redisURL string) (*redis.Client, error) {
+	options, err := redis.ParseURL(redisURL)
+	if err != nil {
+		return nil, errors.New("REDIS_URL is not a redis:// or rediss:// URL")
+	}
+	options.ContextTimeoutEnabled = true
+	return redis.NewClient(options), nil
+}
+
+// Run serves requests, tasks and live updates until ctx ends, then waits for running requests.
+func (a *App) Run(ctx context.Context, listener net.Listener) error {
+	server := &http.Server{
+		Handler:           a.Handler,
+		ReadHeaderTimeout: 10 * time.Second,
+		ReadTimeout:       2 * time.Minute,
+		WriteTimeout:      3 * time.Minute,
+		IdleTimeout:       2 * time.Minute,
+		MaxHeaderBytes:    32 << 10,
+	}
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return a.Services.Tasks.Run(ctx) })
+	group.Go(func() error { return a.Services.Live.Run(ctx) })
+	group.Go(func() error {
+		if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
+			return fmt.Errorf("serve on %s: %w", listener.Addr(), err)
+		}
+		return nil
+	})
+	group.Go(func() error {
+		<-ctx.Done()
+		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
+		defer cancel()
+		return server.Shutdown(shutdownCtx)
+	})
+	a.Services.Logger.Info("listening", "address", listener.Addr().String())
+	return group.Wait()
+}

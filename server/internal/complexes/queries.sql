@@ -1,0 +1,17 @@
+-- name: CreateComplex :one
+INSERT INTO complexes (name, address, latitude, longitude, timezone, created_at)
+VALUES (@name, @address, @latitude, @longitude, @timezone, @now)
+RETURNING id;
+
+-- name: SearchComplexes :many
+SELECT id, name, address, latitude, longitude, timezone
+FROM complexes
+WHERE replace(name, ' ', '') ILIKE @pattern::text OR replace(address, ' ', '') ILIKE @pattern::text
+ORDER BY replace(name, ' ', '') ILIKE @pattern::text DESC, name, address
+LIMIT 30;
+
+-- name: ListBuildings :many
+SELECT building FROM units
+WHERE complex_id = @complex_id AND active
+GROUP BY building
+ORDER BY get_sort_key(building);

@@ -1,0 +1,67 @@
+// Package home combines several features into the Home and calendar responses.
+package home
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"madang/server/internal/api"
+	"madang/server/internal/backend"
+	"madang/server/internal/doors"
+	"madang/server/internal/notices"
+	"madang/server/internal/platform/dates"
+	"madang/server/internal/platform/principal"
+)
+
+const homeNoticeCount = 3
+
+// Handler implements /home and /calendar.
+type Handler struct {
+	backend.Services
+	Notices notices.Handler
+	Doors   doors.Handler
+}
+
+// GetHome returns the parts that the caller's access allows.
+func (h Handler) GetHome(ctx context.Context, _ api.GetHomeRequestObject) (api.GetHomeResponseObject, error) {
+	caller := principal.FromContext(ctx)
+	noticePage, err := h.Notices.LoadNoticePage(ctx, api.ListNoticesParams{Limit: new(homeNoticeCount)})
+	if err != nil {
+		return nil, err
+	}
+	home := api.Home{Notices: noticePage.Items, Doors: []api.Door{}, Queues: []api.WorkQueue{}}
+	if caller.Access != principal.Incoming {
+		if home.Doors, err = h.Doors.LoadEntrances(ctx); err != nil {
+			return nil, fmt.Errorf("list entrances: %w", err)
+		}
+	}
+	if caller.IsStaff() {
+		for _, countQueues := range h.Hooks.WorkQueues {
+			queues, err := countQueues(ctx)
+			if err != nil {
+				return nil, fmt.Errorf("count work queue: %w", err)
+			}
+			home.Queues = append(home.Queues, queues...)
+		}
+	}
+	return api.GetHome200JSONResponse(home), nil
+}
+
+// GetCalendar merges the month's entries from every calendar source.
+func (h Handler) GetCalendar(ctx context.Context, request api.GetCalendarRequestObject) (api.GetCalendarResponseObject, error) {
+	firstDay, err := dates.ParseMonth(request.Params.Month)
+	if err != nil {
+		return nil, err
+	}
+	items := []api.CalendarEntry{}
+	for _, listEntries := range h.Hooks.CalendarSources {
+		entries, err := listEntries(ctx, firstDay, firstDay.AddDate(0, 1, 0))
+		if err != nil {
+			return nil, fmt.Errorf("list calendar entries: %w", err)
+		}
+		items = append(items, entries...)
+	}
+	slices.SortStableFunc(items, func(left, right api.CalendarEntry) int { return left.Date.Compare(right.Date.Time) })
+	return api.GetCalendar200JSONResponse{Items: items}, nil
+}
