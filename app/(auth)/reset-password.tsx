@@ -1,0 +1,68 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmailField } from '@/components/auth/EmailField';
+import { FormScreen, TextField, useSchemaForm } from '@/components/form';
+import { Button, Callout, Card } from '@/components/ui';
+import { useRequestPasswordReset, useResetPassword } from '@/lib/hooks/use-auth';
+import { navigateBack } from '@/lib/utils/navigation';
+import { resetRequestSchema, resetSchema } from '@/lib/validations/auth';
+
+function EmailStep({ onSent }: { onSent: (email: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const form = useSchemaForm(resetRequestSchema, { email: '' });
+  const requestReset = useRequestPasswordReset();
+  return (
+    <FormScreen
+      form={form}
+      title={t('auth.reset.title')}
+      subtitle={t('auth.reset.subtitle')}
+      submitLabel={t('auth.reset.sendCode')}
+      confirmsDiscard={false}
+      onSubmit={(values) => requestReset.mutateAsync(values).then(() => onSent(values.email))}
+    >
+      <Card>
+        <EmailField />
+      </Card>
+    </FormScreen>
+  );
+}
+
+function CodeStep({ email, onRestart }: { email: string; onRestart: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const form = useSchemaForm(resetSchema, { code: '', newPassword: '' });
+  const reset = useResetPassword();
+  return (
+    <FormScreen
+      form={form}
+      title={t('auth.reset.title')}
+      submitLabel={t('auth.changePassword')}
+      onSubmit={(values) => reset.mutateAsync({ ...values, email }).then(navigateBack)}
+    >
+      <Callout icon="email-outline" message={t('auth.reset.sent', { email })} />
+      <Card>
+        <TextField
+          name="code"
+          label={t('auth.reset.code')}
+          hint={t('auth.reset.codeHint')}
+          keyboardType="number-pad"
+          autoComplete="one-time-code"
+          maxLength={8}
+        />
+        <TextField
+          name="newPassword"
+          label={t('auth.newPassword')}
+          hint={t('auth.passwordHint')}
+          secureTextEntry
+          autoComplete="new-password"
+        />
+      </Card>
+      <Button variant="link" label={t('auth.reset.sendAgain')} onPress={onRestart} />
+    </FormScreen>
+  );
+}
+
+export default function ResetPasswordRoute(): ReactElement {
+  const [email, setEmail] = useState<string>();
+  return email ? <CodeStep email={email} onRestart={() => setEmail(undefined)} /> : <EmailStep onSent={setEmail} />;
+}

@@ -1,0 +1,68 @@
+import { Redirect, router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LatestNotices } from '@/components/notices/LatestNotices';
+import { Badge, Button, Callout, IconButton, KeyValueRow, Row, RowGroup, Screen, useDialogs } from '@/components/ui';
+import type { ProfileMembership } from '@/lib/api/generated/madang.schemas';
+import { invalidateTopics } from '@/lib/api/query-client';
+import { useFormatter } from '@/lib/hooks/use-formatter';
+import { useCancelMembershipRequest } from '@/lib/hooks/use-members';
+import { useNotices } from '@/lib/hooks/use-notices';
+import { useProfile } from '@/lib/hooks/use-profile';
+
+function WaitingScreen({ membership }: { membership: ProfileMembership }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { confirmAction } = useDialogs();
+  const cancel = useCancelMembershipRequest();
+  const notices = useNotices();
+  const status = membership.status === 'rejected' ? 'rejected' : 'pending';
+  const tone = status === 'rejected' ? 'danger' : 'warning';
+
+  async function confirmCancellation(): Promise<void> {
+    const options = {
+      title: t('join.cancelTitle'),
+      message: t('join.cancelMessage'),
+      confirmLabel: t('join.cancel'),
+      destructive: true,
+    };
+    if (await confirmAction(options)) cancel.mutate();
+  }
+
+  return (
+    <Screen
+      kind="root"
+      title={t(`join.${status}Title`)}
+      subtitle={membership.complex.name}
+      actions={
+        <IconButton icon="account-outline" label={t('common.tabs.my')} onPress={() => router.push('/account')} />
+      }
+      onRefresh={() => invalidateTopics(['profile', 'notices'])}
+    >
+      <RowGroup>
+        <Row
+          icon={status === 'rejected' ? 'close-circle-outline' : 'timer-sand'}
+          tone={tone}
+          title={membership.unit ? formatter.formatUnit(membership.unit) : membership.complex.name}
+          trailing={<Badge tone={tone} label={t(`members.statuses.${status}`)} />}
+        />
+        <KeyValueRow label={t('join.name')} value={membership.name} />
+        <KeyValueRow label={t('join.requestedAt')} value={formatter.formatDateTime(membership.createdAt)} />
+      </RowGroup>
+      <Callout
+        tone={status === 'rejected' ? 'danger' : 'info'}
+        message={membership.rejectionReason ?? t('join.pendingMessage')}
+      />
+      {status === 'rejected' && <Button label={t('join.applyAgain')} onPress={() => router.push('/join')} />}
+      <Button variant="soft" label={t('join.haveCode')} onPress={() => router.push('/invitation')} />
+      <Button variant="neutral" label={t('join.cancel')} loading={cancel.isPending} onPress={confirmCancellation} />
+      <LatestNotices query={notices} />
+    </Screen>
+  );
+}
+
+export default function WaitingRoute(): ReactElement {
+  const { membership } = useProfile();
+  return membership ? <WaitingScreen membership={membership} /> : <Redirect href="/join" />;
+}

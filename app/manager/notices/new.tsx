@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { NoticeForm } from '@/components/notices/NoticeForm';
+
+export default function NewNoticeRoute(): ReactElement {
+  return <NoticeForm />;
+}

@@ -1,0 +1,70 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Callout, Card, IconButton, QueryState, Screen, Text, useDialogs } from '@/components/ui';
+import { useFormatter } from '@/lib/hooks/use-formatter';
+import { useDeleteNotice, useMarkNoticeRead, useNotice } from '@/lib/hooks/use-notices';
+import { useProfile } from '@/lib/hooks/use-profile';
+import { navigateBack } from '@/lib/utils/navigation';
+
+function ManagerActions({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const { confirmAction } = useDialogs();
+  const deletion = useDeleteNotice();
+
+  async function confirmDeletion(): Promise<void> {
+    const options = {
+      title: t('notices.deleteTitle'),
+      message: t('notices.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    };
+    if (await confirmAction(options)) deletion.mutate(id, { onSuccess: navigateBack });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="pencil-outline"
+        label={t('common.edit')}
+        onPress={() => router.push(`/manager/notices/${id}`)}
+      />
+      <IconButton icon="trash-can-outline" label={t('common.delete')} onPress={confirmDeletion} />
+    </>
+  );
+}
+
+export default function NoticeRoute(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const formatter = useFormatter();
+  const isManager = useProfile().access === 'manager';
+  const query = useNotice(id);
+  useMarkNoticeRead(id);
+  return (
+    <Screen
+      title={query.data?.title}
+      subtitle={query.data && t('notices.byline', { time: formatter.formatDateTime(query.data.publishedAt) })}
+      actions={isManager && query.data && <ManagerActions id={id} />}
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query}>
+        {(notice) => (
+          <>
+            {notice.eventDate && (
+              <Callout
+                tone="primary"
+                icon="calendar-month-outline"
+                message={t('notices.eventOn', { date: formatter.formatDate(notice.eventDate) })}
+              />
+            )}
+            <Card>
+              <Text selectable>{notice.body}</Text>
+            </Card>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

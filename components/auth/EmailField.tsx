@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TextField } from '@/components/form';
+
+export function EmailField(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      name="email"
+      label={t('auth.email')}
+      placeholder="name@example.com"
+      autoComplete="email"
+      keyboardType="email-address"
+      autoCapitalize="none"
+      autoCorrect={false}
+    />
+  );
+}

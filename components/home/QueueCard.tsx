@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, IconChip, Text } from '@/components/ui';
+import type { WorkQueue } from '@/lib/api/generated/madang.schemas';
+import type { QueueTile } from '@/lib/features/types';
+import { useFormatter } from '@/lib/hooks/use-formatter';
+
+export function QueueCard({ tile, queue }: { tile: QueueTile; queue?: WorkQueue }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const count = queue?.count ?? 0;
+  const waitingText = queue?.oldestAt
+    ? t('home.oldestItem', { age: formatter.formatAge(queue.oldestAt) })
+    : t('home.queueWaiting');
+  return (
+    <Card onPress={() => router.push(tile.href)} className="grow basis-[45%]">
+      <View className="flex-row items-center justify-between">
+        <IconChip icon={tile.icon} tone={tile.tone} size={36} />
+        <Text tabular variant="title" color={count > 0 ? 'text' : 'textSecondary'}>
+          {count}
+        </Text>
+      </View>
+      <View>
+        <Text strong>{t(tile.label)}</Text>
+        <Text variant="caption">{count > 0 ? waitingText : t('home.queueEmpty')}</Text>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { OpenDoorCard } from '@/components/doors/OpenDoorCard';
+import { LatestNotices } from '@/components/notices/LatestNotices';
+import { Screen } from '@/components/ui';
+import { useFormatter } from '@/lib/hooks/use-formatter';
+import { useHome } from '@/lib/hooks/use-home';
+import { useProfile } from '@/lib/hooks/use-profile';
+
+import { ShortcutGrid } from './ShortcutGrid';
+
+export function ResidentHome(): ReactElement {
+  const { membership, access } = useProfile();
+  const formatter = useFormatter();
+  const home = useHome();
+  return (
+    <Screen
+      kind="tab"
+      title={membership?.unit && formatter.formatUnit(membership.unit)}
+      subtitle={membership?.complex.name}
+      onRefresh={home.refetch}
+    >
+      {access === 'resident' && <OpenDoorCard doors={home.data?.doors} />}
+      <ShortcutGrid unreadCounts={{}} />
+      <LatestNotices query={{ ...home, data: home.data?.notices }} />
+    </Screen>
+  );
+}

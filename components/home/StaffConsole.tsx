@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { QueryState, Row, RowGroup, Screen, Section, SkeletonRows } from '@/components/ui';
+import { features } from '@/lib/features';
+import type { ConsoleRow } from '@/lib/features/types';
+import { useHome } from '@/lib/hooks/use-home';
+import { useProfile } from '@/lib/hooks/use-profile';
+
+import { QueueCard } from './QueueCard';
+
+const groups: ConsoleRow['group'][] = ['daily', 'announce', 'residents', 'setup'];
+
+export function StaffConsole(): ReactElement {
+  const { t } = useTranslation();
+  const { membership, access } = useProfile();
+  const home = useHome();
+  const tiles = features.flatMap((feature) => feature.queueTiles ?? []).filter((tile) => tile.access.includes(access));
+  const rows = features.flatMap((feature) => feature.consoleRows ?? []).filter((row) => row.access.includes(access));
+  return (
+    <Screen
+      kind="tab"
+      title={t(access === 'guard' ? 'home.guardTitle' : 'home.managerTitle')}
+      subtitle={membership?.complex.name}
+      onRefresh={home.refetch}
+    >
+      <QueryState query={home} skeleton={<SkeletonRows count={2} />}>
+        {({ queues }) => (
+          <View className="flex-row flex-wrap gap-3">
+            {tiles.map((tile) => (
+              <QueueCard key={tile.name} tile={tile} queue={queues.find(({ name }) => name === tile.name)} />
+            ))}
+          </View>
+        )}
+      </QueryState>
+      {groups
+        .filter((group) => rows.some((row) => row.group === group))
+        .map((group) => (
+          <Section key={group} title={t(`home.consoleGroups.${group}`)}>
+            <RowGroup>
+              {rows
+                .filter((row) => row.group === group)
+                .map(({ href, label, description, icon, tone }) => (
+                  <Row
+                    key={href}
+                    icon={icon}
+                    tone={tone}
+                    title={t(label)}
+                    subtitle={t(description)}
+                    onPress={() => router.push(href)}
+                  />
+                ))}
+            </RowGroup>
+          </Section>
+        ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { joinClasses } from '@/lib/utils/class-names';
+
+import { RowGroup } from './Card';
+
+export function Skeleton({ className }: { className: string }): ReactElement {
+  return <View className={joinClasses('rounded-lg bg-skeleton', className)} />;
+}
+
+export function SkeletonRows({ count = 4 }: { count?: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View role="progressbar" aria-label={t('common.loading')}>
+      <RowGroup>
+        {Array.from({ length: count }, (_, index) => (
+          <View key={index} className="flex-row items-center gap-3 py-3.5">
+            <Skeleton className="h-10 w-10" />
+            <View className="flex-1 gap-2">
+              <Skeleton className="h-3.5 w-3/5" />
+              <Skeleton className="h-3 w-2/5" />
+            </View>
+            <Skeleton className="h-5 w-12" />
+          </View>
+        ))}
+      </RowGroup>
+    </View>
+  );
+}

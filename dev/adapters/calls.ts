@@ -1,0 +1,3 @@
+import type { CallAdapters } from '@/lib/adapters/types/calls';
+
+export const callAdapters: CallAdapters = {};

@@ -1,0 +1,23 @@
+import { createUser, logIn } from './api';
+
+/** A new account with a pending request in the first demo complex. */
+export async function createApplicant(building, number, nickname?) {
+  const { membership } = await (await logIn('manager')).get('/me');
+  const user = await createUser(nickname);
+  await user.post('/me/membership', {
+    complexId: membership.complex.id,
+    building,
+    number,
+    name: '홍길동',
+    phone: '010-0000-0000',
+  });
+  return user;
+}
+
+/** A new verified resident. Give each test a unit of its own. */
+export async function createResident(building, number, nickname?) {
+  const user = await createApplicant(building, number, nickname);
+  const { membership } = await user.get('/me');
+  await (await logIn('manager')).post(`/members/${membership.id}/approval`);
+  return user;
+}

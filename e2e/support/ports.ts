@@ -1,0 +1,3 @@
+export const API_PORT = Number(process.env.E2E_PORT ?? 8180);
+export const PREVIEW_PORT = API_PORT + 1;
+export const API_URL = `http://127.0.0.1:${API_PORT}`;

@@ -1,0 +1,3 @@
+import type { CheckoutAdapters } from '@/lib/adapters/types/checkout';
+
+export const checkoutAdapters: CheckoutAdapters = {};

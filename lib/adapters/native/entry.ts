@@ -1,0 +1,3 @@
+import type { EntryAdapters } from '@/lib/adapters/types/entry';
+
+export const entryAdapters: EntryAdapters = {};

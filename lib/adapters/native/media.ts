@@ -1,0 +1,3 @@
+import type { MediaAdapters } from '@/lib/adapters/types/media';
+
+export const mediaAdapters: MediaAdapters = {};

@@ -1,0 +1,3 @@
+import type { NotificationAdapters } from '@/lib/adapters/types/notifications';
+
+export const notificationAdapters: NotificationAdapters = {};

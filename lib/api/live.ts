@@ -1,0 +1,98 @@
+import { buildApiUrl, getAccessToken } from './client';
+import { invalidateTopics, queryClient } from './query-client';
+
+const CLOSE_ACCESS_CHANGED = 4001;
+const HEARTBEAT_TIMEOUT_MS = 60_000;
+const MAX_RECONNECT_DELAY_MS = 30_000;
+const INVALIDATION_DELAY_MS = 300;
+
+type LiveEvent = { topic: string; data?: unknown };
+type Timer = ReturnType<typeof setTimeout>;
+
+const listeners = new Set<(event: LiveEvent) => void>();
+const changedTopics = new Set<string>();
+
+/** Calls `listener` with the data of each event of `topic`. Returns the function that unsubscribes. */
+export function subscribeToTopic<Data>(topic: string, listener: (data: Data) => void): () => void {
+  const filter = (event: LiveEvent): void => {
+    if (event.topic === topic) listener(event.data as Data);
+  };
+  listeners.add(filter);
+  return () => listeners.delete(filter);
+}
+
+/** Keeps one WebSocket open until the returned function is called. */
+export function connectLive(): () => void {
+  let socket: WebSocket | undefined;
+  let timer: Timer | undefined;
+  let failureCount = 0;
+  let isStopped = false;
+  const startTime = Date.now();
+
+  function startTimer(callback: () => void, delayMs: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(callback, delayMs);
+  }
+
+  function closeSocket(): void {
+    if (!socket) return;
+    socket.onclose = null;
+    socket.onmessage = null;
+    socket.close();
+  }
+
+  function scheduleReconnect(): void {
+    closeSocket();
+    const delayMs = Math.min(MAX_RECONNECT_DELAY_MS, 500 * 2 ** failureCount++);
+    // The jitter spreads the reconnections after a server restart.
+    if (!isStopped) startTimer(() => void openSocket().catch(scheduleReconnect), delayMs * (0.5 + Math.random()));
+  }
+
+  async function openSocket(): Promise<void> {
+    const token = await getAccessToken();
+    if (isStopped) return;
+    socket = new WebSocket(buildApiUrl('/live').replace(/^http/, 'ws'));
+    startTimer(scheduleReconnect, HEARTBEAT_TIMEOUT_MS);
+    socket.onopen = () => socket?.send(JSON.stringify({ token }));
+    socket.onmessage = (message) => {
+      const event: LiveEvent = JSON.parse(message.data);
+      // Events are not replayed, so a connection refetches all but what was fetched while it first opened.
+      if (event.topic === 'ready')
+        refetchOlderThan(failureCount === 0 && Date.now() - startTime < 5000 ? startTime : Infinity);
+      failureCount = 0;
+      startTimer(scheduleReconnect, HEARTBEAT_TIMEOUT_MS);
+      dispatchEvent(event);
+    };
+    socket.onclose = ({ code }) => {
+      if (code === CLOSE_ACCESS_CHANGED) void invalidateTopics(['profile']);
+      scheduleReconnect();
+    };
+  }
+
+  openSocket().catch(scheduleReconnect);
+  return () => {
+    isStopped = true;
+    clearTimeout(timer);
+    closeSocket();
+  };
+}
+
+function refetchOlderThan(timestamp: number): void {
+  void queryClient.invalidateQueries(
+    { predicate: ({ state }) => state.dataUpdatedAt < timestamp },
+    { cancelRefetch: false },
+  );
+}
+
+function dispatchEvent(event: LiveEvent): void {
+  for (const listener of listeners) listener(event);
+  if (event.topic === 'ready' || event.topic === 'heartbeat' || event.data !== undefined) return;
+  // A burst of events causes one refetch per topic.
+  if (changedTopics.size === 0) setTimeout(flushChangedTopics, INVALIDATION_DELAY_MS);
+  changedTopics.add(event.topic);
+}
+
+function flushChangedTopics(): void {
+  void invalidateTopics([...changedTopics]);
+  changedTopics.clear();
+}

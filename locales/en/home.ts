@@ -1,0 +1,16 @@
+import type ko from '../ko/home';
+import type { Translation } from '../translation';
+
+export default {
+  managerTitle: 'Management office',
+  guardTitle: 'Guard room',
+  oldestItem: 'Oldest: {{age}}',
+  queueWaiting: 'Needs attention',
+  queueEmpty: 'Nothing is waiting',
+  consoleGroups: {
+    daily: 'Daily work',
+    announce: 'Announce',
+    residents: 'Residents and households',
+    setup: 'Complex setup',
+  },
+} satisfies Translation<typeof ko>;

@@ -1,0 +1,21 @@
+import auth from './auth';
+import calendar from './calendar';
+import common from './common';
+import doors from './doors';
+import home from './home';
+import join from './join';
+import members from './members';
+import my from './my';
+import notices from './notices';
+
+export default {
+  auth,
+  calendar,
+  common,
+  doors,
+  home,
+  join,
+  members,
+  my,
+  notices,
+};

@@ -1,0 +1,36 @@
+import type ko from '../ko/join';
+import type { Translation } from '../translation';
+
+export default {
+  title: 'Join Complex',
+  subtitle: 'Search for the complex where you live',
+  searchPlaceholder: 'Complex name or address',
+  searchPromptTitle: 'Where do you live?',
+  searchPromptMessage: 'Part of the name is enough.',
+  noMatchTitle: 'No complex found',
+  noMatchMessage: 'Try a shorter name. If it is still missing, ask your office about Madang.',
+  haveCode: 'I have an invitation code',
+  unitSubtitle: 'The office checks your request against its register',
+  home: 'Your home',
+  contact: 'About you',
+  name: 'Name',
+  phone: 'Phone number',
+  contactHint: 'Neighbours never see your name or number.',
+  submit: 'Request verification',
+  invitationTitle: 'Invitation code',
+  invitationSubtitle: 'A valid code verifies you at once',
+  code: 'Code',
+  redeem: 'Verify',
+  pendingTitle: 'Waiting for approval',
+  pendingMessage: 'You will move to Home as soon as the office approves.',
+  rejectedTitle: 'Not approved',
+  requestedAt: 'Requested',
+  applyAgain: 'Apply again',
+  cancel: 'Cancel request',
+  cancelTitle: 'Cancel your request?',
+  cancelMessage: 'You can apply again at any time.',
+  errors: {
+    membership_exists: 'You already have a request or a membership',
+    invalid_invitation: 'The code is incorrect, used or expired',
+  },
+} satisfies Translation<typeof ko>;
