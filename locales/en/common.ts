@@ -128,6 +128,7 @@ export default {
     concurrent_update: 'Someone else changed this at the same time. Please try again.',
     invalid_request: 'Check what you entered',
     not_found: 'Not found',
+    empty_file: 'The file is empty',
     too_large: 'A file can be at most 10 MB',
     rate_limited: 'Too many attempts. Please try again later.',
     unauthenticated: 'Please sign in again',

@@ -122,6 +122,7 @@ export default {
     concurrent_update: '다른 변경과 겹쳤어요. 다시 시도해 주세요.',
     invalid_request: '입력한 내용을 확인해 주세요',
     not_found: '찾을 수 없어요',
+    empty_file: '빈 파일이에요',
     too_large: '파일은 10MB까지 올릴 수 있어요',
     rate_limited: '시도가 너무 많아요. 잠시 후 다시 해 주세요.',
     unauthenticated: '다시 로그인해 주세요',

@@ -4,6 +4,7 @@ CREATE TABLE users (
     email text NOT NULL UNIQUE,
     password_hash text NOT NULL,
     nickname text NOT NULL,
+    photo_url text,
     terms_version text NOT NULL,
     created_at timestamptz NOT NULL
 );
@@ -45,6 +46,14 @@ CREATE TABLE complexes (
     latitude double precision NOT NULL CHECK (latitude BETWEEN -90 AND 90),
     longitude double precision NOT NULL CHECK (longitude BETWEEN -180 AND 180),
     timezone text NOT NULL,
+    office_phone text NOT NULL DEFAULT '',
+    -- Local times as HH:MM, and weekdays with 0 for Sunday.
+    office_opens_at text NOT NULL DEFAULT '09:00',
+    office_closes_at text NOT NULL DEFAULT '18:00',
+    office_weekdays integer[] NOT NULL DEFAULT '{1,2,3,4,5}',
+    bank_name text NOT NULL DEFAULT '',
+    bank_account_number text NOT NULL DEFAULT '',
+    bank_account_holder text NOT NULL DEFAULT '',
     created_at timestamptz NOT NULL,
     UNIQUE (name, address)
 );
