@@ -7,6 +7,7 @@ import join from './join';
 import members from './members';
 import my from './my';
 import notices from './notices';
+import spreadsheet from './spreadsheet';
 
 export default {
   auth,
@@ -18,4 +19,5 @@ export default {
   members,
   my,
   notices,
+  spreadsheet,
 };

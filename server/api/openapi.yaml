@@ -1140,6 +1140,31 @@ components:
         - termsAccepted
         - ageConfirmed
       type: object
+    SpreadsheetProblem:
+      additionalProperties: false
+      description: A row or cell of an uploaded spreadsheet that cannot be used.
+      properties:
+        code:
+          type: string
+        column:
+          description: The header label, or the column letter when there is none.
+          type: string
+        expected:
+          description: The value that the rest of the file implies.
+          type: string
+        row:
+          description: The row number that a spreadsheet program shows.
+          type: integer
+        value:
+          description: The text of the cell.
+          type: string
+      required:
+        - row
+        - code
+      type: object
+      x-go-type: spreadsheet.Problem
+      x-go-type-import:
+        path: madang/server/internal/platform/spreadsheet
     Tokens:
       properties:
         accessToken:

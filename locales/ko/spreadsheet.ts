@@ -1,0 +1,27 @@
+export default {
+  chooseFile: '파일 선택',
+  replaceFile: '눌러서 다른 파일로 바꾸기',
+  formats: '엑셀(XLSX) 또는 CSV, 10MB까지',
+  fileRequired: '파일을 선택해 주세요',
+  pickFailed: '파일을 열지 못했어요. 다시 선택해 주세요.',
+  row: '{{row}}행',
+  actualValue: '파일의 값: {{value}}',
+  expectedValue: '계산한 값: {{value}}',
+  problemCount: '오류 {{count}}건',
+  errors: {
+    spreadsheet_legacy_format:
+      '예전 엑셀(.xls)이거나 암호가 걸린 파일이에요. 엑셀에서 암호 없이 XLSX로 다시 저장해 주세요.',
+    spreadsheet_html: '웹 페이지 형식으로 저장된 파일이에요. 엑셀에서 열어 XLSX로 다시 저장해 주세요.',
+    spreadsheet_encoding: '글자 인코딩을 읽을 수 없어요. XLSX나 CSV UTF-8로 다시 저장해 주세요.',
+    spreadsheet_corrupt: '손상되었거나 엑셀 파일이 아니에요. XLSX로 다시 저장해 주세요.',
+    spreadsheet_malformed_quotes: '짝이 맞지 않는 따옴표(")가 있어요. 고치거나 XLSX로 저장해 주세요.',
+    spreadsheet_empty: '파일에 읽을 내용이 없어요',
+    spreadsheet_missing_column: '꼭 필요한 열을 찾지 못했어요. 제목 행의 열 이름을 확인해 주세요.',
+    spreadsheet_too_many_rows: '한 파일에 30,000행까지 올릴 수 있어요',
+    spreadsheet_too_many_columns: '한 파일에 200열까지 올릴 수 있어요',
+    spreadsheet_too_large: '파일 내용이 너무 커요. 필요한 시트만 남기거나 CSV로 저장해 주세요.',
+    invalid_decimal: '숫자가 아니에요',
+    invalid_date: '날짜가 아니에요. 2027-03-15처럼 적어 주세요.',
+    ambiguous_date: '월과 일의 순서를 알 수 없어요. 2027-03-15처럼 적어 주세요.',
+  },
+};
