@@ -4,6 +4,7 @@ import common from './common';
 import doors from './doors';
 import home from './home';
 import join from './join';
+import media from './media';
 import members from './members';
 import my from './my';
 import notices from './notices';
@@ -16,6 +17,7 @@ export default {
   doors,
   home,
   join,
+  media,
   members,
   my,
   notices,

@@ -366,6 +366,80 @@ paths:
         - memberships
       x-access:
         - user
+  /media:
+    post:
+      description: Stores a JPEG, PNG or WebP photo, or a PDF, of at most 10 MB. It is deleted after a day unless an item attaches it.
+      operationId: uploadMedia
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              properties:
+                file:
+                  format: binary
+                  type: string
+              required:
+                - file
+              type: object
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UploadedMedia'
+          description: The stored file.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - media
+      x-access:
+        - user
+  /media/{id}:
+    get:
+      description: Needs the same access as the item that the file is attached to.
+      operationId: downloadMedia
+      parameters:
+        - description: The file name with its extension.
+          in: path
+          name: id
+          required: true
+          schema:
+            pattern: ^[0-9a-f-]{36}\.(jpg|pdf|mp3)$
+            type: string
+        - description: Selects the small version of a photo.
+          in: query
+          name: thumbnail
+          schema:
+            type: boolean
+        - in: header
+          name: Range
+          schema:
+            maxLength: 100
+            type: string
+      responses:
+        "200":
+          content:
+            '*/*':
+              schema:
+                format: binary
+                type: string
+          description: The file.
+        "206":
+          content:
+            '*/*':
+              schema:
+                format: binary
+                type: string
+          description: The requested range.
+        "416":
+          description: The range is outside the file.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - media
+      x-access:
+        - user
   /members:
     get:
       operationId: listMembers
@@ -811,6 +885,17 @@ components:
         - email
         - password
       type: object
+    MediaURL:
+      description: The url that POST /media returned. That of a PDF carries the original file name in the query parameter name.
+      maxLength: 1000
+      pattern: ^/media/[0-9a-f-]{36}\.(jpg|pdf\?name=\S+)$
+      type: string
+    MediaURLs:
+      items:
+        $ref: '#/components/schemas/MediaURL'
+      maxItems: 5
+      type: array
+      uniqueItems: true
     Member:
       properties:
         createdAt:
@@ -1186,6 +1271,13 @@ components:
       required:
         - building
         - number
+      type: object
+    UploadedMedia:
+      properties:
+        url:
+          $ref: '#/components/schemas/MediaURL'
+      required:
+        - url
       type: object
     WorkQueue:
       description: Items that wait for staff.

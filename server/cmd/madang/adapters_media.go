@@ -2,8 +2,55 @@ package main
 
 import (
 	"context"
+	"errors"
+	"fmt"
+
+	"github.com/aws/aws-sdk-go-v2/aws"
+	"github.com/aws/aws-sdk-go-v2/credentials"
+	"github.com/aws/aws-sdk-go-v2/service/s3"
+	"github.com/caarlos0/env/v11"
+	"gocloud.dev/blob"
+	"gocloud.dev/blob/fileblob"
+	"gocloud.dev/blob/s3blob"
 
 	"madang/server/internal/app"
 )
 
-func openMediaAdapters(context.Context, *app.Adapters) error { return nil }
+type storageSettings struct {
+	Directory       string `env:"MEDIA_DIRECTORY" envDefault:"media"`
+	Endpoint        string `env:"MEDIA_S3_ENDPOINT"`
+	Bucket          string `env:"MEDIA_S3_BUCKET"`
+	Region          string `env:"MEDIA_S3_REGION" envDefault:"us-east-1"`
+	AccessKeyID     string `env:"MEDIA_S3_ACCESS_KEY_ID"`
+	SecretAccessKey string `env:"MEDIA_S3_SECRET_ACCESS_KEY"`
+}
+
+func openMediaAdapters(ctx context.Context, adapters *app.Adapters) error {
+	settings, err := env.ParseAs[storageSettings]()
+	if err != nil {
+		return err
+	}
+	if adapters.Media.Bucket, err = openBucket(ctx, settings); err != nil {
+		return fmt.Errorf("open media storage: %w", err)
+	}
+	return nil
+}
+
+// openBucket builds the S3 client from explicit settings only. The SDK's default chain would contact AWS and the
+// instance metadata service.
+func openBucket(ctx context.Context, settings storageSettings) (*blob.Bucket, error) {
+	if settings.Endpoint == "" && settings.Bucket == "" {
+		return fileblob.OpenBucket(settings.Directory, &fileblob.Options{CreateDir: true, NoTempDir: true})
+	}
+	if settings.Endpoint == "" || settings.Bucket == "" || settings.AccessKeyID == "" || settings.SecretAccessKey == "" {
+		return nil, errors.New("MEDIA_S3_ENDPOINT, MEDIA_S3_BUCKET, MEDIA_S3_ACCESS_KEY_ID and MEDIA_S3_SECRET_ACCESS_KEY must be set together")
+	}
+	client := s3.New(s3.Options{
+		BaseEndpoint: &settings.Endpoint,
+		Region:       settings.Region,
+		UsePathStyle: true,
+		Credentials:  credentials.NewStaticCredentialsProvider(settings.AccessKeyID, settings.SecretAccessKey, ""),
+	})
+	// Many S3-compatible servers refuse the SDK's optional checksum trailers.
+	return s3blob.OpenBucket(ctx, client, settings.Bucket, &s3blob.Options{RequestChecksumCalculation: aws.RequestChecksumCalculationWhenRequired})
+}

@@ -1,8 +1,18 @@
 package fake
 
-import "madang/server/internal/app"
+import (
+	"gocloud.dev/blob"
+	"gocloud.dev/blob/memblob"
 
-// Media holds the fakes of this feature group.
-type Media struct{}
+	"madang/server/internal/app"
+)
 
-func (*Media) install(*app.Adapters) {}
+// Media holds an in-memory bucket.
+type Media struct {
+	Bucket *blob.Bucket
+}
+
+func (m *Media) install(adapters *app.Adapters) {
+	m.Bucket = memblob.OpenBucket(nil)
+	adapters.Media.Bucket = m.Bucket
+}

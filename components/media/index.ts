@@ -1,0 +1,5 @@
+export { AttachmentGallery } from './AttachmentGallery';
+export { attachmentsSchema } from './attachments';
+export { AttachmentsField } from './AttachmentsField';
+export { MediaImage } from './MediaImage';
+export { useAttachmentUpload } from './use-attachment-upload';

@@ -1,0 +1,23 @@
+export default {
+  library: '앨범',
+  camera: '카메라',
+  pdf: 'PDF',
+  usage: '{{used}}/{{limit}}개',
+  noSources: '사진을 올리려면 설정에서 카메라나 사진 권한을 허용해 주세요.',
+  pickFailed: '파일을 불러오지 못했어요. 다른 파일로 다시 해 보세요.',
+  photoNumber: '사진 {{number}}',
+  openPhoto: '사진 {{number}} 크게 보기',
+  remove: '{{name}} 빼기',
+  uploading: '올리는 중',
+  downloading: '내려받는 중…',
+  openDocument: 'PDF 문서 · 눌러서 열기',
+  viewer: '사진 보기',
+  previous: '이전 사진',
+  next: '다음 사진',
+  errors: {
+    unsupported_media: 'JPEG, PNG, WebP 사진과 PDF만 올릴 수 있어요',
+    damaged_media: '파일이 손상되어 열 수 없어요',
+    photo_too_large: '사진은 2,500만 화소까지 올릴 수 있어요',
+    invalid_attachment: '첨부 파일을 뺐다가 다시 추가해 주세요',
+  },
+};
