@@ -31,11 +31,13 @@ sql:
           - { db_type: int, nullable: true, go_type: { type: int, pointer: true } }
           - { db_type: int4, go_type: int }
           - { db_type: int4, nullable: true, go_type: { type: int, pointer: true } }
+  - { <<: *package, queries: internal/accountdeletion, gen: { go: { <<: *options, out: internal/accountdeletion/db } } }
   - { <<: *package, queries: internal/auth, gen: { go: { <<: *options, out: internal/auth/db } } }
   - { <<: *package, queries: internal/complexes, gen: { go: { <<: *options, out: internal/complexes/db } } }
   - { <<: *package, queries: internal/doors, gen: { go: { <<: *options, out: internal/doors/db } } }
   - { <<: *package, queries: internal/media, gen: { go: { <<: *options, out: internal/media/db } } }
   - { <<: *package, queries: internal/memberships, gen: { go: { <<: *options, out: internal/memberships/db } } }
+  - { <<: *package, queries: internal/moveout, gen: { go: { <<: *options, out: internal/moveout/db } } }
   - { <<: *package, queries: internal/notices, gen: { go: { <<: *options, out: internal/notices/db } } }
   - { <<: *package, queries: internal/notifications, gen: { go: { <<: *options, out: internal/notifications/db } } }
   - { <<: *package, queries: internal/platform/ratelimit, gen: { go: { <<: *options, out: internal/platform/ratelimit/db } } }

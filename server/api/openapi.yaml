@@ -282,6 +282,59 @@ paths:
         - resident
         - guard
         - manager
+  /households/{id}/move-out:
+    delete:
+      operationId: cancelHouseholdMoveOut
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: The household has no move-out date.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - moveout
+      x-access:
+        - manager
+    post:
+      operationId: moveOutHousehold
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MoveOutInput'
+        required: true
+      responses:
+        "204":
+          description: The household has ended or its end is scheduled.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - moveout
+      x-access:
+        - manager
+  /households/{id}/transfer:
+    post:
+      operationId: transferHousehold
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HouseholdTransferInput'
+        required: true
+      responses:
+        "204":
+          description: The members and their records are in the other unit.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - moveout
+      x-access:
+        - manager
   /me:
     get:
       operationId: getProfile
@@ -317,6 +370,24 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - profile
+      x-access:
+        - user
+  /me/deletion:
+    post:
+      operationId: deleteAccount
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountDeletionInput'
+        required: true
+      responses:
+        "204":
+          description: The account is deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - accountdeletion
       x-access:
         - user
   /me/invitation:
@@ -366,6 +437,19 @@ paths:
         - memberships
       x-access:
         - user
+  /me/move-out:
+    post:
+      operationId: endOwnMembership
+      responses:
+        "204":
+          description: The caller's membership has ended. The household continues.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - moveout
+      x-access:
+        - incoming
+        - resident
   /media:
     post:
       description: Stores a JPEG, PNG or WebP photo, or a PDF, of at most 10 MB. It is deleted after a day unless an item attaches it.
@@ -477,6 +561,39 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - memberships
+      x-access:
+        - manager
+  /members/{id}/move-out:
+    delete:
+      operationId: cancelMemberMoveOut
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: The membership lasts as long as its household.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - moveout
+      x-access:
+        - manager
+    post:
+      operationId: moveOutMember
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MoveOutInput'
+        required: true
+      responses:
+        "204":
+          description: The membership has ended or its end is scheduled.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - moveout
       x-access:
         - manager
   /members/{id}/rejection:
@@ -633,6 +750,20 @@ paths:
         - health
       x-access:
         - public
+  /staff/{id}:
+    delete:
+      operationId: removeStaffMember
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: The membership has ended.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - moveout
+      x-access:
+        - manager
 components:
   parameters:
     Cursor:
@@ -679,6 +810,20 @@ components:
         - guard
         - manager
       type: string
+    AccountDeletionInput:
+      additionalProperties: false
+      properties:
+        deleteContent:
+          description: Deletes posts and comments instead of keeping them without an author.
+          type: boolean
+        password:
+          maxLength: 200
+          minLength: 1
+          type: string
+      required:
+        - password
+        - deleteContent
+      type: object
     BuildingList:
       properties:
         items:
@@ -854,6 +999,19 @@ components:
         - doors
         - queues
       type: object
+    HouseholdTransferInput:
+      additionalProperties: false
+      properties:
+        building:
+          maxLength: 20
+          type: string
+        number:
+          maxLength: 20
+          type: string
+      required:
+        - building
+        - number
+      type: object
     InvitationRedemption:
       additionalProperties: false
       properties:
@@ -968,6 +1126,14 @@ components:
     Month:
       pattern: ^(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])$
       type: string
+    MoveOutInput:
+      additionalProperties: false
+      properties:
+        date:
+          description: Access ends when this date begins. From today to 366 days ahead; today by default.
+          format: date
+          type: string
+      type: object
     NewPassword:
       description: At most 72 bytes of UTF-8.
       maxLength: 72
