@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 
 import { OpenDoorCard } from '@/components/doors/OpenDoorCard';
 import { LatestNotices } from '@/components/notices/LatestNotices';
+import { InboxButton } from '@/components/notifications/InboxButton';
 import { Screen } from '@/components/ui';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useHome } from '@/lib/hooks/use-home';
+import { useUnreadCounts } from '@/lib/hooks/use-notifications';
 import { useProfile } from '@/lib/hooks/use-profile';
 
 import { ShortcutGrid } from './ShortcutGrid';
@@ -18,10 +20,11 @@ export function ResidentHome(): ReactElement {
       kind="tab"
       title={membership?.unit && formatter.formatUnit(membership.unit)}
       subtitle={membership?.complex.name}
+      actions={<InboxButton />}
       onRefresh={home.refetch}
     >
       {access === 'resident' && <OpenDoorCard doors={home.data?.doors} />}
-      <ShortcutGrid unreadCounts={{}} />
+      <ShortcutGrid unreadCounts={useUnreadCounts()} />
       <LatestNotices query={{ ...home, data: home.data?.notices }} />
     </Screen>
   );

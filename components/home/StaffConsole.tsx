@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { InboxButton } from '@/components/notifications/InboxButton';
 import { QueryState, Row, RowGroup, Screen, Section, SkeletonRows } from '@/components/ui';
 import { features } from '@/lib/features';
 import type { ConsoleRow } from '@/lib/features/types';
@@ -24,6 +25,7 @@ export function StaffConsole(): ReactElement {
       kind="tab"
       title={t(access === 'guard' ? 'home.guardTitle' : 'home.managerTitle')}
       subtitle={membership?.complex.name}
+      actions={<InboxButton />}
       onRefresh={home.refetch}
     >
       <QueryState query={home} skeleton={<SkeletonRows count={2} />}>

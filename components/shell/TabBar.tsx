@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, type IconName, Text, Touchable } from '@/components/ui';
+import { CountBadge, Icon, type IconName, Text, Touchable } from '@/components/ui';
 import type { Access } from '@/lib/api/generated/madang.schemas';
+import { useUnreadCounts } from '@/lib/hooks/use-notifications';
 import { useProfile } from '@/lib/hooks/use-profile';
 import { joinClasses } from '@/lib/utils/class-names';
 import { playHaptic } from '@/lib/utils/haptics';
@@ -51,10 +52,17 @@ const tabs: Tab[] = [
   },
 ];
 
+/** The first link segments of the notifications that each tab counts. */
+const badgeSections: Record<string, string[]> = {
+  community: ['posts', 'market', 'chats'],
+  parking: ['parking', 'visitors', 'vehicles'],
+};
+
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { access } = useProfile();
   const { bottom } = useSafeAreaInsets();
+  const unreadCounts = useUnreadCounts();
   const visibleTabs = tabs.filter((tab) => tab.access.includes(access) && state.routeNames.includes(tab.name));
 
   function selectTab(name: string): void {
@@ -87,7 +95,15 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
                 isSelected && 'bg-primary',
               )}
             >
-              <Icon name={isSelected ? tab.selectedIcon : tab.icon} color={color} />
+              <View>
+                <Icon name={isSelected ? tab.selectedIcon : tab.icon} color={color} />
+                <CountBadge
+                  count={(badgeSections[tab.name] ?? []).reduce(
+                    (sum, section) => sum + (unreadCounts[section] ?? 0),
+                    0,
+                  )}
+                />
+              </View>
               <Text variant="micro" strong={isSelected} color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
                 {t(tab.label)}
               </Text>

@@ -8,6 +8,7 @@ import media from './media';
 import members from './members';
 import my from './my';
 import notices from './notices';
+import notifications from './notifications';
 import spreadsheet from './spreadsheet';
 
 export default {
@@ -21,5 +22,6 @@ export default {
   members,
   my,
   notices,
+  notifications,
   spreadsheet,
 };

@@ -450,6 +450,58 @@ paths:
       x-access:
         - incoming
         - resident
+  /me/notification-settings:
+    get:
+      operationId: getNotificationSettings
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+          description: The categories that alert the caller.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - notifications
+      x-access:
+        - user
+    put:
+      operationId: updateNotificationSettings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationSettings'
+        required: true
+      responses:
+        "204":
+          description: Saved.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - notifications
+      x-access:
+        - user
+  /me/push-token:
+    put:
+      description: Binds the device token to this login session, and takes it from any other.
+      operationId: registerPushToken
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenInput'
+        required: true
+      responses:
+        "204":
+          description: Registered.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - notifications
+      x-access:
+        - user
   /media:
     post:
       description: Stores a JPEG, PNG or WebP photo, or a PDF, of at most 10 MB. It is deleted after a day unless an item attaches it.
@@ -737,6 +789,51 @@ paths:
         - resident
         - guard
         - manager
+  /notifications:
+    get:
+      operationId: listNotifications
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InboxPage'
+          description: The caller's inbox, newest first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - notifications
+      x-access:
+        - applicant
+        - incoming
+        - resident
+        - guard
+        - manager
+  /notifications/read:
+    post:
+      operationId: markNotificationsRead
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InboxReadInput'
+        required: true
+      responses:
+        "204":
+          description: Marked as read.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - notifications
+      x-access:
+        - applicant
+        - incoming
+        - resident
+        - guard
+        - manager
   /readyz:
     get:
       operationId: getReadiness
@@ -994,10 +1091,16 @@ components:
           items:
             $ref: '#/components/schemas/WorkQueue'
           type: array
+        unreadLinks:
+          description: The link of each of the latest 100 unread notifications.
+          items:
+            type: string
+          type: array
       required:
         - notices
         - doors
         - queues
+        - unreadLinks
       type: object
     HouseholdTransferInput:
       additionalProperties: false
@@ -1011,6 +1114,63 @@ components:
       required:
         - building
         - number
+      type: object
+    InboxItem:
+      properties:
+        alerts:
+          description: The caller's settings and the time of day allow an alert.
+          type: boolean
+        body:
+          $ref: '#/components/schemas/LocalizedText'
+        category:
+          $ref: '#/components/schemas/NotificationCategory'
+        deliveredAt:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        link:
+          description: App route of the subject.
+          type: string
+        pushed:
+          description: The relay has accepted it for this device.
+          type: boolean
+        read:
+          type: boolean
+        title:
+          $ref: '#/components/schemas/LocalizedText'
+      required:
+        - id
+        - category
+        - title
+        - body
+        - link
+        - read
+        - alerts
+        - pushed
+        - deliveredAt
+      type: object
+    InboxPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/InboxItem'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    InboxReadInput:
+      additionalProperties: false
+      properties:
+        link:
+          description: Without it the whole inbox is marked.
+          maxLength: 300
+          type: string
       type: object
     InvitationRedemption:
       additionalProperties: false
@@ -1026,6 +1186,16 @@ components:
         - code
         - name
         - phone
+      type: object
+    LocalizedText:
+      properties:
+        en:
+          type: string
+        ko:
+          type: string
+      required:
+        - ko
+        - en
       type: object
     LoginInput:
       additionalProperties: false
@@ -1232,6 +1402,26 @@ components:
         - unread
         - publishedAt
       type: object
+    NotificationCategory:
+      enum:
+        - notices
+        - events
+        - household
+        - community
+        - benefits
+      type: string
+    NotificationSettings:
+      additionalProperties: false
+      properties:
+        enabledCategories:
+          items:
+            $ref: '#/components/schemas/NotificationCategory'
+          maxItems: 5
+          type: array
+          uniqueItems: true
+      required:
+        - enabledCategories
+      type: object
     PasswordChangeInput:
       additionalProperties: false
       properties:
@@ -1347,6 +1537,28 @@ components:
         - name
         - complex
         - createdAt
+      type: object
+    PushTokenInput:
+      additionalProperties: false
+      properties:
+        language:
+          enum:
+            - ko
+            - en
+          type: string
+        platform:
+          enum:
+            - ios
+            - android
+          type: string
+        token:
+          maxLength: 1000
+          minLength: 1
+          type: string
+      required:
+        - token
+        - platform
+        - language
       type: object
     ReasonInput:
       additionalProperties: false

@@ -30,12 +30,20 @@ CREATE TABLE inbox_items (
     PRIMARY KEY (notification_id, user_id)
 );
 CREATE INDEX ON inbox_items (user_id, delivered_at DESC, notification_id DESC);
+CREATE INDEX ON inbox_items (user_id, delivered_at DESC) WHERE NOT read;
 
 CREATE TABLE notification_settings (
     user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
     enabled_categories text[] NOT NULL,
     updated_at timestamptz NOT NULL
 );
+
+-- A user without settings has every category but benefits.
+-- +goose StatementBegin
+CREATE FUNCTION is_category_enabled(enabled_categories text[], category text) RETURNS boolean LANGUAGE sql IMMUTABLE AS $$
+    SELECT coalesce(category = ANY(enabled_categories), category <> 'benefits')
+$$;
+-- +goose StatementEnd
 
 -- Deleting the login session removes its token, so sign-out stops pushes.
 CREATE TABLE push_tokens (

@@ -30,7 +30,7 @@ export function buildProfile(access, membership = {}) {
 }
 
 export function buildHome(overrides = {}) {
-  return { notices: [], doors: [], queues: [], unreadCounts: {}, ...overrides };
+  return { notices: [], doors: [], queues: [], unreadLinks: [], ...overrides };
 }
 
 export function buildPage(items, nextCursor = null) {

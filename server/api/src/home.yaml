@@ -20,8 +20,9 @@ components:
   schemas:
     Home:
       type: object
-      required: [notices, doors, queues]
+      required: [notices, doors, queues, unreadLinks]
       properties:
+        unreadLinks: { type: array, description: The link of each of the latest 100 unread notifications., items: { type: string } }
         notices: { type: array, items: { $ref: '#/components/schemas/NoticeSummary' } }
         doors: { type: array, items: { $ref: '#/components/schemas/Door' } }
         queues: { type: array, description: Empty for residents., items: { $ref: '#/components/schemas/WorkQueue' } }

@@ -1,3 +1,6 @@
 package panel
 
-func (p *Panel) addPushControls() {}
+func (p *Panel) addPushControls() {
+	p.Logs["pushes"] = func() any { return p.fakes.Push.GetRecords() }
+	p.Switches["push-failure"] = &p.fakes.Push.Fail
+}

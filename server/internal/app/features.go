@@ -52,6 +52,8 @@ func wireFeatures(services backend.Services, adapters Adapters) (*handlers, erro
 	features.wireCommunity(services, adapters)
 	features.wireCalls(services, adapters)
 	features.wireNeighbourhood(services, adapters)
-	features.homeHandler = home.Handler{Services: services, Notices: features.noticesHandler, Doors: features.doorsHandler}
+	features.homeHandler = home.Handler{
+		Services: services, Notices: features.noticesHandler, Doors: features.doorsHandler, Notifications: features.notificationsHandler,
+	}
 	return features, nil
 }

@@ -1,10 +1,25 @@
 package app
 
-import "madang/server/internal/backend"
+import (
+	"madang/server/internal/backend"
+	"madang/server/internal/notifications"
+)
 
-// PushAdapters are the external systems of this feature group.
-type PushAdapters struct{}
+// PushAdapters reach apps that are not running.
+type PushAdapters struct {
+	// Gateway is nil without a relay.
+	Gateway notifications.PushGateway
+}
 
-type notificationHandlers struct{}
+type notificationsHandler = notifications.Handler
 
-func (h *handlers) wireNotifications(_ backend.Services, _ Adapters) {}
+type notificationHandlers struct {
+	notificationsHandler
+}
+
+func (h *handlers) wireNotifications(services backend.Services, adapters Adapters) {
+	h.notificationsHandler = notifications.Handler{Services: services, Gateway: adapters.Push.Gateway}
+	services.Tasks.RegisterRowTask(h.NewPushTask())
+	services.Hooks.MembershipEnd = append(services.Hooks.MembershipEnd, notifications.ClearInbox)
+	services.Hooks.Retention = append(services.Hooks.Retention, notifications.DeleteExpired)
+}

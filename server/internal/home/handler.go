@@ -10,6 +10,7 @@ import (
 	"madang/server/internal/backend"
 	"madang/server/internal/doors"
 	"madang/server/internal/notices"
+	"madang/server/internal/notifications"
 	"madang/server/internal/platform/dates"
 	"madang/server/internal/platform/principal"
 )
@@ -19,8 +20,9 @@ const homeNoticeCount = 3
 // Handler implements /home and /calendar.
 type Handler struct {
 	backend.Services
-	Notices notices.Handler
-	Doors   doors.Handler
+	Notices       notices.Handler
+	Doors         doors.Handler
+	Notifications notifications.Handler
 }
 
 // GetHome returns the parts that the caller's access allows.
@@ -31,6 +33,9 @@ func (h Handler) GetHome(ctx context.Context, _ api.GetHomeRequestObject) (api.G
 		return nil, err
 	}
 	home := api.Home{Notices: noticePage.Items, Doors: []api.Door{}, Queues: []api.WorkQueue{}}
+	if home.UnreadLinks, err = h.Notifications.LoadUnreadLinks(ctx); err != nil {
+		return nil, fmt.Errorf("list unread links: %w", err)
+	}
 	if caller.Access != principal.Incoming {
 		if home.Doors, err = h.Doors.LoadEntrances(ctx); err != nil {
 			return nil, fmt.Errorf("list entrances: %w", err)

@@ -28,9 +28,3 @@ WHERE membership.complex_id = @complex_id AND membership.status <> 'left' AND me
 
 -- name: DeleteNotificationsByLink :exec
 DELETE FROM notifications WHERE complex_id = @complex_id AND link = @link;
-
--- name: MarkLinkRead :execrows
-UPDATE inbox_items item SET read = true
-FROM notifications notification
-WHERE notification.id = item.notification_id AND notification.complex_id = @complex_id AND notification.link = @link
-    AND item.user_id = @user_id AND NOT item.read;

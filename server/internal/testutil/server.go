@@ -16,6 +16,7 @@ import (
 	"madang/server/internal/app"
 	"madang/server/internal/backend"
 	"madang/server/internal/platform/config"
+	"madang/server/internal/platform/live"
 	"madang/server/internal/platform/postgres"
 )
 
@@ -132,7 +133,13 @@ func (s *Server) startApp() {
 	httpServer := httptest.NewServer(wired.Handler)
 	s.t.Cleanup(httpServer.Close)
 	s.Services, s.URL = wired.Services, httpServer.URL
+	subscriberCount := s.countLiveSubscribers()
 	s.runInBackground(wired.Services.Live.Run)
+	WaitUntil(s.t, "the replica has subscribed", func() bool { return s.countLiveSubscribers() > subscriberCount })
+}
+
+func (s *Server) countLiveSubscribers() int64 {
+	return s.adapters.Redis.PubSubNumSub(s.t.Context(), live.RedisChannel).Val()[live.RedisChannel]
 }
 
 func (s *Server) runInBackground(run func(ctx context.Context) error) {

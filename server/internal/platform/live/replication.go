@@ -9,7 +9,8 @@ import (
 )
 
 const (
-	redisChannel   = "madang:live"
+	// RedisChannel carries the events of all replicas.
+	RedisChannel   = "madang:live"
 	publishTimeout = 250 * time.Millisecond
 )
 
@@ -38,11 +39,11 @@ func (h *Hub) publishBatch(ctx context.Context, batch []envelope) error {
 	}
 	ctx, cancel := context.WithTimeout(ctx, publishTimeout)
 	defer cancel()
-	return h.redis.Publish(ctx, redisChannel, payload).Err()
+	return h.redis.Publish(ctx, RedisChannel, payload).Err()
 }
 
 func (h *Hub) receiveFromReplicas(ctx context.Context) {
-	subscription := h.redis.Subscribe(ctx, redisChannel)
+	subscription := h.redis.Subscribe(ctx, RedisChannel)
 	stop := context.AfterFunc(ctx, func() { _ = subscription.Close() })
 	defer stop()
 	for received := range subscription.ChannelWithSubscriptions() {

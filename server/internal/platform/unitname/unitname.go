@@ -51,7 +51,7 @@ func FormatAddress(building, number string) string { return building + "동 " + 
 
 func parseName(text, suffix, description string) (string, error) {
 	name := strings.ToUpper(strings.Join(strings.Fields(norm.NFKC.String(text)), ""))
-	name = ordinalPrefix.ReplaceAllString(strings.TrimSuffix(name, suffix), "$1")
+	name = ordinalPrefix.ReplaceAllString(strings.TrimRight(name, suffix), "$1")
 	name = leadingZeros.ReplaceAllString(name, "$1")
 	if !namePattern.MatchString(name) {
 		return "", fmt.Errorf("%s %q must have 1 to 20 digits, Latin letters or Hangul syllables", description, text)
