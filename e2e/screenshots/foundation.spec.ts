@@ -39,6 +39,8 @@ test('resident screens', async ({ page }) => {
     my: '/my',
     calendar: '/calendar',
     password: '/account/password',
+    inbox: '/notifications',
+    'notification-settings': '/notifications/settings',
     notices: '/notices',
   });
   await setOnline(page, false);

@@ -17,10 +17,24 @@ void i18n.init({
 /** Translates a key, so that one script captures both languages. */
 export const t = i18n.t;
 
+/** Imitates the phone's text size setting. Icons keep their size, as they do on the phone. */
+async function scaleText(page, scale) {
+  if (scale === 1) return;
+  await page.evaluate((factor) => {
+    for (const element of document.querySelectorAll('[style*="Pretendard"]:not([data-scaled])')) {
+      if (element.closest('[aria-hidden="true"]')) continue;
+      element.dataset.scaled = 'true';
+      for (const property of ['fontSize', 'lineHeight'])
+        element.style[property] &&= `${parseFloat(element.style[property]) * factor}px`;
+    }
+  }, scale);
+}
+
 /** Saves the screen in light and dark to output/screenshots, and fails on serious accessibility findings. */
 export async function captureScreen(page, name, { isLoading = false } = {}) {
   await expect(page.getByRole('button').first()).toBeVisible();
   if (!isLoading) await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
+  await scaleText(page, Number(process.env.SCREENSHOT_TEXT_SCALE ?? 1));
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     // Sheets and banners animate in JavaScript, which Playwright cannot fast-forward.

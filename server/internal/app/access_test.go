@@ -11,9 +11,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	contract "madang/server/api"
 	"madang/server/internal/auth"
-	"madang/server/internal/middleware"
 	"madang/server/internal/platform/principal"
 	"madang/server/internal/testutil"
 )
@@ -44,14 +42,6 @@ func newDeviceClient(t *testing.T, server *testutil.Server) *testutil.Client {
 	return server.NewClientWithToken(deviceSecret)
 }
 
-func loadOperations(t *testing.T) middleware.Operations {
-	document, err := contract.Load()
-	require.NoError(t, err)
-	operations, err := middleware.IndexOperations(document)
-	require.NoError(t, err)
-	return operations
-}
-
 func TestEveryOperationAdmitsExactlyItsAccessList(t *testing.T) {
 	t.Parallel()
 	for access, newClient := range clientFactories {
@@ -59,7 +49,7 @@ func TestEveryOperationAdmitsExactlyItsAccessList(t *testing.T) {
 			t.Parallel()
 			server := testutil.NewServer(t)
 			client := newClient(t, server)
-			for name, operation := range loadOperations(t) {
+			for name, operation := range testutil.LoadOperations(t) {
 				isListed := slices.Contains(operation.Access, access) || slices.Contains(operation.Access, principal.Public) ||
 					client.UserID != uuid.Nil && slices.Contains(operation.Access, principal.User)
 

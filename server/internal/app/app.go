@@ -19,6 +19,7 @@ import (
 	"madang/server/internal/platform/config"
 	"madang/server/internal/platform/live"
 	"madang/server/internal/platform/mail"
+	"madang/server/internal/platform/metrics"
 	"madang/server/internal/platform/ratelimit"
 	"madang/server/internal/platform/tasks"
 )
@@ -44,6 +45,7 @@ type App struct {
 	Services backend.Services
 	// Handler serves the API. An entry point may wrap it before Run.
 	Handler http.Handler
+	metrics *metrics.Metrics
 }
 
 // New wires every feature. It fails when an operation of the contract has no access list.
@@ -59,11 +61,13 @@ func New(settings config.Config, adapters Adapters) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
-	router, err := newRouter(services, features)
+	collectors := metrics.New(adapters.Pool)
+	collectors.RegisterGauge("madang_live_connections", "Open WebSocket connections.", services.Live.CountConnections)
+	router, err := newRouter(services, features, collectors)
 	if err != nil {
 		return nil, err
 	}
-	return &App{Services: services, Handler: router}, nil
+	return &App{Services: services, Handler: router, metrics: collectors}, nil
 }
 
 // OpenRedis returns a client that connects on first use and honours context deadlines.
@@ -76,31 +80,40 @@ func OpenRedis(redisURL string) (*redis.Client, error) {
 	return redis.NewClient(options), nil
 }
 
-// Run serves requests, tasks and live updates until ctx ends, then waits for running requests.
+// Run serves requests, metrics, tasks and live updates until ctx ends, then waits for running requests.
 func (a *App) Run(ctx context.Context, listener net.Listener) error {
+	group, ctx := errgroup.WithContext(ctx)
+	if address := a.Services.Config.MetricsAddress; address != "" {
+		metricsListener, err := net.Listen("tcp", address)
+		if err != nil {
+			return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
+		}
+		group.Go(func() error { return serveHTTP(ctx, metricsListener, a.metrics.NewHandler()) })
+	}
+	group.Go(func() error { return a.Services.Tasks.Run(ctx) })
+	group.Go(func() error { return a.Services.Live.Run(ctx) })
+	group.Go(func() error { return serveHTTP(ctx, listener, a.Handler) })
+	a.Services.Logger.Info("listening", "address", listener.Addr().String())
+	return group.Wait()
+}
+
+func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler) error {
 	server := &http.Server{
-		Handler:           a.Handler,
+		Handler:           handler,
 		ReadHeaderTimeout: 10 * time.Second,
 		ReadTimeout:       2 * time.Minute,
 		WriteTimeout:      3 * time.Minute,
 		IdleTimeout:       2 * time.Minute,
 		MaxHeaderBytes:    32 << 10,
 	}
-	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return a.Services.Tasks.Run(ctx) })
-	group.Go(func() error { return a.Services.Live.Run(ctx) })
-	group.Go(func() error {
-		if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
-			return fmt.Errorf("serve on %s: %w", listener.Addr(), err)
-		}
-		return nil
-	})
-	group.Go(func() error {
-		<-ctx.Done()
+	serveErrors := make(chan error, 1)
+	go func() { serveErrors <- server.Serve(listener) }()
+	select {
+	case err := <-serveErrors:
+		return fmt.Errorf("serve on %s: %w", listener.Addr(), err)
+	case <-ctx.Done():
 		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 		defer cancel()
 		return server.Shutdown(shutdownCtx)
-	})
-	a.Services.Logger.Info("listening", "address", listener.Addr().String())
-	return group.Wait()
+	}
 }

@@ -10,11 +10,12 @@ import (
 	"madang/server/internal/backend"
 	"madang/server/internal/middleware"
 	"madang/server/internal/platform/apperror"
+	"madang/server/internal/platform/metrics"
 )
 
 func init() { gin.SetMode(gin.ReleaseMode) }
 
-func newRouter(services backend.Services, features *handlers) (*gin.Engine, error) {
+func newRouter(services backend.Services, features *handlers, collectors *metrics.Metrics) (*gin.Engine, error) {
 	document, err := contract.Load()
 	if err != nil {
 		return nil, err
@@ -28,7 +29,7 @@ func newRouter(services backend.Services, features *handlers) (*gin.Engine, erro
 	if err := router.SetTrustedProxies(services.Config.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	router.Use(middleware.LogRequests(services.Logger), middleware.RecoverPanics())
+	router.Use(collectors.ObserveRequest, middleware.LogRequests(services.Logger), middleware.RecoverPanics())
 	router.NoRoute(func(c *gin.Context) { middleware.WriteProblem(c, apperror.NotFound("route", c.Request.URL.Path)) })
 	router.GET("/live", gin.WrapF(services.Live.NewHandler(features.authHandler)))
 

@@ -43,12 +43,20 @@ func (s *Server) NewClientWithToken(token string) *Client { return &Client{serve
 
 // NewUser returns a signed-in account without a membership.
 func (s *Server) NewUser() *Client {
-	client := &Client{server: s, Email: uuid.NewString() + "@example.test"}
+	email := uuid.NewString() + "@example.test"
 	passwordHash, err := auth.HashPassword(Password, "password", s.Services.Config.PasswordCost)
 	require.NoError(s.t, err)
-	client.UserID = QueryValue[uuid.UUID](s, `
+	userID := QueryValue[uuid.UUID](s, `
 		INSERT INTO users (email, password_hash, nickname, terms_version, created_at) VALUES ($1, $2, $3, 'test', $4) RETURNING id`,
-		client.Email, passwordHash, "이웃 "+client.Email[:4], s.Clock.Now())
+		email, passwordHash, "이웃 "+email[:4], s.Clock.Now())
+	client := s.NewClientForUser(userID)
+	client.Email = email
+	return client
+}
+
+// NewClientForUser signs an existing account in.
+func (s *Server) NewClientForUser(userID uuid.UUID) *Client {
+	client := &Client{server: s, UserID: userID}
 	client.LoginSessionID = QueryValue[uuid.UUID](s, `
 		INSERT INTO login_sessions (user_id, device_name, created_at, refreshed_at) VALUES ($1, 'test', $2, $2) RETURNING id`,
 		client.UserID, s.Clock.Now())

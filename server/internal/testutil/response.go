@@ -14,6 +14,7 @@ import (
 
 	contract "madang/server/api"
 	"madang/server/internal/api"
+	"madang/server/internal/middleware"
 )
 
 var loadContractRouter = sync.OnceValues(func() (routers.Router, error) {
@@ -23,6 +24,15 @@ var loadContractRouter = sync.OnceValues(func() (routers.Router, error) {
 	}
 	return gorillamux.NewRouter(document)
 })
+
+// LoadOperations returns every operation of the contract.
+func LoadOperations(t testing.TB) middleware.Operations {
+	document, err := contract.Load()
+	require.NoError(t, err)
+	operations, err := middleware.IndexOperations(document)
+	require.NoError(t, err)
+	return operations
+}
 
 // Response is a complete HTTP response.
 type Response struct {

@@ -49,6 +49,12 @@ type Option func(settings *config.Config, adapters *app.Adapters)
 // NewServer starts a server that stops after the test.
 func NewServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
+	return NewServerWithData(t, func(*app.App) error { return nil }, options...)
+}
+
+// NewServerWithData is NewServer with a step that fills the empty database.
+func NewServerWithData(t testing.TB, loadData func(*app.App) error, options ...Option) *Server {
+	t.Helper()
 	settings, err := config.Parse(map[string]string{
 		"DATABASE_URL": NewDatabase(t), "DATABASE_POOL_SIZE": "5", "PASSWORD_COST": "4",
 		"TOKEN_SECRET": "test-token-secret-0000000000000000", "SUPPORT_EMAIL": "support@example.test",
@@ -67,7 +73,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	for _, applyOption := range options {
 		applyOption(&server.settings, &server.adapters)
 	}
-	server.startApp()
+	require.NoError(t, loadData(server.startApp()))
 	server.Complex = server.NewComplex()
 	return server
 }
@@ -77,6 +83,13 @@ func (s *Server) StartReplica() *Server {
 	replica := *s
 	replica.startApp()
 	return &replica
+}
+
+// WithURL returns a view of the server whose clients call another process on the same database.
+func (s *Server) WithURL(url string) *Server {
+	view := *s
+	view.URL = url
+	return &view
 }
 
 // StartWorkers processes tasks through asynq, as in production.
@@ -127,7 +140,7 @@ func WaitUntil(t testing.TB, description string, condition func() bool) {
 	}
 }
 
-func (s *Server) startApp() {
+func (s *Server) startApp() *app.App {
 	wired, err := app.New(s.settings, s.adapters)
 	require.NoError(s.t, err)
 	httpServer := httptest.NewServer(wired.Handler)
@@ -136,6 +149,7 @@ func (s *Server) startApp() {
 	subscriberCount := s.countLiveSubscribers()
 	s.runInBackground(wired.Services.Live.Run)
 	WaitUntil(s.t, "the replica has subscribed", func() bool { return s.countLiveSubscribers() > subscriberCount })
+	return wired
 }
 
 func (s *Server) countLiveSubscribers() int64 {

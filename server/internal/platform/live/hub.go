@@ -77,6 +77,13 @@ func (h *Hub) Run(ctx context.Context) error {
 	return nil
 }
 
+// CountConnections returns the number of this replica's connections.
+func (h *Hub) CountConnections() int {
+	connectionCount := 0
+	h.visitAllConnections(func(*connection) { connectionCount++ })
+	return connectionCount
+}
+
 func (h *Hub) distribute(message envelope) {
 	message.ReplicaID = h.replicaID
 	h.deliver(message)
