@@ -35,6 +35,7 @@ sql:
   - { <<: *package, queries: internal/auth, gen: { go: { <<: *options, out: internal/auth/db } } }
   - { <<: *package, queries: internal/complexes, gen: { go: { <<: *options, out: internal/complexes/db } } }
   - { <<: *package, queries: internal/doors, gen: { go: { <<: *options, out: internal/doors/db } } }
+  - { <<: *package, queries: internal/homedevices, gen: { go: { <<: *options, out: internal/homedevices/db } } }
   - { <<: *package, queries: internal/media, gen: { go: { <<: *options, out: internal/media/db } } }
   - { <<: *package, queries: internal/memberships, gen: { go: { <<: *options, out: internal/memberships/db } } }
   - { <<: *package, queries: internal/moveout, gen: { go: { <<: *options, out: internal/moveout/db } } }

@@ -6,6 +6,50 @@ info:
 security:
   - bearer: []
 paths:
+  /access-log:
+    get:
+      operationId: listAccessLog
+      parameters:
+        - in: query
+          name: doorId
+          schema:
+            format: uuid
+            type: string
+        - in: query
+          name: result
+          schema:
+            $ref: '#/components/schemas/DoorOpenResult'
+        - in: query
+          name: method
+          schema:
+            $ref: '#/components/schemas/AccessMethod'
+        - description: A day in the complex's time zone.
+          in: query
+          name: date
+          schema:
+            format: date
+            type: string
+        - description: An address such as 101-1203.
+          in: query
+          name: unit
+          schema:
+            maxLength: 100
+            type: string
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessLogPage'
+          description: Matching attempts, newest first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - doors
+      x-access:
+        - manager
   /auth/login:
     post:
       operationId: logIn
@@ -206,6 +250,87 @@ paths:
         - complexes
       x-access:
         - user
+  /door-devices:
+    get:
+      operationId: listDoorDevices
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DoorDeviceList'
+          description: Every entrance, elevator and intercom of the complex, common ones first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - doors
+      x-access:
+        - manager
+    post:
+      operationId: createDoorDevice
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DoorDeviceInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DoorDevice'
+          description: The device.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - doors
+      x-access:
+        - manager
+  /door-devices/{id}:
+    put:
+      description: The kind cannot change.
+      operationId: updateDoorDevice
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DoorDeviceInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DoorDevice'
+          description: The device.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - doors
+      x-access:
+        - manager
+  /door-devices/{id}/test:
+    post:
+      description: Opens a door, or calls an elevator for floor 1. It also works on a disabled device.
+      operationId: testDoorDevice
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DoorOpening'
+          description: The logged result.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - doors
+      x-access:
+        - manager
   /doors:
     get:
       operationId: listDoors
@@ -226,6 +351,7 @@ paths:
         - manager
   /doors/{id}/open:
     post:
+      description: A second automatic opening of the same door by the same user within 30 s is refused with 429.
       operationId: openDoor
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -282,6 +408,64 @@ paths:
         - resident
         - guard
         - manager
+  /home-device-shutdowns:
+    post:
+      description: Sends an off command to every online device that is on or has a pending command.
+      operationId: turnOffHomeDevices
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HomeDeviceList'
+          description: Every device of the unit. Its commandState and online give its result.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - homedevices
+      x-access:
+        - resident
+  /home-devices:
+    get:
+      operationId: listHomeDevices
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HomeDeviceList'
+          description: The devices of the caller's unit, by room.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - homedevices
+      x-access:
+        - resident
+  /home-devices/{id}/command:
+    put:
+      description: Replaces any pending command. It fails unless the device confirms it within 10 s.
+      operationId: commandHomeDevice
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HomeDeviceCommand'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HomeDevice'
+          description: The device after the command was sent.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - homedevices
+      x-access:
+        - resident
   /households/{id}/move-out:
     delete:
       operationId: cancelHouseholdMoveOut
@@ -372,6 +556,27 @@ paths:
         - profile
       x-access:
         - user
+  /me/access-log:
+    get:
+      operationId: listOwnAccessLog
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessLogPage'
+          description: The caller's attempts in this complex, newest first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - doors
+      x-access:
+        - resident
+        - guard
+        - manager
   /me/deletion:
     post:
       operationId: deleteAccount
@@ -834,6 +1039,114 @@ paths:
         - resident
         - guard
         - manager
+  /provisioned-device-export:
+    get:
+      operationId: exportProvisionedDevices
+      responses:
+        "200":
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                format: binary
+                type: string
+          description: Every device with its unit and MQTT topic, for the installer.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - homedevices
+      x-access:
+        - manager
+  /provisioned-device-groups:
+    get:
+      operationId: listProvisionedDeviceGroups
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProvisionedDeviceGroupList'
+          description: The devices of the complex, grouped by room, name and type.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - homedevices
+      x-access:
+        - manager
+  /provisioned-device-groups/{id}:
+    delete:
+      description: Deletes the group's device from every unit.
+      operationId: deleteProvisionedDeviceGroup
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - homedevices
+      x-access:
+        - manager
+  /provisioned-devices:
+    get:
+      operationId: listProvisionedDevices
+      parameters:
+        - description: An address such as 101-1203.
+          in: query
+          name: unit
+          required: true
+          schema:
+            maxLength: 100
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProvisionedDeviceList'
+          description: The devices of one unit, without their state. Empty for an unknown address.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - homedevices
+      x-access:
+        - manager
+    post:
+      description: A unit keeps a device that has the same room and name, so a repeated request adds nothing.
+      operationId: provisionHomeDevices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceProvisionInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceProvisionResult'
+          description: What was added.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - homedevices
+      x-access:
+        - manager
+  /provisioned-devices/{id}:
+    delete:
+      operationId: deleteProvisionedDevice
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - homedevices
+      x-access:
+        - manager
   /readyz:
     get:
       operationId: getReadiness
@@ -906,6 +1219,52 @@ components:
         - resident
         - guard
         - manager
+      type: string
+    AccessLogEntry:
+      properties:
+        at:
+          format: date-time
+          type: string
+        doorName:
+          type: string
+        id:
+          format: uuid
+          type: string
+        memberName:
+          description: For managers only, and absent after account deletion.
+          type: string
+        method:
+          $ref: '#/components/schemas/AccessMethod'
+        result:
+          $ref: '#/components/schemas/DoorOpenResult'
+        unit:
+          $ref: '#/components/schemas/UnitAddress'
+      required:
+        - id
+        - doorName
+        - method
+        - result
+        - at
+      type: object
+    AccessLogPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/AccessLogEntry'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    AccessMethod:
+      enum:
+        - auto
+        - manual
+        - intercom
+        - test
       type: string
     AccountDeletionInput:
       additionalProperties: false
@@ -1011,28 +1370,172 @@ components:
       required:
         - items
       type: object
+    DeviceProvisionInput:
+      additionalProperties: false
+      properties:
+        buildings:
+          description: Empty means the whole complex.
+          items:
+            maxLength: 30
+            type: string
+          maxItems: 200
+          type: array
+        devices:
+          items:
+            $ref: '#/components/schemas/HomeDeviceDefinition'
+          maxItems: 20
+          minItems: 1
+          type: array
+        number:
+          description: Selects one unit. It needs exactly one building.
+          maxLength: 30
+          type: string
+      required:
+        - buildings
+        - devices
+      type: object
+    DeviceProvisionResult:
+      properties:
+        createdCount:
+          type: integer
+        unitCount:
+          type: integer
+      required:
+        - unitCount
+        - createdCount
+      type: object
     Door:
       properties:
+        beaconId:
+          description: The Eddystone-UID in lower-case hexadecimal.
+          type: string
         building:
           description: Absent for a common door.
           type: string
+        elevatorFloor:
+          description: The floor for which an opening calls the elevator.
+          type: integer
         id:
           format: uuid
           type: string
         name:
           type: string
+        position:
+          $ref: '#/components/schemas/DoorPosition'
+        rssiThreshold:
+          description: The signal in dBm above which the door is in range.
+          type: integer
       required:
         - id
         - name
+        - rssiThreshold
       type: object
+    DoorDevice:
+      properties:
+        beaconId:
+          type: string
+        building:
+          type: string
+        enabled:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        kind:
+          $ref: '#/components/schemas/DoorKind'
+        lineNumbers:
+          items:
+            type: integer
+          type: array
+        name:
+          type: string
+        online:
+          type: boolean
+        position:
+          $ref: '#/components/schemas/DoorPosition'
+        rssiThreshold:
+          type: integer
+        topic:
+          description: The MQTT topic prefix.
+          type: string
+      required:
+        - id
+        - kind
+        - name
+        - enabled
+        - online
+        - rssiThreshold
+        - lineNumbers
+        - topic
+      type: object
+    DoorDeviceInput:
+      additionalProperties: false
+      properties:
+        beaconId:
+          description: Entrances only. 32 hexadecimal digits; spaces, colons, hyphens and 0x are ignored.
+          maxLength: 80
+          type: string
+        building:
+          description: Required for an elevator.
+          maxLength: 30
+          type: string
+        enabled:
+          type: boolean
+        kind:
+          $ref: '#/components/schemas/DoorKind'
+        lineNumbers:
+          description: Elevators only. Empty or absent means the whole building.
+          items:
+            maximum: 99
+            minimum: 0
+            type: integer
+          maxItems: 30
+          type: array
+        name:
+          maxLength: 40
+          pattern: \S
+          type: string
+        position:
+          $ref: '#/components/schemas/DoorPosition'
+        rssiThreshold:
+          description: -70 by default.
+          maximum: -30
+          minimum: -100
+          type: integer
+      required:
+        - kind
+        - name
+        - enabled
+      type: object
+    DoorDeviceList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/DoorDevice'
+          type: array
+      required:
+        - items
+      type: object
+    DoorKind:
+      enum:
+        - entrance
+        - elevator
+        - intercom
+      type: string
     DoorList:
       properties:
+        complexPositions:
+          description: The position of the complex, then those of all its enabled doors.
+          items:
+            $ref: '#/components/schemas/DoorPosition'
+          type: array
         items:
           items:
             $ref: '#/components/schemas/Door'
           type: array
       required:
         - items
+        - complexPositions
       type: object
     DoorOpenInput:
       additionalProperties: false
@@ -1061,6 +1564,23 @@ components:
           $ref: '#/components/schemas/DoorOpenResult'
       required:
         - result
+      type: object
+    DoorPosition:
+      additionalProperties: false
+      properties:
+        latitude:
+          format: double
+          maximum: 90
+          minimum: -90
+          type: number
+        longitude:
+          format: double
+          maximum: 180
+          minimum: -180
+          type: number
+      required:
+        - latitude
+        - longitude
       type: object
     Email:
       maxLength: 254
@@ -1102,6 +1622,117 @@ components:
         - queues
         - unreadLinks
       type: object
+    HomeDevice:
+      properties:
+        commandState:
+          $ref: '#/components/schemas/HomeDeviceCommandState'
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+        "on":
+          description: As last reported by the device.
+          type: boolean
+        online:
+          type: boolean
+        pendingCommand:
+          $ref: '#/components/schemas/HomeDevicePendingCommand'
+        room:
+          type: string
+        setpoint:
+          description: As last reported by the device.
+          format: double
+          type: number
+        setpointRange:
+          $ref: '#/components/schemas/HomeDeviceSetpointRange'
+        type:
+          $ref: '#/components/schemas/HomeDeviceType'
+      required:
+        - id
+        - room
+        - name
+        - type
+        - online
+        - "on"
+        - commandState
+      type: object
+    HomeDeviceCommand:
+      additionalProperties: false
+      properties:
+        "on":
+          type: boolean
+        setpoint:
+          description: Degrees Celsius within the device's setpointRange.
+          maximum: 100
+          minimum: 0
+          type: integer
+      required:
+        - "on"
+      type: object
+    HomeDeviceCommandState:
+      enum:
+        - idle
+        - pending
+        - failed
+      type: string
+    HomeDeviceDefinition:
+      additionalProperties: false
+      properties:
+        name:
+          maxLength: 30
+          pattern: \S
+          type: string
+        room:
+          maxLength: 20
+          pattern: \S
+          type: string
+        type:
+          $ref: '#/components/schemas/HomeDeviceType'
+      required:
+        - room
+        - name
+        - type
+      type: object
+    HomeDeviceList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/HomeDevice'
+          type: array
+      required:
+        - items
+      type: object
+    HomeDevicePendingCommand:
+      properties:
+        "on":
+          type: boolean
+        remainingMs:
+          description: The time until the command fails.
+          type: integer
+        setpoint:
+          type: integer
+      required:
+        - "on"
+        - remainingMs
+      type: object
+    HomeDeviceSetpointRange:
+      properties:
+        max:
+          type: integer
+        min:
+          type: integer
+      required:
+        - min
+        - max
+      type: object
+    HomeDeviceType:
+      enum:
+        - light
+        - aircon
+        - heating
+        - plug
+      type: string
     HouseholdTransferInput:
       additionalProperties: false
       properties:
@@ -1537,6 +2168,66 @@ components:
         - name
         - complex
         - createdAt
+      type: object
+    ProvisionedDevice:
+      properties:
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+        room:
+          type: string
+        topic:
+          description: The MQTT topic prefix.
+          type: string
+        type:
+          $ref: '#/components/schemas/HomeDeviceType'
+      required:
+        - id
+        - room
+        - name
+        - type
+        - topic
+      type: object
+    ProvisionedDeviceGroup:
+      properties:
+        id:
+          description: The id of one device of the group.
+          format: uuid
+          type: string
+        name:
+          type: string
+        room:
+          type: string
+        type:
+          $ref: '#/components/schemas/HomeDeviceType'
+        unitCount:
+          type: integer
+      required:
+        - id
+        - room
+        - name
+        - type
+        - unitCount
+      type: object
+    ProvisionedDeviceGroupList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/ProvisionedDeviceGroup'
+          type: array
+      required:
+        - items
+      type: object
+    ProvisionedDeviceList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/ProvisionedDevice'
+          type: array
+      required:
+        - items
       type: object
     PushTokenInput:
       additionalProperties: false
