@@ -35,6 +35,7 @@ sql:
   - { <<: *package, queries: internal/auth, gen: { go: { <<: *options, out: internal/auth/db } } }
   - { <<: *package, queries: internal/complexes, gen: { go: { <<: *options, out: internal/complexes/db } } }
   - { <<: *package, queries: internal/doors, gen: { go: { <<: *options, out: internal/doors/db } } }
+  - { <<: *package, queries: internal/facilities, gen: { go: { <<: *options, out: internal/facilities/db } } }
   - { <<: *package, queries: internal/homedevices, gen: { go: { <<: *options, out: internal/homedevices/db } } }
   - { <<: *package, queries: internal/media, gen: { go: { <<: *options, out: internal/media/db } } }
   - { <<: *package, queries: internal/memberships, gen: { go: { <<: *options, out: internal/memberships/db } } }
@@ -43,4 +44,6 @@ sql:
   - { <<: *package, queries: internal/notifications, gen: { go: { <<: *options, out: internal/notifications/db } } }
   - { <<: *package, queries: internal/platform/ratelimit, gen: { go: { <<: *options, out: internal/platform/ratelimit/db } } }
   - { <<: *package, queries: internal/profile, gen: { go: { <<: *options, out: internal/profile/db } } }
+  - { <<: *package, queries: internal/slots, gen: { go: { <<: *options, out: internal/slots/db } } }
   - { <<: *package, queries: internal/units, gen: { go: { <<: *options, out: internal/units/db } } }
+  - { <<: *package, queries: internal/votes, gen: { go: { <<: *options, out: internal/votes/db } } }

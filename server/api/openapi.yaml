@@ -187,6 +187,68 @@ paths:
         - auth
       x-access:
         - public
+  /bookings:
+    get:
+      operationId: listFacilityBookings
+      parameters:
+        - in: query
+          name: period
+          required: true
+          schema:
+            enum:
+              - upcoming
+              - past
+            type: string
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FacilityBookingPage'
+          description: The caller's bookings and the office's bookings for the household, nearest first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - facilities
+      x-access:
+        - resident
+  /bookings/{id}/attendance:
+    put:
+      operationId: setBookingAttendance
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookingAttendanceInput'
+        required: true
+      responses:
+        "204":
+          description: Recorded.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - facilities
+      x-access:
+        - manager
+  /bookings/{id}/cancellation:
+    post:
+      operationId: cancelFacilityBooking
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Cancelled. The first waiting person gets the seat.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - facilities
+      x-access:
+        - resident
+        - manager
   /calendar:
     get:
       operationId: getCalendar
@@ -375,6 +437,147 @@ paths:
       x-access:
         - resident
         - guard
+        - manager
+  /facilities:
+    get:
+      operationId: listFacilities
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FacilityList'
+          description: Every programme of the complex, by name.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - facilities
+      x-access:
+        - resident
+        - manager
+    post:
+      operationId: createFacility
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FacilityInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Facility'
+          description: The programme.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - facilities
+      x-access:
+        - manager
+  /facilities/{id}:
+    delete:
+      operationId: deleteFacility
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Removed. Booking history remains.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - facilities
+      x-access:
+        - manager
+    get:
+      operationId: getFacility
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Facility'
+          description: The programme.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - facilities
+      x-access:
+        - resident
+        - manager
+    put:
+      operationId: updateFacility
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FacilityInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Facility'
+          description: The programme.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - facilities
+      x-access:
+        - manager
+  /facilities/{id}/sessions:
+    get:
+      operationId: listFacilitySessions
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - in: query
+          name: firstDate
+          required: true
+          schema:
+            format: date
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FacilitySessionList'
+          description: The sessions of the seven days from firstDate, in time order.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - facilities
+      x-access:
+        - resident
+        - manager
+    post:
+      operationId: createFacilitySessions
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SessionSeriesInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionSeriesResult'
+          description: Past start times and overlaps with existing sessions are skipped.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - facilities
+      x-access:
         - manager
   /healthz:
     get:
@@ -1160,6 +1363,299 @@ paths:
         - health
       x-access:
         - public
+  /sessions/{id}:
+    get:
+      operationId: getSessionRoster
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionRoster'
+          description: The session with its attendees and waiting list.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - facilities
+      x-access:
+        - manager
+  /sessions/{id}/bookings:
+    post:
+      operationId: bookSession
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingReceipt'
+          description: The booking, which is the same for a repeated request. A full session answers 409 "Full".
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - facilities
+      x-access:
+        - resident
+  /sessions/{id}/cancellation:
+    post:
+      operationId: cancelFacilitySession
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookingReasonInput'
+        required: true
+      responses:
+        "204":
+          description: Cancelled with all its bookings.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - facilities
+      x-access:
+        - manager
+  /sessions/{id}/capacity:
+    put:
+      operationId: setSessionCapacity
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SessionCapacityInput'
+        required: true
+      responses:
+        "204":
+          description: Changed. Added seats go to the waiting list first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - facilities
+      x-access:
+        - manager
+  /sessions/{id}/office-bookings:
+    post:
+      operationId: bookSessionForHousehold
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OfficeBookingInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingReceipt'
+          description: The booking of the household.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - facilities
+      x-access:
+        - manager
+  /sessions/{id}/waitlist:
+    post:
+      operationId: joinSessionWaitlist
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingReceipt'
+          description: The waiting entry, or a booking if a seat is free.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - facilities
+      x-access:
+        - resident
+  /slot-availability:
+    get:
+      operationId: getSlotAvailability
+      parameters:
+        - in: query
+          name: month
+          required: true
+          schema:
+            $ref: '#/components/schemas/Month'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SlotAvailability'
+          description: The bookable dates of the month, for the caller's building.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - slots
+      x-access:
+        - incoming
+        - resident
+  /slot-bookings:
+    get:
+      operationId: listSlotBookings
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SlotBookingPage'
+          description: The household's requests, latest date first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - slots
+      x-access:
+        - incoming
+        - resident
+    post:
+      operationId: requestSlotBooking
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SlotBookingInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SlotBooking'
+          description: The pending request.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - slots
+      x-access:
+        - incoming
+        - resident
+  /slot-bookings/{id}/approval:
+    post:
+      operationId: approveSlotBooking
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Approved.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - slots
+      x-access:
+        - manager
+  /slot-bookings/{id}/cancellation:
+    post:
+      operationId: cancelSlotBooking
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Cancelled.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - slots
+      x-access:
+        - incoming
+        - resident
+  /slot-bookings/{id}/rejection:
+    post:
+      operationId: rejectSlotBooking
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookingReasonInput'
+        required: true
+      responses:
+        "204":
+          description: Rejected. This also withdraws an approval.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - slots
+      x-access:
+        - manager
+  /slot-queue:
+    get:
+      operationId: listSlotQueue
+      parameters:
+        - in: query
+          name: status
+          required: true
+          schema:
+            enum:
+              - pending
+              - approved
+              - rejected
+            type: string
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SlotQueuePage'
+          description: Requests from today on, earliest date first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - slots
+      x-access:
+        - manager
+  /slot-settings:
+    get:
+      operationId: getSlotSettings
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SlotSettings'
+          description: The settings, without past dates.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - slots
+      x-access:
+        - manager
+    put:
+      operationId: updateSlotSettings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SlotSettings'
+        required: true
+      responses:
+        "204":
+          description: Saved. Approved requests stay approved.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - slots
+      x-access:
+        - manager
   /staff/{id}:
     delete:
       operationId: removeStaffMember
@@ -1172,6 +1668,291 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - moveout
+      x-access:
+        - manager
+  /vote-voters/{id}/paper-ballot:
+    delete:
+      operationId: undoPaperBallot
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Paper participation is removed.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - votes
+      x-access:
+        - manager
+    put:
+      operationId: recordPaperBallot
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Paper participation is recorded.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - votes
+      x-access:
+        - manager
+  /votes:
+    get:
+      operationId: listVotes
+      parameters:
+        - in: query
+          name: phase
+          required: true
+          schema:
+            enum:
+              - preparing
+              - open
+              - closed
+            type: string
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VotePage'
+          description: Latest closing time first. Only managers get drafts and scheduled votes.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - votes
+      x-access:
+        - resident
+        - manager
+    post:
+      operationId: createVote
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VoteInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vote'
+          description: The draft.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - votes
+      x-access:
+        - manager
+  /votes/{id}:
+    delete:
+      operationId: deleteVote
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Deleted before it opened.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - votes
+      x-access:
+        - manager
+    get:
+      operationId: getVote
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vote'
+          description: The vote. It has a result only when its status is closed.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - votes
+      x-access:
+        - resident
+        - manager
+    put:
+      operationId: updateVote
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VoteInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vote'
+          description: The vote, which has not opened yet.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - votes
+      x-access:
+        - manager
+  /votes/{id}/ballot:
+    put:
+      operationId: castBallot
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VoteBallotInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoteBallot'
+          description: The caller's one ballot.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - votes
+      x-access:
+        - resident
+  /votes/{id}/closure:
+    post:
+      operationId: closeVote
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Closed, or counting if there are paper ballots.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - votes
+      x-access:
+        - manager
+  /votes/{id}/paper-count:
+    put:
+      operationId: submitPaperCount
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VotePaperCountInput'
+        required: true
+      responses:
+        "204":
+          description: Stored. The vote closes now if the complex has no other manager.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - votes
+      x-access:
+        - manager
+  /votes/{id}/paper-count/confirmation:
+    post:
+      operationId: confirmPaperCount
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VotePaperCountInput'
+        required: true
+      responses:
+        "204":
+          description: A second manager entered the same counts, and the result is released.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - votes
+      x-access:
+        - manager
+  /votes/{id}/publication:
+    delete:
+      operationId: unpublishVote
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: The scheduled vote is a draft again.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - votes
+      x-access:
+        - manager
+    post:
+      operationId: publishVote
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Scheduled, or open if opensAt has passed.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - votes
+      x-access:
+        - manager
+  /votes/{id}/record:
+    get:
+      operationId: getVoteRecord
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoteRecord'
+          description: What the printed record of a closed vote adds to the vote.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - votes
+      x-access:
+        - resident
+        - manager
+  /votes/{id}/voters:
+    get:
+      operationId: listVoteVoters
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/Search'
+        - in: query
+          name: participation
+          schema:
+            enum:
+              - none
+              - app
+              - paper
+            type: string
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoteVoterPage'
+          description: The eligible voters in unit order, without their choices.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - votes
       x-access:
         - manager
 components:
@@ -1279,6 +2060,43 @@ components:
       required:
         - password
         - deleteContent
+      type: object
+    BookingAttendanceInput:
+      additionalProperties: false
+      properties:
+        status:
+          enum:
+            - booked
+            - attended
+            - noShow
+          type: string
+      required:
+        - status
+      type: object
+    BookingReasonInput:
+      additionalProperties: false
+      properties:
+        reason:
+          maxLength: 300
+          pattern: \S
+          type: string
+      required:
+        - reason
+      type: object
+    BookingReceipt:
+      properties:
+        id:
+          format: uuid
+          type: string
+        sessionId:
+          format: uuid
+          type: string
+        status:
+          $ref: '#/components/schemas/FacilityBookingStatus'
+      required:
+        - id
+        - sessionId
+        - status
       type: object
     BuildingList:
       properties:
@@ -1586,6 +2404,190 @@ components:
       maxLength: 254
       pattern: ^\s*[^@\s]+@[^@\s]+\.[^@\s]+\s*$
       type: string
+    Facility:
+      properties:
+        description:
+          type: string
+        id:
+          format: uuid
+          type: string
+        location:
+          type: string
+        name:
+          type: string
+        nextSessionAt:
+          format: date-time
+          type: string
+        opensAtTime:
+          type: string
+        opensDaysBefore:
+          type: integer
+        photoUrl:
+          type: string
+        weeklyLimit:
+          description: Bookings per household from Sunday to Saturday.
+          type: integer
+      required:
+        - id
+        - name
+        - location
+        - description
+        - opensDaysBefore
+        - opensAtTime
+      type: object
+    FacilityBooking:
+      properties:
+        byOffice:
+          type: boolean
+        cancellableUntil:
+          format: date-time
+          type: string
+        cancellationReason:
+          type: string
+        endAt:
+          format: date-time
+          type: string
+        facilityId:
+          format: uuid
+          type: string
+        facilityName:
+          type: string
+        id:
+          format: uuid
+          type: string
+        location:
+          type: string
+        startAt:
+          format: date-time
+          type: string
+        status:
+          $ref: '#/components/schemas/FacilityBookingStatus'
+        waitlistPosition:
+          type: integer
+      required:
+        - id
+        - facilityId
+        - facilityName
+        - location
+        - startAt
+        - endAt
+        - cancellableUntil
+        - status
+        - byOffice
+      type: object
+    FacilityBookingPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/FacilityBooking'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    FacilityBookingStatus:
+      description: A waiting entry is expired once its session has started.
+      enum:
+        - booked
+        - waiting
+        - cancelled
+        - attended
+        - noShow
+        - expired
+      type: string
+    FacilityInput:
+      additionalProperties: false
+      properties:
+        description:
+          maxLength: 2000
+          type: string
+        location:
+          maxLength: 60
+          type: string
+        name:
+          maxLength: 40
+          pattern: \S
+          type: string
+        opensAtTime:
+          $ref: '#/components/schemas/SessionClockTime'
+        opensDaysBefore:
+          maximum: 90
+          minimum: 0
+          type: integer
+        photoUrl:
+          $ref: '#/components/schemas/MediaURL'
+        weeklyLimit:
+          maximum: 50
+          minimum: 1
+          type: integer
+      required:
+        - name
+        - location
+        - description
+        - opensDaysBefore
+        - opensAtTime
+      type: object
+    FacilityList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Facility'
+          type: array
+      required:
+        - items
+      type: object
+    FacilitySession:
+      properties:
+        bookedCount:
+          type: integer
+        booking:
+          $ref: '#/components/schemas/BookingReceipt'
+        cancellableUntil:
+          format: date-time
+          type: string
+        cancellationReason:
+          description: Present when the office cancelled the session.
+          type: string
+        capacity:
+          type: integer
+        endAt:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        opensAt:
+          format: date-time
+          type: string
+        startAt:
+          format: date-time
+          type: string
+        waitingCount:
+          type: integer
+        waitlistPosition:
+          type: integer
+      required:
+        - id
+        - startAt
+        - endAt
+        - opensAt
+        - cancellableUntil
+        - capacity
+        - bookedCount
+        - waitingCount
+      type: object
+    FacilitySessionList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/FacilitySession'
+          type: array
+      required:
+        - items
+      type: object
     FieldError:
       properties:
         code:
@@ -2053,6 +3055,21 @@ components:
       required:
         - enabledCategories
       type: object
+    OfficeBookingInput:
+      additionalProperties: false
+      properties:
+        building:
+          maxLength: 20
+          pattern: \S
+          type: string
+        number:
+          maxLength: 20
+          pattern: \S
+          type: string
+      required:
+        - building
+        - number
+      type: object
     PasswordChangeInput:
       additionalProperties: false
       properties:
@@ -2270,6 +3287,101 @@ components:
       required:
         - refreshToken
       type: object
+    SessionAttendee:
+      properties:
+        id:
+          format: uuid
+          type: string
+        name:
+          description: Absent for a booking that the office made.
+          type: string
+        status:
+          $ref: '#/components/schemas/FacilityBookingStatus'
+        unit:
+          $ref: '#/components/schemas/UnitAddress'
+      required:
+        - id
+        - status
+        - unit
+      type: object
+    SessionCapacityInput:
+      additionalProperties: false
+      properties:
+        capacity:
+          maximum: 1000
+          minimum: 1
+          type: integer
+      required:
+        - capacity
+      type: object
+    SessionClockTime:
+      pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+      type: string
+    SessionRoster:
+      properties:
+        attendanceOpensAt:
+          format: date-time
+          type: string
+        attendees:
+          items:
+            $ref: '#/components/schemas/SessionAttendee'
+          type: array
+        facilityName:
+          type: string
+        session:
+          $ref: '#/components/schemas/FacilitySession'
+      required:
+        - facilityName
+        - session
+        - attendanceOpensAt
+        - attendees
+      type: object
+    SessionSeriesInput:
+      additionalProperties: false
+      properties:
+        capacity:
+          maximum: 1000
+          minimum: 1
+          type: integer
+        durationMinutes:
+          maximum: 720
+          minimum: 10
+          type: integer
+        firstDate:
+          format: date
+          type: string
+        lastDate:
+          format: date
+          type: string
+        startTime:
+          $ref: '#/components/schemas/SessionClockTime'
+        weekdays:
+          description: 0 is Sunday.
+          items:
+            maximum: 6
+            minimum: 0
+            type: integer
+          maxItems: 7
+          minItems: 1
+          type: array
+      required:
+        - firstDate
+        - lastDate
+        - weekdays
+        - startTime
+        - durationMinutes
+        - capacity
+      type: object
+    SessionSeriesResult:
+      properties:
+        createdCount:
+          type: integer
+        skippedCount:
+          type: integer
+      required:
+        - createdCount
+        - skippedCount
+      type: object
     SignUpInput:
       additionalProperties: false
       properties:
@@ -2293,6 +3405,192 @@ components:
         - nickname
         - termsAccepted
         - ageConfirmed
+      type: object
+    SlotAvailability:
+      properties:
+        days:
+          items:
+            $ref: '#/components/schemas/SlotDay'
+          type: array
+        earliestDate:
+          format: date
+          type: string
+        latestDate:
+          format: date
+          type: string
+      required:
+        - earliestDate
+        - latestDate
+        - days
+      type: object
+    SlotBlock:
+      enum:
+        - am
+        - pm
+      type: string
+    SlotBooking:
+      properties:
+        block:
+          $ref: '#/components/schemas/SlotBlock'
+        createdAt:
+          format: date-time
+          type: string
+        date:
+          format: date
+          type: string
+        elevator:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        kind:
+          $ref: '#/components/schemas/SlotKind'
+        ladderTruck:
+          type: boolean
+        memo:
+          type: string
+        rejectionReason:
+          type: string
+        status:
+          $ref: '#/components/schemas/SlotBookingStatus'
+      required:
+        - id
+        - kind
+        - date
+        - block
+        - ladderTruck
+        - elevator
+        - memo
+        - status
+        - createdAt
+      type: object
+    SlotBookingInput:
+      additionalProperties: false
+      properties:
+        block:
+          $ref: '#/components/schemas/SlotBlock'
+        date:
+          format: date
+          type: string
+        elevator:
+          type: boolean
+        kind:
+          $ref: '#/components/schemas/SlotKind'
+        ladderTruck:
+          type: boolean
+        memo:
+          maxLength: 300
+          type: string
+      required:
+        - kind
+        - date
+        - block
+        - ladderTruck
+        - elevator
+      type: object
+    SlotBookingPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/SlotBooking'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    SlotBookingStatus:
+      description: A pending request is expired once its date has passed.
+      enum:
+        - pending
+        - approved
+        - rejected
+        - cancelled
+        - expired
+      type: string
+    SlotDay:
+      description: The free blocks of one date for each kind.
+      properties:
+        date:
+          format: date
+          type: string
+        inspection:
+          items:
+            $ref: '#/components/schemas/SlotBlock'
+          type: array
+        move:
+          items:
+            $ref: '#/components/schemas/SlotBlock'
+          type: array
+      required:
+        - date
+        - move
+        - inspection
+      type: object
+    SlotKind:
+      enum:
+        - move
+        - inspection
+      type: string
+    SlotQueueItem:
+      properties:
+        booking:
+          $ref: '#/components/schemas/SlotBooking'
+        competingCount:
+          description: Other pending requests for the same slot.
+          type: integer
+        conflict:
+          description: What prevents an approval.
+          enum:
+            - blocked
+            - taken
+          type: string
+        contactName:
+          type: string
+        contactPhone:
+          type: string
+        id:
+          format: uuid
+          type: string
+        unit:
+          $ref: '#/components/schemas/UnitAddress'
+      required:
+        - id
+        - booking
+        - unit
+        - competingCount
+      type: object
+    SlotQueuePage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/SlotQueueItem'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    SlotSettings:
+      additionalProperties: false
+      properties:
+        blockedDates:
+          items:
+            format: date
+            type: string
+          maxItems: 366
+          type: array
+        inspectionsPerBlock:
+          maximum: 500
+          minimum: 0
+          type: integer
+      required:
+        - inspectionsPerBlock
+        - blockedDates
       type: object
     SpreadsheetProblem:
       additionalProperties: false
@@ -2347,6 +3645,346 @@ components:
           $ref: '#/components/schemas/MediaURL'
       required:
         - url
+      type: object
+    Vote:
+      properties:
+        appBallotCount:
+          type: integer
+        attachmentUrls:
+          items:
+            type: string
+          type: array
+        ballot:
+          $ref: '#/components/schemas/VoteBallot'
+        buildings:
+          items:
+            type: string
+          type: array
+        closedAt:
+          format: date-time
+          type: string
+        closesAt:
+          format: date-time
+          type: string
+        description:
+          type: string
+        eligibleCount:
+          type: integer
+        id:
+          format: uuid
+          type: string
+        ineligibility:
+          $ref: '#/components/schemas/VoteIneligibility'
+        opensAt:
+          format: date-time
+          type: string
+        options:
+          items:
+            type: string
+          type: array
+        paperBallotCount:
+          type: integer
+        pendingPaperCount:
+          $ref: '#/components/schemas/VotePaperCountState'
+        result:
+          $ref: '#/components/schemas/VoteResult'
+        scope:
+          $ref: '#/components/schemas/VoteScope'
+        status:
+          $ref: '#/components/schemas/VoteStatus'
+        threshold:
+          $ref: '#/components/schemas/VoteThreshold'
+        title:
+          type: string
+      required:
+        - id
+        - title
+        - description
+        - attachmentUrls
+        - options
+        - status
+        - scope
+        - buildings
+        - opensAt
+        - closesAt
+        - eligibleCount
+        - appBallotCount
+        - paperBallotCount
+      type: object
+    VoteBallot:
+      properties:
+        channel:
+          $ref: '#/components/schemas/VoteChannel'
+        optionIndex:
+          description: Absent for a paper ballot and after the close.
+          type: integer
+        recordedAt:
+          format: date-time
+          type: string
+      required:
+        - channel
+        - recordedAt
+      type: object
+    VoteBallotInput:
+      additionalProperties: false
+      properties:
+        optionIndex:
+          maximum: 19
+          minimum: 0
+          type: integer
+      required:
+        - optionIndex
+      type: object
+    VoteBuildingTurnout:
+      properties:
+        appBallotCount:
+          type: integer
+        building:
+          type: string
+        eligibleCount:
+          type: integer
+        paperBallotCount:
+          type: integer
+      required:
+        - building
+        - eligibleCount
+        - appBallotCount
+        - paperBallotCount
+      type: object
+    VoteChannel:
+      enum:
+        - app
+        - paper
+      type: string
+    VoteIneligibility:
+      enum:
+        - otherBuilding
+        - notOwner
+        - notOnVoterList
+      type: string
+    VoteInput:
+      additionalProperties: false
+      properties:
+        attachmentUrls:
+          $ref: '#/components/schemas/MediaURLs'
+        buildings:
+          description: Empty for the whole complex.
+          items:
+            maxLength: 20
+            pattern: \S
+            type: string
+          maxItems: 200
+          type: array
+        closesAt:
+          format: date-time
+          type: string
+        description:
+          maxLength: 10000
+          type: string
+        opensAt:
+          format: date-time
+          type: string
+        options:
+          items:
+            maxLength: 100
+            pattern: \S
+            type: string
+          maxItems: 20
+          minItems: 2
+          type: array
+        scope:
+          $ref: '#/components/schemas/VoteScope'
+        threshold:
+          $ref: '#/components/schemas/VoteThreshold'
+        title:
+          maxLength: 100
+          pattern: \S
+          type: string
+      required:
+        - title
+        - description
+        - attachmentUrls
+        - options
+        - scope
+        - buildings
+        - opensAt
+        - closesAt
+      type: object
+    VotePage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/VoteSummary'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    VotePaperCountInput:
+      additionalProperties: false
+      properties:
+        counts:
+          items:
+            maximum: 100000
+            minimum: 0
+            type: integer
+          maxItems: 20
+          minItems: 2
+          type: array
+        invalidCount:
+          maximum: 100000
+          minimum: 0
+          type: integer
+      required:
+        - counts
+        - invalidCount
+      type: object
+    VotePaperCountState:
+      description: A paper count that waits for a second manager. Only managers get it.
+      properties:
+        countedBy:
+          type: string
+        countedByCaller:
+          type: boolean
+      required:
+        - countedBy
+        - countedByCaller
+      type: object
+    VoteRecord:
+      properties:
+        buildings:
+          items:
+            $ref: '#/components/schemas/VoteBuildingTurnout'
+          type: array
+        closedBy:
+          description: Absent when the vote closed on schedule.
+          type: string
+        confirmedBy:
+          type: string
+        countedBy:
+          type: string
+        releasedAt:
+          format: date-time
+          type: string
+      required:
+        - buildings
+        - releasedAt
+      type: object
+    VoteResult:
+      properties:
+        counts:
+          description: App and paper ballots together for each option.
+          items:
+            type: integer
+          type: array
+        invalidCount:
+          type: integer
+        leadingIndexes:
+          description: Several for a tie and none without a valid ballot.
+          items:
+            type: integer
+          type: array
+        thresholdMet:
+          type: boolean
+      required:
+        - counts
+        - invalidCount
+        - leadingIndexes
+      type: object
+    VoteScope:
+      enum:
+        - household
+        - owner
+        - member
+      type: string
+    VoteStatus:
+      enum:
+        - draft
+        - scheduled
+        - open
+        - counting
+        - closed
+      type: string
+    VoteSummary:
+      properties:
+        ballotCount:
+          type: integer
+        closedAt:
+          format: date-time
+          type: string
+        closesAt:
+          format: date-time
+          type: string
+        eligibleCount:
+          type: integer
+        hasVoted:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        ineligibility:
+          $ref: '#/components/schemas/VoteIneligibility'
+        opensAt:
+          format: date-time
+          type: string
+        scope:
+          $ref: '#/components/schemas/VoteScope'
+        status:
+          $ref: '#/components/schemas/VoteStatus'
+        title:
+          type: string
+      required:
+        - id
+        - title
+        - status
+        - scope
+        - opensAt
+        - closesAt
+        - eligibleCount
+        - ballotCount
+        - hasVoted
+      type: object
+    VoteThreshold:
+      description: Shares of the eligible voters. Approval is the count of the first option.
+      enum:
+        - turnoutOverHalf
+        - turnoutTenth
+        - approvalOverHalf
+      type: string
+    VoteVoter:
+      properties:
+        channel:
+          $ref: '#/components/schemas/VoteChannel'
+        id:
+          format: uuid
+          type: string
+        name:
+          description: Present in a vote per member.
+          type: string
+        recordedAt:
+          format: date-time
+          type: string
+        unit:
+          $ref: '#/components/schemas/UnitAddress'
+      required:
+        - id
+        - unit
+      type: object
+    VoteVoterPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/VoteVoter'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
       type: object
     WorkQueue:
       description: Items that wait for staff.

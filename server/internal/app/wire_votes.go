@@ -1,7 +1,19 @@
 package app
 
-import "madang/server/internal/backend"
+import (
+	"madang/server/internal/backend"
+	"madang/server/internal/votes"
+)
 
-type voteHandlers struct{}
+type votesHandler = votes.Handler
 
-func (h *handlers) wireVotes(_ backend.Services, _ Adapters) {}
+type voteHandlers struct {
+	votesHandler
+}
+
+func (h *handlers) wireVotes(services backend.Services, _ Adapters) {
+	h.votesHandler = votes.NewHandler(services)
+	services.Tasks.RegisterRowTask(h.BuildVoteScheduleTask())
+	services.Hooks.HouseholdEnd = append(services.Hooks.HouseholdEnd, votes.TransferVoters)
+	services.Hooks.Retention = append(services.Hooks.Retention, votes.DeleteExpired)
+}
