@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"log/slog"
 
 	"github.com/aws/aws-sdk-go-v2/aws"
 	"github.com/aws/aws-sdk-go-v2/credentials"
@@ -14,6 +15,7 @@ import (
 	"gocloud.dev/blob/s3blob"
 
 	"madang/server/internal/app"
+	"madang/server/internal/speech"
 )
 
 type storageSettings struct {
@@ -33,7 +35,19 @@ func openMediaAdapters(ctx context.Context, adapters *app.Adapters) error {
 	if adapters.Media.Bucket, err = openBucket(ctx, settings); err != nil {
 		return fmt.Errorf("open media storage: %w", err)
 	}
-	return nil
+	adapters.Media.Synthesizer, err = selectSynthesizer(adapters.Logger)
+	return err
+}
+
+func selectSynthesizer(logger *slog.Logger) (speech.Synthesizer, error) {
+	remoteVoice, err := env.ParseAs[speech.RemoteVoice]()
+	if err != nil || remoteVoice.URL != "" {
+		return remoteVoice, err
+	}
+	if err := (speech.Espeak{}).CheckPrograms(); err != nil {
+		logger.Warn("broadcasts will fail until espeak-ng and lame are installed", "error", err)
+	}
+	return speech.Espeak{}, nil
 }
 
 // openBucket builds the S3 client from explicit settings only. The SDK's default chain would contact AWS and the

@@ -2,7 +2,13 @@ package seed
 
 import (
 	"context"
+	_ "embed"
+	"net/http"
 	"time"
+
+	"github.com/google/uuid"
+
+	"madang/server/internal/api"
 )
 
 type notice struct {
@@ -23,7 +29,7 @@ var demoNotices = []notice{
 	{"지하주차장 물청소를 마쳤어요", "차량 이동에 협조해 주셔서 고맙습니다. 바닥이 마를 때까지 서행해 주세요.", false, false, 620, -6},
 }
 
-func (d *Demo) seedAnnouncements(ctx context.Context) error {
+func (d *Demo) seedNotices(ctx context.Context) error {
 	for _, notice := range demoNotices {
 		var eventDate *time.Time
 		if notice.eventInDays != 0 {
@@ -37,4 +43,40 @@ func (d *Demo) seedAnnouncements(ctx context.Context) error {
 		}
 	}
 	return nil
+}
+
+//go:embed pictures/notice-playground.png
+var playgroundPicture []byte
+
+func (d *Demo) seedAnnouncements(ctx context.Context) error {
+	for _, runStep := range []func(context.Context) error{d.seedNotices, d.seedIllustratedNotice, d.seedNoticeReads, d.seedBroadcasts} {
+		if err := runStep(ctx); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (d *Demo) seedIllustratedNotice(ctx context.Context) error {
+	url, err := d.uploadFile(ctx, "manager", "playground.png", playgroundPicture)
+	if err != nil {
+		return err
+	}
+	input := api.NoticeInput{
+		ID: new(uuid.New()), Title: "중앙 놀이터 보수를 마쳤어요", AttachmentUrls: &[]string{url}, Notify: new(false),
+		Body: "미끄럼틀과 그네 보수를 마치고 안전 검사도 통과했습니다. 오늘부터 다시 이용하실 수 있습니다.",
+	}
+	if err := d.CallAPI(ctx, "manager", http.MethodPost, "/notices", input, nil); err != nil {
+		return err
+	}
+	return d.executeSQL(ctx, `UPDATE notices SET published_at = $2 WHERE id = $1`, input.ID, d.Now.Add(-30*time.Hour))
+}
+
+// seedNoticeReads lets the neighbours read every notice, and everyone the older ones.
+func (d *Demo) seedNoticeReads(ctx context.Context) error {
+	return d.executeSQL(ctx, `
+		INSERT INTO notice_reads (complex_id, notice_id, user_id)
+		SELECT notice.complex_id, notice.id, users.id
+		FROM notices notice JOIN memberships USING (complex_id) JOIN users ON users.id = user_id
+		WHERE status = 'verified' AND (email LIKE 'neighbour%' OR published_at < $1)`, d.Now.Add(-100*time.Hour))
 }

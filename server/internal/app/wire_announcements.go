@@ -6,24 +6,29 @@ import (
 	"gocloud.dev/blob"
 
 	"madang/server/internal/backend"
+	"madang/server/internal/broadcasts"
 	"madang/server/internal/media"
 	"madang/server/internal/notices"
 	"madang/server/internal/platform/tasks"
+	"madang/server/internal/speech"
 )
 
 // MediaAdapters store and synthesise media.
 type MediaAdapters struct {
-	Bucket *blob.Bucket
+	Bucket      *blob.Bucket
+	Synthesizer speech.Synthesizer
 }
 
 type (
-	mediaHandler   = media.Handler
-	noticesHandler = notices.Handler
+	mediaHandler      = media.Handler
+	noticesHandler    = notices.Handler
+	broadcastsHandler = broadcasts.Handler
 )
 
 type announcementHandlers struct {
 	mediaHandler
 	noticesHandler
+	broadcastsHandler
 }
 
 func (h *handlers) wireAnnouncements(services backend.Services, adapters Adapters) {
@@ -32,5 +37,11 @@ func (h *handlers) wireAnnouncements(services backend.Services, adapters Adapter
 	services.Hooks.AccountDeletion = append(services.Hooks.AccountDeletion, media.DetachProfilePhoto)
 
 	h.noticesHandler = notices.Handler{Services: services}
+	services.Tasks.RegisterRowTask(h.noticesHandler.NewPublicationTask())
 	services.Hooks.CalendarSources = append(services.Hooks.CalendarSources, h.ListNoticeEvents)
+
+	h.broadcastsHandler = broadcasts.Handler{
+		Services: services, Synthesizer: adapters.Media.Synthesizer, Media: h.mediaHandler, Push: h.notificationsHandler.PushNotification,
+	}
+	services.Tasks.RegisterRowTask(h.broadcastsHandler.NewSendTask())
 }

@@ -36,7 +36,7 @@ func (h Handler) LoadNoticePage(ctx context.Context, params api.ListNoticesParam
 		return api.NoticePage{}, err
 	}
 	rows, err := db.New(h.Pool).ListNotices(ctx, db.ListNoticesParams{
-		ComplexID: caller.ComplexID, UserID: caller.UserID, IsVerified: isVerified(caller),
+		ComplexID: caller.ComplexID, UserID: caller.UserID, Access: string(caller.Access), Building: caller.Building,
 		Pattern:     postgres.BuildSearchPattern(params.Search),
 		AfterPinned: page.After.Flag, AfterTime: page.After.Time, AfterID: page.After.ID, FetchCount: page.FetchCount,
 	})
@@ -69,30 +69,32 @@ func (h Handler) MarkNoticeRead(ctx context.Context, request api.MarkNoticeReadR
 func (h Handler) ListNoticeEvents(ctx context.Context, firstDay, endDay time.Time) ([]api.CalendarEntry, error) {
 	caller := principal.FromContext(ctx)
 	rows, err := db.New(h.Pool).ListEvents(ctx, db.ListEventsParams{
-		ComplexID: caller.ComplexID, IsVerified: isVerified(caller), FirstDay: firstDay, EndDay: endDay,
+		ComplexID: caller.ComplexID, Access: string(caller.Access), Building: caller.Building, FirstDay: firstDay, EndDay: endDay,
 	})
 	return convert.Slice(rows, func(row db.ListEventsRow) api.CalendarEntry {
 		return api.CalendarEntry{
 			ID: row.ID, Kind: api.CalendarEntryKindNotice, Date: types.Date{Time: row.EventDate},
-			Title: row.Title, Link: new("/notices/" + row.ID.String()),
+			Title: row.Title, Link: new(buildLink(row.ID)),
 		}
 	}), err
 }
 
 func (h Handler) findNotice(ctx context.Context, id uuid.UUID) (db.Notice, error) {
 	caller := principal.FromContext(ctx)
-	notice, err := db.New(h.Pool).GetNotice(ctx, db.GetNoticeParams{ComplexID: caller.ComplexID, ID: id, IsVerified: isVerified(caller)})
+	notice, err := db.New(h.Pool).GetNotice(ctx, db.GetNoticeParams{
+		ComplexID: caller.ComplexID, ID: id, Access: string(caller.Access), Building: caller.Building,
+	})
 	if err != nil {
 		return db.Notice{}, postgres.WrapLookupError(err, "notice", id)
 	}
 	return notice, nil
 }
 
-func isVerified(caller principal.Principal) bool { return caller.Access != principal.Applicant }
+func buildLink(id uuid.UUID) string { return "/notices/" + id.String() }
 
 func toSummary(row db.ListNoticesRow) api.NoticeSummary {
 	return api.NoticeSummary{
-		ID: row.ID, Title: row.Title, Pinned: row.Pinned, Unread: row.Unread,
+		ID: row.ID, Title: row.Title, Pinned: row.Pinned, Unread: row.Unread, Scheduled: row.Scheduled,
 		EventDate: dates.ToAPI(row.EventDate), PublishedAt: row.PublishedAt,
 	}
 }
@@ -100,6 +102,7 @@ func toSummary(row db.ListNoticesRow) api.NoticeSummary {
 func toNotice(row db.Notice) api.Notice {
 	return api.Notice{
 		ID: row.ID, Title: row.Title, Body: row.Body, Pinned: row.Pinned, Public: row.Public,
+		Buildings: row.Buildings, AttachmentUrls: row.AttachmentUrls, Notify: row.Notify, Scheduled: row.Scheduled,
 		EventDate: dates.ToAPI(row.EventDate), PublishedAt: row.PublishedAt,
 	}
 }
