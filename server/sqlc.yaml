@@ -33,6 +33,7 @@ sql:
           - { db_type: int4, nullable: true, go_type: { type: int, pointer: true } }
   - { <<: *package, queries: internal/accountdeletion, gen: { go: { <<: *options, out: internal/accountdeletion/db } } }
   - { <<: *package, queries: internal/auth, gen: { go: { <<: *options, out: internal/auth/db } } }
+  - { <<: *package, queries: internal/broadcasts, gen: { go: { <<: *options, out: internal/broadcasts/db } } }
   - { <<: *package, queries: internal/complexes, gen: { go: { <<: *options, out: internal/complexes/db } } }
   - { <<: *package, queries: internal/doors, gen: { go: { <<: *options, out: internal/doors/db } } }
   - { <<: *package, queries: internal/facilities, gen: { go: { <<: *options, out: internal/facilities/db } } }
@@ -45,5 +46,6 @@ sql:
   - { <<: *package, queries: internal/platform/ratelimit, gen: { go: { <<: *options, out: internal/platform/ratelimit/db } } }
   - { <<: *package, queries: internal/profile, gen: { go: { <<: *options, out: internal/profile/db } } }
   - { <<: *package, queries: internal/slots, gen: { go: { <<: *options, out: internal/slots/db } } }
+  - { <<: *package, queries: internal/targeting, gen: { go: { <<: *options, out: internal/targeting/db } } }
   - { <<: *package, queries: internal/units, gen: { go: { <<: *options, out: internal/units/db } } }
   - { <<: *package, queries: internal/votes, gen: { go: { <<: *options, out: internal/votes/db } } }

@@ -249,6 +249,123 @@ paths:
       x-access:
         - resident
         - manager
+  /broadcast-previews:
+    post:
+      operationId: createBroadcastPreview
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BroadcastPreviewInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BroadcastPreview'
+          description: Speech that only the caller can download, for a day.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - broadcasts
+      x-access:
+        - manager
+  /broadcasts:
+    get:
+      operationId: listBroadcasts
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BroadcastPage'
+          description: Newest first. Only managers get those that have not reached the inboxes.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - broadcasts
+      x-access:
+        - resident
+        - guard
+        - manager
+    post:
+      operationId: createBroadcast
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BroadcastInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Broadcast'
+          description: The broadcast, a draft until its task starts at sendAt.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - broadcasts
+      x-access:
+        - manager
+  /broadcasts/{id}:
+    delete:
+      description: Cancels a draft, or withdraws a broadcast with its notifications. Refused while it is synthesising.
+      operationId: deleteBroadcast
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - broadcasts
+      x-access:
+        - manager
+    get:
+      operationId: getBroadcast
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Broadcast'
+          description: The broadcast.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - broadcasts
+      x-access:
+        - resident
+        - guard
+        - manager
+  /broadcasts/{id}/retry:
+    post:
+      description: Resumes a failed broadcast at the step that failed. Nobody is notified twice.
+      operationId: retryBroadcast
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Broadcast'
+          description: The broadcast.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - broadcasts
+      x-access:
+        - manager
   /calendar:
     get:
       operationId: getCalendar
@@ -1089,7 +1206,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/NoticePage'
-          description: Pinned notices first, then newest first. Applicants get public notices only.
+          description: Pinned notices first, then newest first. Applicants get public notices only, and only managers get scheduled ones.
         default:
           $ref: '#/components/responses/Problem'
       tags:
@@ -1196,6 +1313,42 @@ paths:
         - incoming
         - resident
         - guard
+        - manager
+  /notices/{id}/read-counts:
+    get:
+      operationId: getNoticeReadCounts
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NoticeReadCounts'
+          description: Counts of the addressed households. A household has read the notice when any current member has.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - notices
+      x-access:
+        - manager
+  /notices/{id}/unread-households:
+    get:
+      operationId: listNoticeUnreadHouseholds
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NoticeUnreadBuildingList'
+          description: Every addressed household that has not read the notice, by building. The list is whole, for printing.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - notices
+      x-access:
         - manager
   /notifications:
     get:
@@ -2061,6 +2214,13 @@ components:
         - password
         - deleteContent
       type: object
+    AddressedBuildings:
+      description: An empty list is the whole complex.
+      items:
+        maxLength: 20
+        type: string
+      maxItems: 300
+      type: array
     BookingAttendanceInput:
       additionalProperties: false
       properties:
@@ -2098,6 +2258,90 @@ components:
         - sessionId
         - status
       type: object
+    Broadcast:
+      properties:
+        audioUrl:
+          description: Set once the inboxes have the broadcast. With the status failed, it means that only the push failed.
+          type: string
+        buildings:
+          $ref: '#/components/schemas/AddressedBuildings'
+        id:
+          format: uuid
+          type: string
+        sendAt:
+          format: date-time
+          type: string
+        status:
+          $ref: '#/components/schemas/BroadcastStatus'
+        text:
+          type: string
+      required:
+        - id
+        - text
+        - buildings
+        - status
+        - sendAt
+      type: object
+    BroadcastInput:
+      additionalProperties: false
+      properties:
+        buildings:
+          $ref: '#/components/schemas/AddressedBuildings'
+        id:
+          description: Generated by the client. A repeated request returns the first broadcast.
+          format: uuid
+          type: string
+        sendAt:
+          description: A time within the next year. Without it the broadcast is sent at once.
+          format: date-time
+          type: string
+        text:
+          $ref: '#/components/schemas/BroadcastText'
+      required:
+        - id
+        - text
+        - buildings
+      type: object
+    BroadcastPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Broadcast'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    BroadcastPreview:
+      properties:
+        audioUrl:
+          type: string
+      required:
+        - audioUrl
+      type: object
+    BroadcastPreviewInput:
+      additionalProperties: false
+      properties:
+        text:
+          $ref: '#/components/schemas/BroadcastText'
+      required:
+        - text
+      type: object
+    BroadcastStatus:
+      enum:
+        - draft
+        - synthesising
+        - sent
+        - failed
+      type: string
+    BroadcastText:
+      maxLength: 500
+      minLength: 1
+      pattern: \S
+      type: string
     BuildingList:
       properties:
         items:
@@ -2948,14 +3192,20 @@ components:
       type: string
     Notice:
       properties:
+        attachmentUrls:
+          $ref: '#/components/schemas/MediaURLs'
         body:
           type: string
+        buildings:
+          $ref: '#/components/schemas/AddressedBuildings'
         eventDate:
           format: date
           type: string
         id:
           format: uuid
           type: string
+        notify:
+          type: boolean
         pinned:
           type: boolean
         public:
@@ -2963,6 +3213,9 @@ components:
         publishedAt:
           format: date-time
           type: string
+        scheduled:
+          description: The notice waits for publishedAt.
+          type: boolean
         title:
           type: string
       required:
@@ -2971,23 +3224,42 @@ components:
         - body
         - pinned
         - public
+        - buildings
+        - attachmentUrls
+        - notify
+        - scheduled
         - publishedAt
       type: object
     NoticeInput:
       additionalProperties: false
       properties:
+        attachmentUrls:
+          $ref: '#/components/schemas/MediaURLs'
         body:
           maxLength: 10000
           pattern: \S
           type: string
+        buildings:
+          $ref: '#/components/schemas/AddressedBuildings'
         eventDate:
           format: date
           type: string
+        id:
+          description: Makes a repeated create return the first notice. An update ignores it.
+          format: uuid
+          type: string
+        notify:
+          description: Whether publication notifies the audience. True by default.
+          type: boolean
         pinned:
           type: boolean
         public:
-          description: Applicants can read it.
+          description: Applicants can read it, unless it is addressed to chosen buildings.
           type: boolean
+        publishAt:
+          description: A time within the next year. Without it the notice is published at once.
+          format: date-time
+          type: string
         title:
           maxLength: 100
           pattern: \S
@@ -3011,6 +3283,20 @@ components:
         - items
         - nextCursor
       type: object
+    NoticeReadCounts:
+      properties:
+        householdCount:
+          type: integer
+        joinedCount:
+          description: Households with a verified member.
+          type: integer
+        readCount:
+          type: integer
+      required:
+        - householdCount
+        - joinedCount
+        - readCount
+      type: object
     NoticeSummary:
       properties:
         eventDate:
@@ -3024,6 +3310,8 @@ components:
         publishedAt:
           format: date-time
           type: string
+        scheduled:
+          type: boolean
         title:
           type: string
         unread:
@@ -3033,7 +3321,36 @@ components:
         - title
         - pinned
         - unread
+        - scheduled
         - publishedAt
+      type: object
+    NoticeUnreadBuilding:
+      properties:
+        building:
+          type: string
+        joinedNumbers:
+          description: Units with a verified member.
+          items:
+            type: string
+          type: array
+        unjoinedNumbers:
+          description: Units where nobody uses the app.
+          items:
+            type: string
+          type: array
+      required:
+        - building
+        - joinedNumbers
+        - unjoinedNumbers
+      type: object
+    NoticeUnreadBuildingList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/NoticeUnreadBuilding'
+          type: array
+      required:
+        - items
       type: object
     NotificationCategory:
       enum:

@@ -26,13 +26,7 @@ const (
 
 // NewSendTask returns the task that synthesises and delivers broadcasts.
 func (h Handler) NewSendTask() tasks.RowTask {
-	return tasks.RowTask{
-		Name: sendTaskName,
-		ListDue: func(ctx context.Context, now time.Time) ([]uuid.UUID, error) {
-			return db.New(h.Pool).ListDueBroadcasts(ctx, now)
-		},
-		Process: h.sendBroadcast,
-	}
+	return tasks.RowTask{Name: sendTaskName, ListDue: db.New(h.Pool).ListDueBroadcasts, Process: h.sendBroadcast}
 }
 
 // sendBroadcast skips the steps that an earlier run finished. A database error or a shutdown leaves the status

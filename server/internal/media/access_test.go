@@ -136,3 +136,34 @@ func TestCleanupDeletesOnlyOldUnattachedFiles(t *testing.T) {
 	require.NoError(t, err)
 	assert.False(t, isStored)
 }
+
+func TestSharedFileOutlivesItsFirstOwner(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	uploader, firstOwner := server.NewResident("101", "101"), newOwner()
+	url := uploader.UploadPhoto()
+	require.NoError(t, attachFiles(t, server, uploader, firstOwner, url))
+	require.NoError(t, server.Services.RunTransaction(t.Context(), func(tx pgx.Tx) error {
+		managers := principal.Audience{ComplexID: server.ComplexID, Access: []principal.Access{principal.Manager}}
+		return media.Share(t.Context(), tx, newOwner(), []string{url}, managers)
+	}))
+
+	require.NoError(t, attachFiles(t, server, uploader, firstOwner))
+	server.Clock.Advance(25 * time.Hour)
+	server.RunPeriodicTask(media.CleanupTaskName)
+
+	server.NewManager().Get(url).RequireSuccess()
+	uploader.Get(url).RequireNotFound()
+}
+
+func TestAccountDeletionReleasesProfilePhoto(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	user := server.NewResident("101", "101")
+	url := user.UploadPhoto()
+	require.NoError(t, attachFiles(t, server, user, media.Owner{Kind: "profile", ID: user.UserID}, url))
+
+	user.DeleteAccount(false)
+
+	server.NewResident("101", "102").Get(url).RequireNotFound()
+}

@@ -12,6 +12,7 @@ import (
 	"madang/server/internal/backend"
 	"madang/server/internal/media/db"
 	"madang/server/internal/platform/apperror"
+	"madang/server/internal/platform/convert"
 	"madang/server/internal/platform/principal"
 )
 
@@ -25,45 +26,66 @@ type Owner struct {
 // Attach replaces the files of owner with urls, and lets the members of any of audiences read them.
 // Each URL must belong to owner already, or be an unattached upload of the caller in ctx.
 func Attach(ctx context.Context, tx pgx.Tx, owner Owner, urls []string, audiences ...principal.Audience) error {
-	queries := db.New(tx)
-	if err := queries.DetachFiles(ctx, db.DetachFilesParams{OwnerKind: owner.Kind, OwnerID: owner.ID, KeptUrls: urls}); err != nil {
-		return fmt.Errorf("detach files of %s %s: %w", owner.Kind, owner.ID, err)
-	}
-	if len(urls) == 0 {
-		return nil
-	}
-	encodedAudiences, err := json.Marshal(audiences)
-	if err != nil {
-		return fmt.Errorf("encode audiences of %s %s: %w", owner.Kind, owner.ID, err)
-	}
-	attachedURLs, err := queries.AttachFiles(ctx, db.AttachFilesParams{
-		OwnerKind: owner.Kind, OwnerID: owner.ID, Audiences: encodedAudiences, Urls: urls, UploaderID: getUploaderID(ctx),
+	callerID := principal.FromContext(ctx).UserID
+	return replaceFiles(ctx, db.New(tx), owner, urls, audiences, func(file db.LockFilesRow) bool {
+		return !file.Attached && convert.ValueOrZero(file.UploaderID) == callerID
 	})
-	if err != nil {
-		return fmt.Errorf("attach files to %s %s: %w", owner.Kind, owner.ID, err)
-	}
-	for _, url := range urls {
-		if !slices.Contains(attachedURLs, url) {
-			return apperror.New(apperror.KindInvalid, "invalid_attachment", "%q is not an unattached upload of the caller", url)
-		}
-	}
-	return nil
 }
 
-// Detach releases every file of owner for deletion.
+// Share is Attach for files that another item holds. It skips the uploader check, so urls must come from the database.
+// A shared file is readable by the audiences of all its owners, and is kept while it has one.
+func Share(ctx context.Context, tx pgx.Tx, owner Owner, urls []string, audiences ...principal.Audience) error {
+	return replaceFiles(ctx, db.New(tx), owner, urls, audiences, func(db.LockFilesRow) bool { return true })
+}
+
+// Detach releases every file of owner.
 func Detach(ctx context.Context, tx pgx.Tx, owner Owner) error {
 	return Attach(ctx, tx, owner, nil)
 }
 
 // DetachProfilePhoto is the account deletion hook.
 func DetachProfilePhoto(ctx context.Context, tx pgx.Tx, account backend.DeletedAccount) error {
-	return db.New(tx).DetachUserFiles(ctx, account.UserID)
-}
-
-// getUploaderID returns nil in a task, which can therefore attach only files that have no uploader.
-func getUploaderID(ctx context.Context) *uuid.UUID {
-	if userID := principal.FromContext(ctx).UserID; userID != uuid.Nil {
-		return &userID
+	kinds, err := db.New(tx).ListOwnerKinds(ctx, account.UserID)
+	if err != nil {
+		return fmt.Errorf("list attachments of user %s: %w", account.UserID, err)
+	}
+	for _, kind := range kinds {
+		if err := Detach(ctx, tx, Owner{Kind: kind, ID: account.UserID}); err != nil {
+			return err
+		}
 	}
 	return nil
+}
+
+// replaceFiles asks canAdd about each file that owner does not hold yet.
+func replaceFiles(ctx context.Context, queries *db.Queries, owner Owner, urls []string, audiences []principal.Audience, canAdd func(db.LockFilesRow) bool) error {
+	previousURLs, err := queries.DeleteAttachments(ctx, db.DeleteAttachmentsParams{OwnerID: owner.ID, OwnerKind: owner.Kind})
+	if err != nil {
+		return fmt.Errorf("delete attachments of %v: %w", owner, err)
+	}
+	affectedURLs := slices.Concat(previousURLs, urls)
+	if len(affectedURLs) == 0 {
+		return nil
+	}
+	files, err := queries.LockFiles(ctx, affectedURLs)
+	if err != nil {
+		return fmt.Errorf("lock files of %v: %w", owner, err)
+	}
+	for _, url := range urls {
+		isAddable := slices.ContainsFunc(files, func(file db.LockFilesRow) bool { return file.URL == url && canAdd(file) })
+		if !isAddable && !slices.Contains(previousURLs, url) {
+			return apperror.New(apperror.KindInvalid, "invalid_attachment", "%q is not an unattached upload of the caller", url)
+		}
+	}
+	encodedAudiences, err := json.Marshal(audiences)
+	if err != nil {
+		return fmt.Errorf("encode audiences of %v: %w", owner, err)
+	}
+	err = queries.CreateAttachments(ctx, db.CreateAttachmentsParams{
+		OwnerID: owner.ID, OwnerKind: owner.Kind, Urls: slices.Compact(slices.Sorted(slices.Values(urls))), Audiences: encodedAudiences,
+	})
+	if err != nil {
+		return fmt.Errorf("create attachments of %v: %w", owner, err)
+	}
+	return queries.RefreshAttachedFlags(ctx, affectedURLs)
 }

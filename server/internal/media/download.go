@@ -16,22 +16,13 @@ import (
 	"madang/server/internal/media/db"
 	"madang/server/internal/platform/apperror"
 	"madang/server/internal/platform/convert"
-	"madang/server/internal/platform/postgres"
 	"madang/server/internal/platform/principal"
 )
 
 // DownloadMedia serves a file, or a range of it, to a caller who may read its owner.
 func (h Handler) DownloadMedia(ctx context.Context, request api.DownloadMediaRequestObject) (api.DownloadMediaResponseObject, error) {
-	file, err := db.New(h.Pool).GetFile(ctx, request.ID)
-	if err != nil {
-		return nil, postgres.WrapLookupError(err, "media file", request.ID)
-	}
-	var audiences []principal.Audience
-	if err := json.Unmarshal(file.Audiences, &audiences); err != nil {
-		return nil, fmt.Errorf("decode audiences of media file %s: %w", request.ID, err)
-	}
-	if !canReadFile(principal.FromContext(ctx), file, audiences) {
-		return nil, apperror.NotFound("media file", request.ID)
+	if err := h.checkReadAccess(ctx, request.ID); err != nil {
+		return nil, err
 	}
 	key := request.ID
 	if convert.ValueOrZero(request.Params.Thumbnail) {
@@ -48,15 +39,33 @@ func (h Handler) DownloadMedia(ctx context.Context, request api.DownloadMediaReq
 	return fileResponse{reader: reader, extension: path.Ext(key), byteRange: convert.ValueOrZero(request.Params.Range)}, nil
 }
 
-func canReadFile(caller principal.Principal, file db.GetFileRow, audiences []principal.Audience) bool {
-	if file.OwnerID == nil {
-		return convert.ValueOrZero(file.UploaderID) == caller.UserID
+func (h Handler) checkReadAccess(ctx context.Context, name string) error {
+	grants, err := db.New(h.Pool).ListGrants(ctx, name)
+	if err != nil {
+		return fmt.Errorf("query media file %s: %w", name, err)
 	}
-	if file.OwnerComplexID != nil {
-		audiences = []principal.Audience{{ComplexID: *file.OwnerComplexID}}
+	for _, grant := range grants {
+		if isGranted, err := grantsAccess(grant, principal.FromContext(ctx)); isGranted || err != nil {
+			return err
+		}
 	}
-	return *file.OwnerID == caller.UserID ||
-		slices.ContainsFunc(audiences, func(audience principal.Audience) bool { return audience.Includes(caller) })
+	return apperror.NotFound("media file", name)
+}
+
+func grantsAccess(grant db.ListGrantsRow, caller principal.Principal) (bool, error) {
+	switch {
+	case grant.OwnerID == nil:
+		return convert.ValueOrZero(grant.UploaderID) == caller.UserID, nil
+	case *grant.OwnerID == caller.UserID:
+		return true, nil
+	case grant.OwnerComplexID != nil:
+		return principal.Audience{ComplexID: *grant.OwnerComplexID}.Includes(caller), nil
+	}
+	var audiences []principal.Audience
+	if err := json.Unmarshal(grant.Audiences, &audiences); err != nil {
+		return false, fmt.Errorf("decode audiences of owner %s: %w", grant.OwnerID, err)
+	}
+	return slices.ContainsFunc(audiences, func(audience principal.Audience) bool { return audience.Includes(caller) }), nil
 }
 
 type fileResponse struct {

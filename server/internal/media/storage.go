@@ -14,6 +14,7 @@ import (
 
 	"madang/server/internal/backend"
 	"madang/server/internal/media/db"
+	"madang/server/internal/platform/principal"
 )
 
 const (
@@ -58,8 +59,12 @@ func (h Handler) DeleteUnattachedFiles(ctx context.Context) error {
 func (h Handler) storeFile(ctx context.Context, file newFile) (string, error) {
 	name := uuid.NewString() + file.extension
 	url := "/media/" + name + file.urlQuery
-	err := db.New(h.Pool).CreateFile(ctx, db.CreateFileParams{Name: name, URL: url, UploaderID: getUploaderID(ctx), Now: h.Clock.Now()})
-	if err != nil {
+	params := db.CreateFileParams{Name: name, URL: url, Now: h.Clock.Now()}
+	// A task has no caller, so its files have no uploader, and only a task can attach them.
+	if userID := principal.FromContext(ctx).UserID; userID != uuid.Nil {
+		params.UploaderID = &userID
+	}
+	if err := db.New(h.Pool).CreateFile(ctx, params); err != nil {
 		return "", fmt.Errorf("create media file %s: %w", name, err)
 	}
 	if file.thumbnail != nil {

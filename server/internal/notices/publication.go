@@ -3,7 +3,6 @@ package notices
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -19,13 +18,7 @@ import (
 
 // NewPublicationTask returns the task that publishes scheduled notices.
 func (h Handler) NewPublicationTask() tasks.RowTask {
-	return tasks.RowTask{
-		Name: "notice:publish",
-		ListDue: func(ctx context.Context, now time.Time) ([]uuid.UUID, error) {
-			return db.New(h.Pool).ListDueNotices(ctx, now)
-		},
-		Process: h.publishDueNotice,
-	}
+	return tasks.RowTask{Name: "notice:publish", ListDue: db.New(h.Pool).ListDueNotices, Process: h.publishDueNotice}
 }
 
 func (h Handler) publishDueNotice(ctx context.Context, id uuid.UUID) error {
