@@ -10,6 +10,7 @@ export async function createApplicant(building, number, nickname?) {
     number,
     name: '홍길동',
     phone: '010-0000-0000',
+    relation: 'owner',
   });
   return user;
 }

@@ -47,6 +47,16 @@ paths:
       x-access: [manager]
       parameters: [$ref: '#/components/parameters/ID']
       responses: { '204': { description: The membership has ended. } }
+  /households/{id}/move-in-date:
+    put:
+      operationId: changeMoveInDate
+      description: Corrects the date of a current household, or reschedules an incoming one.
+      x-access: [manager]
+      parameters: [$ref: '#/components/parameters/ID']
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/MoveInDateInput' } } }
+      responses: { '204': { description: The date is changed. } }
 components:
   schemas:
     MoveOutInput:
@@ -64,3 +74,9 @@ components:
       properties:
         building: { type: string, maxLength: 20 }
         number: { type: string, maxLength: 20 }
+    MoveInDateInput:
+      type: object
+      additionalProperties: false
+      required: [date]
+      properties:
+        date: { type: string, format: date }

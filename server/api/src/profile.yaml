@@ -17,6 +17,18 @@ paths:
         '200':
           description: The updated profile.
           content: { application/json: { schema: { $ref: '#/components/schemas/Profile' } } }
+  /me/photo:
+    put:
+      operationId: setProfilePhoto
+      x-access: [user]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ProfilePhotoInput' } } }
+      responses: { '204': { description: The photo is replaced. } }
+    delete:
+      operationId: removeProfilePhoto
+      x-access: [user]
+      responses: { '204': { description: The profile has no photo. } }
 components:
   schemas:
     Access: { type: string, enum: [user, applicant, incoming, resident, guard, manager] }
@@ -27,6 +39,7 @@ components:
         id: { type: string, format: uuid }
         email: { type: string }
         nickname: { type: string }
+        photoUrl: { type: string }
         access: { $ref: '#/components/schemas/Access' }
         membership: { $ref: '#/components/schemas/ProfileMembership' }
     ProfileMembership:
@@ -39,6 +52,8 @@ components:
         complex: { $ref: '#/components/schemas/Complex' }
         unit: { $ref: '#/components/schemas/UnitAddress' }
         floor: { type: integer }
+        startsAt: { type: string, format: date-time }
+        endsAt: { type: string, format: date-time }
         rejectionReason: { type: string }
         createdAt: { type: string, format: date-time }
     ProfileInput:
@@ -46,3 +61,9 @@ components:
       additionalProperties: false
       properties:
         nickname: { $ref: '#/components/schemas/Nickname' }
+    ProfilePhotoInput:
+      type: object
+      additionalProperties: false
+      required: [url]
+      properties:
+        url: { type: string, description: The url of an uploaded photo., pattern: '^/media/[0-9a-f-]{36}\.jpg$' }

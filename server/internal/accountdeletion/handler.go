@@ -17,7 +17,10 @@ import (
 )
 
 // Handler implements the account deletion operations.
-type Handler struct{ backend.Services }
+type Handler struct {
+	backend.Services
+	Accounts auth.Handler
+}
 
 // DeleteAccount deletes the caller's account after checking the password.
 func (h Handler) DeleteAccount(ctx context.Context, request api.DeleteAccountRequestObject) (api.DeleteAccountResponseObject, error) {

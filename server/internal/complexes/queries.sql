@@ -15,3 +15,13 @@ SELECT building FROM units
 WHERE complex_id = @complex_id AND active
 GROUP BY building
 ORDER BY get_sort_key(building);
+
+-- name: GetSettings :one
+SELECT office_phone, office_opens_at, office_closes_at, office_weekdays, bank_name, bank_account_number, bank_account_holder
+FROM complexes WHERE id = @id;
+
+-- name: UpdateSettings :exec
+UPDATE complexes
+SET office_phone = @office_phone, office_opens_at = @office_opens_at, office_closes_at = @office_closes_at, office_weekdays = @office_weekdays,
+    bank_name = @bank_name, bank_account_number = @bank_account_number, bank_account_holder = @bank_account_holder
+WHERE id = @id;

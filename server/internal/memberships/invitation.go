@@ -7,58 +7,76 @@ import (
 	"strings"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"golang.org/x/text/unicode/norm"
 
 	"madang/server/internal/api"
+	"madang/server/internal/audit"
 	"madang/server/internal/memberships/db"
 	"madang/server/internal/platform/apperror"
 	"madang/server/internal/platform/postgres"
 	"madang/server/internal/platform/principal"
-	"madang/server/internal/platform/ratelimit"
 	"madang/server/internal/platform/secret"
+	"madang/server/internal/platform/unitname"
 )
 
-const staffInvitationLifetime = 7 * 24 * time.Hour
+const householdInvitationLifetime = 30 * 24 * time.Hour
 
-var (
-	redemptionLimit = ratelimit.Rule{Name: "invitation_redemption", Limit: 10, Window: time.Hour}
-	// Base32 has no 0, 1 or 8, so those are read as the letters that they resemble.
-	codeReplacer = strings.NewReplacer("-", "", " ", "", "0", "O", "1", "I", "8", "B")
-)
+// Base32 has no 0, 1 or 8, so those are read as the letters that they resemble.
+var codeReplacer = strings.NewReplacer("-", "", " ", "", "0", "O", "1", "I", "8", "B")
 
-// InviteStaff returns a one-time code of 60 random bits for role, "manager" or "guard". Only its hash is stored.
-func InviteStaff(ctx context.Context, tx pgx.Tx, now time.Time, complexID uuid.UUID, role string) (string, error) {
-	characters := rand.Text()
-	code := characters[0:4] + "-" + characters[4:8] + "-" + characters[8:12]
-	err := db.New(tx).CreateInvitation(ctx, db.CreateInvitationParams{
-		ComplexID: complexID, CodeHash: hashCode(code), Role: role, ExpiresAt: now.Add(staffInvitationLifetime), Now: now,
+// InviteBuilding issues one code for each selected household of a building.
+func (h Handler) InviteBuilding(ctx context.Context, request api.InviteBuildingRequestObject) (api.InviteBuildingResponseObject, error) {
+	building, err := unitname.ParseBuilding(request.Body.Building)
+	if err != nil {
+		return nil, apperror.Invalid("building", "invalid_building", "%v", err)
+	}
+	households, err := db.New(h.Pool).ListInvitableHouseholds(ctx, db.ListInvitableHouseholdsParams{
+		ComplexID: principal.FromContext(ctx).ComplexID, Building: building, IncludesRegistered: request.Body.IncludesRegistered,
 	})
 	if err != nil {
-		return "", fmt.Errorf("create %s invitation for complex %s: %w", role, complexID, err)
+		return nil, fmt.Errorf("list households of building %s: %w", building, err)
 	}
-	return code, nil
+	if len(households) == 0 {
+		return nil, apperror.Invalid("building", "no_households_to_invite", "building %s has no household to invite", building)
+	}
+	batch, err := h.issueHouseholdCodes(ctx, households, fmt.Sprintf("%s동 (%d)", building, len(households)))
+	return api.InviteBuilding201JSONResponse(batch), err
 }
 
-// RedeemInvitation verifies the caller at once, replacing an open request.
-func (h Handler) RedeemInvitation(ctx context.Context, request api.RedeemInvitationRequestObject) (api.RedeemInvitationResponseObject, error) {
-	caller, input, now := principal.FromContext(ctx), request.Body, h.Clock.Now()
-	if err := h.Limiter.Consume(ctx, redemptionLimit, caller.UserID.String()); err != nil {
-		return nil, err
+// InviteHousehold issues a code for one current or incoming household.
+func (h Handler) InviteHousehold(ctx context.Context, request api.InviteHouseholdRequestObject) (api.InviteHouseholdResponseObject, error) {
+	row, err := db.New(h.Pool).GetInvitableHousehold(ctx, db.GetInvitableHouseholdParams{ComplexID: principal.FromContext(ctx).ComplexID, ID: request.ID})
+	if err != nil {
+		return nil, postgres.WrapLookupError(err, "household", request.ID)
 	}
-	return api.RedeemInvitation204Response{}, h.RunTransaction(ctx, func(tx pgx.Tx) error {
-		invitation, err := db.New(tx).ConsumeInvitation(ctx, db.ConsumeInvitationParams{CodeHash: hashCode(input.Code), Now: now})
-		if postgres.IsNoRows(err) {
-			return apperror.Invalid("code", "invalid_invitation", "code is unknown, used or expired")
+	batch, err := h.issueHouseholdCodes(ctx, []db.ListInvitableHouseholdsRow{db.ListInvitableHouseholdsRow(row)}, unitname.FormatAddress(row.Building, row.Number))
+	return api.InviteHousehold201JSONResponse(batch), err
+}
+
+func (h Handler) issueHouseholdCodes(ctx context.Context, households []db.ListInvitableHouseholdsRow, auditSubject string) (api.HouseholdInvitationBatch, error) {
+	now := h.Clock.Now()
+	batch := api.HouseholdInvitationBatch{ExpiresAt: now.Add(householdInvitationLifetime)}
+	params := db.ReplaceHouseholdInvitationsParams{ComplexID: principal.FromContext(ctx).ComplexID, ExpiresAt: batch.ExpiresAt, Now: now}
+	for _, household := range households {
+		code := generateCode()
+		batch.Items = append(batch.Items, api.HouseholdInvitation{Code: code, Unit: api.UnitAddress{Building: household.Building, Number: household.Number}})
+		params.HouseholdIds, params.CodeHashes = append(params.HouseholdIds, household.ID), append(params.CodeHashes, hashCode(code))
+	}
+	return batch, h.RunTransaction(ctx, func(tx pgx.Tx) error {
+		if err := db.New(tx).ReplaceHouseholdInvitations(ctx, params); err != nil {
+			return fmt.Errorf("store invitations for %s: %w", auditSubject, err)
 		}
-		if err != nil {
-			return fmt.Errorf("consume invitation: %w", err)
-		}
-		return h.createMembership(ctx, tx, []string{"pending", "rejected"}, db.CreateMembershipParams{
-			ComplexID: invitation.ComplexID, UserID: caller.UserID, Role: invitation.Role, Status: "verified",
-			Name: strings.TrimSpace(input.Name), Phone: input.Phone, Now: now,
-		})
+		return audit.Record(ctx, tx, now, "households_invited", auditSubject)
 	})
 }
 
-func hashCode(code string) []byte { return secret.Hash(codeReplacer.Replace(strings.ToUpper(code))) }
+// generateCode returns 60 random bits. Only the hash of a code is stored.
+func generateCode() string {
+	characters := rand.Text()
+	return characters[0:4] + "-" + characters[4:8] + "-" + characters[8:12]
+}
+
+func hashCode(code string) []byte {
+	return secret.Hash(codeReplacer.Replace(strings.ToUpper(strings.TrimSpace(norm.NFKC.String(code)))))
+}

@@ -2,27 +2,42 @@
 package memberships
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"strings"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"madang/server/internal/api"
 	"madang/server/internal/backend"
 	"madang/server/internal/memberships/db"
 	"madang/server/internal/platform/apperror"
+	"madang/server/internal/platform/convert"
 	"madang/server/internal/platform/postgres"
 	"madang/server/internal/platform/principal"
 	"madang/server/internal/platform/ratelimit"
 	"madang/server/internal/units"
 )
 
+const rejectionRetentionDays = 30
+
 var requestLimit = ratelimit.Rule{Name: "membership_request", Limit: 20, Window: time.Hour}
 
+// MoveOuts is the part of package moveout that joining needs.
+type MoveOuts interface {
+	SettleUser(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error
+	SettleUnit(ctx context.Context, tx pgx.Tx, unitID uuid.UUID) error
+	ScheduleMoveIn(ctx context.Context, tx pgx.Tx, unitID uuid.UUID, date time.Time) error
+}
+
 // Handler implements the membership operations.
-type Handler struct{ backend.Services }
+type Handler struct {
+	backend.Services
+	MoveOuts MoveOuts
+}
 
 // RequestMembership creates a pending membership, replacing a rejected one.
 func (h Handler) RequestMembership(ctx context.Context, request api.RequestMembershipRequestObject) (api.RequestMembershipResponseObject, error) {
@@ -34,37 +49,74 @@ func (h Handler) RequestMembership(ctx context.Context, request api.RequestMembe
 	if err != nil {
 		return nil, err
 	}
+	params := db.CreateMembershipParams{
+		ComplexID: input.ComplexID, UserID: caller.UserID, Role: "resident", Status: "pending", UnitID: &unit.ID,
+		Name: strings.TrimSpace(input.Name), Phone: input.Phone, DeclaredRelation: getDeclaredRelation(input.Relation), Now: h.Clock.Now(),
+	}
+	if input.MoveInMonth != nil {
+		// The caller has no complex yet. No time zone is a whole day ahead of UTC.
+		date, err := units.ParseMoveInMonth("moveInMonth", *input.MoveInMonth, params.Now.AddDate(0, 0, 1))
+		if err != nil {
+			return nil, err
+		}
+		params.DeclaredMoveInDate = &date
+	}
 	return api.RequestMembership204Response{}, h.RunTransaction(ctx, func(tx pgx.Tx) error {
-		return h.createMembership(ctx, tx, []string{"rejected"}, db.CreateMembershipParams{
-			ComplexID: input.ComplexID, UserID: caller.UserID, Role: "resident", Status: "pending",
-			UnitID: &unit.ID, Name: strings.TrimSpace(input.Name), Phone: input.Phone, Now: h.Clock.Now(),
-		})
+		_, err := h.createMembership(ctx, tx, []string{"rejected"}, params)
+		return err
 	})
 }
 
 // CancelMembershipRequest deletes the caller's pending or rejected request.
 func (h Handler) CancelMembershipRequest(ctx context.Context, _ api.CancelMembershipRequestRequestObject) (api.CancelMembershipRequestResponseObject, error) {
-	rowCount, err := db.New(h.Pool).DeleteRequest(ctx, db.DeleteRequestParams{
-		UserID: principal.FromContext(ctx).UserID, Statuses: []string{"pending", "rejected"},
+	userID := principal.FromContext(ctx).UserID
+	return api.CancelMembershipRequest204Response{}, h.RunTransaction(ctx, func(tx pgx.Tx) error {
+		isDeleted, err := h.deleteRequest(ctx, tx, userID, []string{"pending", "rejected"})
+		if err == nil && !isDeleted {
+			return apperror.Conflict("already_decided", "the request was approved before the cancellation")
+		}
+		return err
 	})
-	if err == nil && rowCount == 0 {
-		return nil, apperror.Conflict("already_decided", "the request was approved before the cancellation")
-	}
-	h.Live.Revalidate(principal.FromContext(ctx).UserID)
-	return api.CancelMembershipRequest204Response{}, err
 }
 
-// createMembership first deletes the user's request if it has one of replacedStatuses.
-func (h Handler) createMembership(ctx context.Context, tx pgx.Tx, replacedStatuses []string, params db.CreateMembershipParams) error {
-	h.RunAfterCommit(tx, func() { h.Live.Revalidate(params.UserID) })
-	h.PublishAfterCommit(tx, principal.Audience{ComplexID: params.ComplexID, Access: []principal.Access{principal.Manager}}, "members")
-	queries := db.New(tx)
-	if _, err := queries.DeleteRequest(ctx, db.DeleteRequestParams{UserID: params.UserID, Statuses: replacedStatuses}); err != nil {
-		return fmt.Errorf("delete previous request: %w", err)
+// DeleteExpired is the retention hook for rejected requests and expired invitations.
+func DeleteExpired(ctx context.Context, tx pgx.Tx, now time.Time) error {
+	return db.New(tx).DeleteExpired(ctx, db.DeleteExpiredParams{Now: now, RejectionCutoff: now.AddDate(0, 0, -rejectionRetentionDays)})
+}
+
+// createMembership first clears a membership whose end has passed, and a request that has one of replacedStatuses.
+func (h Handler) createMembership(ctx context.Context, tx pgx.Tx, replacedStatuses []string, params db.CreateMembershipParams) (uuid.UUID, error) {
+	if err := h.MoveOuts.SettleUser(ctx, tx, params.UserID); err != nil {
+		return uuid.Nil, err
 	}
-	err := queries.CreateMembership(ctx, params)
+	if _, err := h.deleteRequest(ctx, tx, params.UserID, replacedStatuses); err != nil {
+		return uuid.Nil, err
+	}
+	h.publishMemberChange(tx, params.ComplexID)
+	id, err := db.New(tx).CreateMembership(ctx, params)
 	if postgres.IsViolation(err, "memberships_one_per_user") {
-		return apperror.Conflict("membership_exists", "user %s already has a current membership", params.UserID)
+		return uuid.Nil, apperror.Conflict("membership_exists", "user %s already has a current membership", params.UserID)
 	}
-	return err
+	return id, err
+}
+
+func (h Handler) deleteRequest(ctx context.Context, tx pgx.Tx, userID uuid.UUID, statuses []string) (bool, error) {
+	h.RunAfterCommit(tx, func() { h.Live.Revalidate(userID) })
+	complexIDs, err := db.New(tx).DeleteRequest(ctx, db.DeleteRequestParams{UserID: userID, Statuses: statuses})
+	if err != nil {
+		return false, fmt.Errorf("delete request of user %s: %w", userID, err)
+	}
+	for _, complexID := range complexIDs {
+		h.publishMemberChange(tx, complexID)
+	}
+	return len(complexIDs) > 0, nil
+}
+
+func (h Handler) publishMemberChange(tx pgx.Tx, complexID uuid.UUID) {
+	h.PublishAfterCommit(tx, principal.Audience{ComplexID: complexID, Access: []principal.Access{principal.Manager}}, "members")
+}
+
+// getDeclaredRelation defaults to the relation with the fewest rights.
+func getDeclaredRelation(relation *api.MemberRelation) string {
+	return string(cmp.Or(convert.ValueOrZero(relation), api.MemberRelationFamily))
 }

@@ -56,19 +56,6 @@ func (h Handler) CancelHouseholdMoveOut(ctx context.Context, request api.CancelH
 	})
 }
 
-// VacateUnit makes the current household leave no later than the move-in date of the unit's incoming household.
-func (h Handler) VacateUnit(ctx context.Context, tx pgx.Tx, unitID uuid.UUID) error {
-	unit, err := h.lockAndSettleUnit(ctx, tx, unitID)
-	if err != nil {
-		return err
-	}
-	households, err := db.New(tx).GetUnitHouseholds(ctx, unitID)
-	if err != nil {
-		return fmt.Errorf("query households of unit %s: %w", unitID, err)
-	}
-	return h.changeMoveOutDate(ctx, tx, unit, getEarlierDate(households.MoveOutDate, households.IncomingDate))
-}
-
 // changeMoveOutDate sets the move-out date of the current household, or removes it when date is nil.
 func (h Handler) changeMoveOutDate(ctx context.Context, tx pgx.Tx, unit lockedUnit, date *time.Time) error {
 	queries := db.New(tx)

@@ -22,7 +22,8 @@ SELECT unit_id FROM memberships WHERE status = 'verified' AND ends_at <= @now::t
 SELECT id, unit_id, status, move_in_date, move_out_date FROM households WHERE complex_id = @complex_id AND id = @id AND status <> 'ended';
 
 -- name: GetUnitHouseholds :one
-SELECT occupant.id AS current_id, occupant.move_out_date, incoming.id AS incoming_id, incoming.move_in_date AS incoming_date
+SELECT occupant.id AS current_id, occupant.move_in_date, occupant.move_out_date,
+    incoming.id AS incoming_id, incoming.move_in_date AS incoming_date
 FROM households occupant
 LEFT JOIN households incoming ON incoming.unit_id = occupant.unit_id AND incoming.status = 'incoming'
 WHERE occupant.unit_id = @unit_id AND occupant.status = 'current';
@@ -35,6 +36,13 @@ UPDATE households SET status = 'ended', move_out_date = @move_out_date::date WHE
 INSERT INTO households (complex_id, unit_id, move_in_date, move_out_date)
 VALUES (@complex_id, @unit_id, @move_in_date::date, @move_out_date)
 RETURNING id;
+
+-- name: CreateIncomingHousehold :exec
+INSERT INTO households (complex_id, unit_id, status, move_in_date) VALUES (@complex_id, @unit_id, 'incoming', @move_in_date::date);
+
+-- name: SetMoveInDate :exec
+WITH rescheduled AS (UPDATE memberships SET starts_at = @starts_at WHERE household_id = @id::uuid AND status = 'verified')
+UPDATE households SET move_in_date = @move_in_date::date WHERE households.id = @id::uuid;
 
 -- name: PromoteHousehold :many
 WITH promoted AS (UPDATE households SET status = 'current' WHERE households.id = @id::uuid)

@@ -167,5 +167,9 @@ func (h Handler) endMemberships(ctx context.Context, tx pgx.Tx, ids []uuid.UUID)
 
 func (h Handler) publishMemberChange(tx pgx.Tx, complexID, householdID uuid.UUID) {
 	h.PublishAfterCommit(tx, principal.Audience{ComplexID: complexID, Access: []principal.Access{principal.Manager}}, "members")
-	h.PublishAfterCommit(tx, principal.Audience{ComplexID: complexID, HouseholdIDs: []uuid.UUID{householdID}}, "household")
+	if householdID != uuid.Nil {
+		household := principal.Audience{ComplexID: complexID, HouseholdIDs: []uuid.UUID{householdID}}
+		h.PublishAfterCommit(tx, household, "household")
+		h.PublishAfterCommit(tx, household, "profile")
+	}
 }

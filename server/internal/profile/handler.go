@@ -41,7 +41,7 @@ func (h Handler) loadProfile(ctx context.Context) (api.Profile, error) {
 	if err != nil {
 		return api.Profile{}, postgres.WrapLookupError(err, "user", caller.UserID)
 	}
-	profile := api.Profile{ID: caller.UserID, Email: user.Email, Nickname: user.Nickname, Access: api.Access(caller.Access)}
+	profile := api.Profile{ID: caller.UserID, Email: user.Email, Nickname: user.Nickname, PhotoURL: user.PhotoURL, Access: api.Access(caller.Access)}
 	if caller.Access == principal.User {
 		return profile, nil
 	}
@@ -51,7 +51,7 @@ func (h Handler) loadProfile(ctx context.Context) (api.Profile, error) {
 	}
 	profile.Membership = &api.ProfileMembership{
 		ID: caller.MembershipID, Status: api.MembershipStatus(row.Status), Name: row.Name,
-		Floor: row.Floor, RejectionReason: row.RejectionReason, CreatedAt: row.CreatedAt,
+		Floor: row.Floor, RejectionReason: row.RejectionReason, StartsAt: row.StartsAt, EndsAt: row.EndsAt, CreatedAt: row.CreatedAt,
 		Complex: api.Complex{
 			ID: caller.ComplexID, Name: row.ComplexName, Address: row.Address,
 			Latitude: row.Latitude, Longitude: row.Longitude, Timezone: row.Timezone,

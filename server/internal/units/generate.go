@@ -38,6 +38,10 @@ func Generate(ctx context.Context, tx pgx.Tx, complexID uuid.UUID, grid Grid) (i
 		}
 		buildings[index] = building
 	}
+	// The lock orders this with imports, which choose the ids of the units that they find missing.
+	if err := db.New(tx).LockComplex(ctx, complexID); err != nil {
+		return 0, fmt.Errorf("lock complex %s: %w", complexID, err)
+	}
 	createdCount, err := db.New(tx).CreateUnits(ctx, db.CreateUnitsParams{
 		ComplexID: complexID, Buildings: buildings, FloorCount: grid.FloorCount, LineCount: grid.LineCount,
 	})

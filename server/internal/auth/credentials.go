@@ -1,0 +1,30 @@
+package auth
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"madang/server/internal/auth/db"
+	"madang/server/internal/platform/apperror"
+	"madang/server/internal/platform/postgres"
+)
+
+// VerifyCredentials returns the account's id under the login rate limits. It answers an unknown email and a wrong password alike.
+func (h Handler) VerifyCredentials(ctx context.Context, email, password string) (uuid.UUID, error) {
+	email = normalizeEmail(email)
+	if err := h.consumeLimits(ctx, loginLimit, email); err != nil {
+		return uuid.Nil, err
+	}
+	user, err := db.New(h.Pool).GetUserByEmail(ctx, email)
+	if postgres.IsNoRows(err) {
+		user.PasswordHash = h.decoyHash
+	} else if err != nil {
+		return uuid.Nil, fmt.Errorf("query user by email: %w", err)
+	}
+	if !matchesPassword(user.PasswordHash, password) {
+		return uuid.Nil, apperror.New(apperror.KindUnauthenticated, "invalid_credentials", "email or password is incorrect")
+	}
+	return user.ID, h.Limiter.Reset(ctx, loginLimit, email)
+}
