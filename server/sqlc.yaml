@@ -46,6 +46,7 @@ sql:
   - { <<: *package, queries: internal/platform/ratelimit, gen: { go: { <<: *options, out: internal/platform/ratelimit/db } } }
   - { <<: *package, queries: internal/profile, gen: { go: { <<: *options, out: internal/profile/db } } }
   - { <<: *package, queries: internal/slots, gen: { go: { <<: *options, out: internal/slots/db } } }
+  - { <<: *package, queries: internal/support, gen: { go: { <<: *options, out: internal/support/db } } }
   - { <<: *package, queries: internal/targeting, gen: { go: { <<: *options, out: internal/targeting/db } } }
   - { <<: *package, queries: internal/units, gen: { go: { <<: *options, out: internal/units/db } } }
   - { <<: *package, queries: internal/votes, gen: { go: { <<: *options, out: internal/votes/db } } }

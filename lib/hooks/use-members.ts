@@ -10,10 +10,10 @@ import {
   approveMember,
   cancelMembershipRequest,
   listMembers,
-  redeemInvitation,
   rejectMember,
   requestMembership,
 } from '@/lib/api/generated/memberships';
+import { redeemInvitation } from '@/lib/api/generated/invitations';
 import { invalidateTopics } from '@/lib/api/query-client';
 
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
@@ -43,7 +43,11 @@ export function useMembers(status: MembershipStatus, search: string): PagedQuery
 
 export function useApproveMember(): ApiMutation<void, string> {
   const { t } = useTranslation();
-  return useApiMutation({ mutationFn: approveMember, invalidates: ['members'], successMessage: t('members.approved') });
+  return useApiMutation({
+    mutationFn: (id: string) => approveMember(id, {}),
+    invalidates: ['members'],
+    successMessage: t('members.approved'),
+  });
 }
 
 export function useRejectMember(id: string): ApiMutation<void, string> {

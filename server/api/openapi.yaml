@@ -50,6 +50,33 @@ paths:
         - doors
       x-access:
         - manager
+  /audit-entries:
+    get:
+      description: The search matches the staff member's name and the subject.
+      operationId: listAuditEntries
+      parameters:
+        - description: Comma-separated actions that also match the search.
+          in: query
+          name: actions
+          schema:
+            maxLength: 8000
+            type: string
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuditEntryPage'
+          description: Staff changes, newest first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - audit
+      x-access:
+        - manager
   /auth/login:
     post:
       operationId: logIn
@@ -366,6 +393,29 @@ paths:
         - broadcasts
       x-access:
         - manager
+  /building-invitations:
+    post:
+      description: Replaces the unused code of each selected household.
+      operationId: inviteBuilding
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BuildingInvitationInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HouseholdInvitationBatch'
+          description: The codes, which cannot be read again.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - invitations
+      x-access:
+        - manager
   /calendar:
     get:
       operationId: getCalendar
@@ -391,6 +441,43 @@ paths:
         - incoming
         - resident
         - guard
+        - manager
+  /complex-settings:
+    get:
+      operationId: getComplexSettings
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ComplexSettings'
+          description: The settings. The bank account is empty for applicants.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - complexes
+      x-access:
+        - applicant
+        - incoming
+        - resident
+        - guard
+        - manager
+    put:
+      operationId: updateComplexSettings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ComplexSettings'
+        required: true
+      responses:
+        "204":
+          description: The settings are saved.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - complexes
+      x-access:
         - manager
   /complexes:
     get:
@@ -786,6 +873,45 @@ paths:
         - homedevices
       x-access:
         - resident
+  /households/{id}/invitation:
+    post:
+      operationId: inviteHousehold
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HouseholdInvitationBatch'
+          description: The code, which replaces the household's unused one.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - invitations
+      x-access:
+        - manager
+  /households/{id}/move-in-date:
+    put:
+      description: Corrects the date of a current household, or reschedules an incoming one.
+      operationId: changeMoveInDate
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MoveInDateInput'
+        required: true
+      responses:
+        "204":
+          description: The date is changed.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - moveout
+      x-access:
+        - manager
   /households/{id}/move-out:
     delete:
       operationId: cancelHouseholdMoveOut
@@ -839,6 +965,105 @@ paths:
         - moveout
       x-access:
         - manager
+  /legal/account-deletion:
+    get:
+      operationId: getAccountDeletionPage
+      parameters:
+        - in: query
+          name: language
+          schema:
+            $ref: '#/components/schemas/LegalLanguage'
+      responses:
+        "200":
+          content:
+            text/html:
+              schema:
+                type: string
+          description: The form that deletes an account without the app.
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      tags:
+        - accountdeletion
+      x-access:
+        - public
+    post:
+      operationId: submitAccountDeletionForm
+      parameters:
+        - in: query
+          name: language
+          schema:
+            $ref: '#/components/schemas/LegalLanguage'
+      requestBody:
+        content:
+          application/x-www-form-urlencoded:
+            schema:
+              $ref: '#/components/schemas/AccountDeletionForm'
+        required: true
+      responses:
+        "200":
+          content:
+            text/html:
+              schema:
+                type: string
+          description: The account is deleted.
+        "422":
+          content:
+            text/html:
+              schema:
+                type: string
+          description: The form with the reason for the refusal.
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      tags:
+        - accountdeletion
+      x-access:
+        - public
+  /legal/privacy:
+    get:
+      operationId: getPrivacyPage
+      parameters:
+        - in: query
+          name: language
+          schema:
+            $ref: '#/components/schemas/LegalLanguage'
+      responses:
+        "200":
+          content:
+            text/html:
+              schema:
+                type: string
+          description: The privacy policy.
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      tags:
+        - legal
+      x-access:
+        - public
+  /legal/terms:
+    get:
+      operationId: getTermsPage
+      parameters:
+        - in: query
+          name: language
+          schema:
+            $ref: '#/components/schemas/LegalLanguage'
+      responses:
+        "200":
+          content:
+            text/html:
+              schema:
+                type: string
+          description: The terms of service.
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      tags:
+        - legal
+      x-access:
+        - public
   /me:
     get:
       operationId: getProfile
@@ -915,6 +1140,42 @@ paths:
         - accountdeletion
       x-access:
         - user
+  /me/household:
+    get:
+      operationId: getOwnHousehold
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnHousehold'
+          description: The caller's household.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - units
+      x-access:
+        - incoming
+        - resident
+  /me/household/move-in-month:
+    put:
+      description: Refused once the household has a move-in date.
+      operationId: declareMoveInMonth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MoveInMonthInput'
+        required: true
+      responses:
+        "204":
+          description: The household has a move-in date.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - units
+      x-access:
+        - resident
   /me/invitation:
     post:
       operationId: redeemInvitation
@@ -930,7 +1191,37 @@ paths:
         default:
           $ref: '#/components/responses/Problem'
       tags:
-        - memberships
+        - invitations
+      x-access:
+        - user
+  /me/login-sessions:
+    get:
+      operationId: listLoginSessions
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LoginSessionList'
+          description: The caller's device first, then the 99 most recently used.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - loginsessions
+      x-access:
+        - user
+  /me/login-sessions/{id}:
+    delete:
+      operationId: revokeLoginSession
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: The device is signed out.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - loginsessions
       x-access:
         - user
   /me/membership:
@@ -1006,6 +1297,35 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - notifications
+      x-access:
+        - user
+  /me/photo:
+    delete:
+      operationId: removeProfilePhoto
+      responses:
+        "204":
+          description: The profile has no photo.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - profile
+      x-access:
+        - user
+    put:
+      operationId: setProfilePhoto
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProfilePhotoInput'
+        required: true
+      responses:
+        "204":
+          description: The photo is replaced.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - profile
       x-access:
         - user
   /me/push-token:
@@ -1101,6 +1421,63 @@ paths:
         - media
       x-access:
         - user
+  /member-approvals:
+    post:
+      description: Approves the pending requests for unoccupied units and skips the others, which need a decision about the household.
+      operationId: approveMembers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberSelection'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BulkApprovalResult'
+          description: The outcome.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - memberships
+      x-access:
+        - manager
+  /member-counts:
+    get:
+      operationId: getMemberCounts
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberCounts'
+          description: The number of resident memberships for each filter.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - memberships
+      x-access:
+        - manager
+  /member-relation-confirmations:
+    post:
+      operationId: confirmDeclaredRelations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberSelection'
+        required: true
+      responses:
+        "204":
+          description: The declared relations are confirmed.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - memberships
+      x-access:
+        - manager
   /members:
     get:
       operationId: listMembers
@@ -1109,7 +1486,7 @@ paths:
           name: status
           required: true
           schema:
-            $ref: '#/components/schemas/MembershipStatus'
+            $ref: '#/components/schemas/MemberFilter'
         - $ref: '#/components/parameters/Search'
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
@@ -1126,11 +1503,36 @@ paths:
         - memberships
       x-access:
         - manager
+  /members/{id}:
+    get:
+      operationId: getMember
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: The resident membership.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - memberships
+      x-access:
+        - manager
   /members/{id}/approval:
     post:
+      description: Without a body, the applicant joins the current household with the declared relation.
       operationId: approveMember
       parameters:
         - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberApprovalInput'
+        required: false
       responses:
         "204":
           description: The member is verified.
@@ -1187,6 +1589,26 @@ paths:
       responses:
         "204":
           description: The request is rejected.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - memberships
+      x-access:
+        - manager
+  /members/{id}/relation:
+    put:
+      operationId: confirmMemberRelation
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberRelationInput'
+        required: true
+      responses:
+        "204":
+          description: The relation is confirmed.
         default:
           $ref: '#/components/responses/Problem'
       tags:
@@ -1809,6 +2231,58 @@ paths:
         - slots
       x-access:
         - manager
+  /staff:
+    get:
+      operationId: getStaff
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffOverview'
+          description: The staff and the open staff invitations.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - invitations
+      x-access:
+        - manager
+  /staff-invitations:
+    post:
+      operationId: inviteStaffMember
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StaffInvitationInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IssuedStaffInvitation'
+          description: The code, which cannot be read again.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - invitations
+      x-access:
+        - manager
+  /staff-invitations/{id}:
+    delete:
+      operationId: revokeStaffInvitation
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: The code no longer works.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - invitations
+      x-access:
+        - manager
   /staff/{id}:
     delete:
       operationId: removeStaffMember
@@ -1821,6 +2295,189 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - moveout
+      x-access:
+        - manager
+  /support-tickets:
+    get:
+      operationId: listSupportTickets
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupportTicketPage'
+          description: The caller's tickets, newest first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - support
+      x-access:
+        - user
+    post:
+      operationId: createSupportTicket
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SupportTicketInput'
+        required: true
+      responses:
+        "204":
+          description: The ticket is stored. Repeating its id changes nothing.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - support
+      x-access:
+        - user
+  /unit-counts:
+    get:
+      operationId: getUnitCounts
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnitCounts'
+          description: The number of units for each filter.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - units
+      x-access:
+        - manager
+  /unit-grids:
+    post:
+      operationId: generateUnits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UnitGridInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnitCreationResult'
+          description: The number of units that did not exist before.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - units
+      x-access:
+        - manager
+  /unit-imports:
+    post:
+      description: Reads a CSV or XLSX file. The preview can be applied for a day.
+      operationId: previewUnitImport
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              properties:
+                file:
+                  format: binary
+                  type: string
+              required:
+                - file
+              type: object
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnitImport'
+          description: The preview. No unit has changed.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - units
+      x-access:
+        - manager
+  /unit-imports/{id}/application:
+    post:
+      description: Applies every row or none. Repeating it changes nothing.
+      operationId: applyUnitImport
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnitCreationResult'
+          description: The number of units that did not exist before.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - units
+      x-access:
+        - manager
+  /units:
+    get:
+      operationId: listUnits
+      parameters:
+        - in: query
+          name: filter
+          schema:
+            $ref: '#/components/schemas/UnitFilter'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnitPage'
+          description: Units in address order.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - units
+      x-access:
+        - manager
+  /units/{id}:
+    get:
+      operationId: getUnit
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnitDetail'
+          description: The unit with its current and incoming household.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - units
+      x-access:
+        - manager
+    put:
+      operationId: updateUnit
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UnitInput'
+        required: true
+      responses:
+        "204":
+          description: The unit is updated.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - units
       x-access:
         - manager
   /vote-voters/{id}/paper-ballot:
@@ -2200,6 +2857,22 @@ components:
         - intercom
         - test
       type: string
+    AccountDeletionForm:
+      additionalProperties: false
+      properties:
+        deleteContent:
+          type: boolean
+        email:
+          maxLength: 254
+          type: string
+        password:
+          maxLength: 200
+          type: string
+      required:
+        - email
+        - password
+        - deleteContent
+      type: object
     AccountDeletionInput:
       additionalProperties: false
       properties:
@@ -2221,6 +2894,40 @@ components:
         type: string
       maxItems: 300
       type: array
+    AuditEntry:
+      properties:
+        action:
+          type: string
+        actorName:
+          type: string
+        createdAt:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        subject:
+          type: string
+      required:
+        - id
+        - actorName
+        - action
+        - subject
+        - createdAt
+      type: object
+    AuditEntryPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/AuditEntry'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
     BookingAttendanceInput:
       additionalProperties: false
       properties:
@@ -2342,6 +3049,19 @@ components:
       minLength: 1
       pattern: \S
       type: string
+    BuildingInvitationInput:
+      additionalProperties: false
+      properties:
+        building:
+          maxLength: 20
+          type: string
+        includesRegistered:
+          description: Also invites households that have a member.
+          type: boolean
+      required:
+        - building
+        - includesRegistered
+      type: object
     BuildingList:
       properties:
         items:
@@ -2350,6 +3070,16 @@ components:
           type: array
       required:
         - items
+      type: object
+    BulkApprovalResult:
+      properties:
+        approvedCount:
+          type: integer
+        skippedCount:
+          type: integer
+      required:
+        - approvedCount
+        - skippedCount
       type: object
     CalendarEntry:
       properties:
@@ -2431,6 +3161,46 @@ components:
           type: array
       required:
         - items
+      type: object
+    ComplexSettings:
+      additionalProperties: false
+      properties:
+        bankAccountHolder:
+          maxLength: 60
+          type: string
+        bankAccountNumber:
+          pattern: ^([0-9][0-9 -]{5,28}[0-9])?$
+          type: string
+        bankName:
+          maxLength: 40
+          type: string
+        officeClosesAt:
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          type: string
+        officeOpensAt:
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          type: string
+        officePhone:
+          pattern: ^(\+?[0-9][0-9 -]{6,18}[0-9])?$
+          type: string
+        officeWeekdays:
+          description: 0 is Sunday.
+          items:
+            maximum: 6
+            minimum: 0
+            type: integer
+          maxItems: 7
+          minItems: 1
+          type: array
+          uniqueItems: true
+      required:
+        - officePhone
+        - officeOpensAt
+        - officeClosesAt
+        - officeWeekdays
+        - bankName
+        - bankAccountNumber
+        - bankAccountHolder
       type: object
     DeviceProvisionInput:
       additionalProperties: false
@@ -2979,6 +3749,65 @@ components:
         - heating
         - plug
       type: string
+    HouseholdChoice:
+      enum:
+        - current
+        - incoming
+        - new
+      type: string
+    HouseholdInvitation:
+      properties:
+        code:
+          type: string
+        unit:
+          $ref: '#/components/schemas/UnitAddress'
+      required:
+        - unit
+        - code
+      type: object
+    HouseholdInvitationBatch:
+      properties:
+        expiresAt:
+          format: date-time
+          type: string
+        items:
+          items:
+            $ref: '#/components/schemas/HouseholdInvitation'
+          type: array
+      required:
+        - items
+        - expiresAt
+      type: object
+    HouseholdMember:
+      properties:
+        endsAt:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+        phone:
+          description: Only for managers.
+          type: string
+        photoUrl:
+          type: string
+        relation:
+          $ref: '#/components/schemas/MemberRelation'
+        relationConfirmed:
+          type: boolean
+      required:
+        - id
+        - name
+        - relation
+        - relationConfirmed
+      type: object
+    HouseholdStatus:
+      enum:
+        - incoming
+        - current
+      type: string
     HouseholdTransferInput:
       additionalProperties: false
       properties:
@@ -2987,6 +3816,24 @@ components:
           type: string
         number:
           maxLength: 20
+          type: string
+      required:
+        - building
+        - number
+      type: object
+    ImportedUnit:
+      properties:
+        area:
+          format: double
+          type: number
+        building:
+          type: string
+        floor:
+          type: integer
+        moveInDate:
+          format: date
+          type: string
+        number:
           type: string
       required:
         - building
@@ -3059,11 +3906,32 @@ components:
           $ref: '#/components/schemas/PersonName'
         phone:
           $ref: '#/components/schemas/PhoneNumber'
+        relation:
+          $ref: '#/components/schemas/MemberRelation'
       required:
         - code
         - name
         - phone
       type: object
+    IssuedStaffInvitation:
+      properties:
+        code:
+          type: string
+        expiresAt:
+          format: date-time
+          type: string
+        role:
+          $ref: '#/components/schemas/StaffRole'
+      required:
+        - role
+        - code
+        - expiresAt
+      type: object
+    LegalLanguage:
+      enum:
+        - ko
+        - en
+      type: string
     LocalizedText:
       properties:
         en:
@@ -3090,6 +3958,37 @@ components:
         - email
         - password
       type: object
+    LoginSession:
+      properties:
+        createdAt:
+          format: date-time
+          type: string
+        current:
+          type: boolean
+        deviceName:
+          type: string
+        id:
+          format: uuid
+          type: string
+        lastUsedAt:
+          format: date-time
+          type: string
+      required:
+        - id
+        - deviceName
+        - current
+        - createdAt
+        - lastUsedAt
+      type: object
+    LoginSessionList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/LoginSession'
+          type: array
+      required:
+        - items
+      type: object
     MediaURL:
       description: The url that POST /media returned. That of a PDF carries the original file name in the query parameter name.
       maxLength: 1000
@@ -3106,27 +4005,96 @@ components:
         createdAt:
           format: date-time
           type: string
+        declaredMoveInDate:
+          format: date
+          type: string
+        endsAt:
+          format: date-time
+          type: string
         id:
           format: uuid
           type: string
         name:
           type: string
+        occupantNames:
+          description: The verified members of the unit.
+          items:
+            type: string
+          type: array
         phone:
           type: string
         rejectionReason:
+          type: string
+        relation:
+          $ref: '#/components/schemas/MemberRelation'
+        relationConfirmed:
+          type: boolean
+        startsAt:
+          format: date-time
           type: string
         status:
           $ref: '#/components/schemas/MembershipStatus'
         unit:
           $ref: '#/components/schemas/UnitAddress'
+        unitId:
+          format: uuid
+          type: string
+        unitOccupied:
+          description: Whether the unit has an incoming household, or a current one that has or had members.
+          type: boolean
       required:
         - id
         - status
         - name
         - phone
+        - unitId
         - unit
+        - relation
+        - relationConfirmed
+        - unitOccupied
+        - occupantNames
         - createdAt
       type: object
+    MemberApprovalInput:
+      additionalProperties: false
+      properties:
+        household:
+          $ref: '#/components/schemas/HouseholdChoice'
+        moveInDate:
+          description: Required for a new household. At most 366 days from today.
+          format: date
+          type: string
+        relation:
+          $ref: '#/components/schemas/MemberRelation'
+      type: object
+    MemberCounts:
+      properties:
+        left:
+          type: integer
+        pending:
+          type: integer
+        rejected:
+          type: integer
+        unconfirmed:
+          type: integer
+        verified:
+          type: integer
+      required:
+        - pending
+        - verified
+        - unconfirmed
+        - rejected
+        - left
+      type: object
+    MemberFilter:
+      description: A membership status, or unconfirmed for verified members whose relation no manager has confirmed.
+      enum:
+        - pending
+        - verified
+        - unconfirmed
+        - rejected
+        - left
+      type: string
     MemberPage:
       properties:
         items:
@@ -3140,6 +4108,34 @@ components:
         - items
         - nextCursor
       type: object
+    MemberRelation:
+      enum:
+        - owner
+        - tenant
+        - family
+      type: string
+    MemberRelationInput:
+      additionalProperties: false
+      properties:
+        relation:
+          $ref: '#/components/schemas/MemberRelation'
+      required:
+        - relation
+      type: object
+    MemberSelection:
+      additionalProperties: false
+      properties:
+        ids:
+          items:
+            format: uuid
+            type: string
+          maxItems: 100
+          minItems: 1
+          type: array
+          uniqueItems: true
+      required:
+        - ids
+      type: object
     MembershipRequest:
       additionalProperties: false
       properties:
@@ -3149,6 +4145,8 @@ components:
         complexId:
           format: uuid
           type: string
+        moveInMonth:
+          $ref: '#/components/schemas/Month'
         name:
           $ref: '#/components/schemas/PersonName'
         number:
@@ -3156,6 +4154,8 @@ components:
           type: string
         phone:
           $ref: '#/components/schemas/PhoneNumber'
+        relation:
+          $ref: '#/components/schemas/MemberRelation'
       required:
         - complexId
         - building
@@ -3173,6 +4173,23 @@ components:
     Month:
       pattern: ^(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])$
       type: string
+    MoveInDateInput:
+      additionalProperties: false
+      properties:
+        date:
+          format: date
+          type: string
+      required:
+        - date
+      type: object
+    MoveInMonthInput:
+      additionalProperties: false
+      properties:
+        month:
+          $ref: '#/components/schemas/Month'
+      required:
+        - month
+      type: object
     MoveOutInput:
       additionalProperties: false
       properties:
@@ -3387,6 +4404,16 @@ components:
         - building
         - number
       type: object
+    OwnHousehold:
+      properties:
+        area:
+          format: double
+          type: number
+        household:
+          $ref: '#/components/schemas/UnitHousehold'
+      required:
+        - household
+      type: object
     PasswordChangeInput:
       additionalProperties: false
       properties:
@@ -3464,6 +4491,8 @@ components:
           $ref: '#/components/schemas/ProfileMembership'
         nickname:
           type: string
+        photoUrl:
+          type: string
       required:
         - id
         - email
@@ -3483,6 +4512,9 @@ components:
         createdAt:
           format: date-time
           type: string
+        endsAt:
+          format: date-time
+          type: string
         floor:
           type: integer
         id:
@@ -3491,6 +4523,9 @@ components:
         name:
           type: string
         rejectionReason:
+          type: string
+        startsAt:
+          format: date-time
           type: string
         status:
           $ref: '#/components/schemas/MembershipStatus'
@@ -3502,6 +4537,16 @@ components:
         - name
         - complex
         - createdAt
+      type: object
+    ProfilePhotoInput:
+      additionalProperties: false
+      properties:
+        url:
+          description: The url of an uploaded photo.
+          pattern: ^/media/[0-9a-f-]{36}\.jpg$
+          type: string
+      required:
+        - url
       type: object
     ProvisionedDevice:
       properties:
@@ -3934,6 +4979,114 @@ components:
       x-go-type: spreadsheet.Problem
       x-go-type-import:
         path: madang/server/internal/platform/spreadsheet
+    StaffInvitation:
+      properties:
+        createdAt:
+          format: date-time
+          type: string
+        expiresAt:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        role:
+          $ref: '#/components/schemas/StaffRole'
+      required:
+        - id
+        - role
+        - createdAt
+        - expiresAt
+      type: object
+    StaffInvitationInput:
+      additionalProperties: false
+      properties:
+        role:
+          $ref: '#/components/schemas/StaffRole'
+      required:
+        - role
+      type: object
+    StaffMember:
+      properties:
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+        phone:
+          type: string
+        role:
+          $ref: '#/components/schemas/StaffRole'
+      required:
+        - id
+        - role
+        - name
+        - phone
+      type: object
+    StaffOverview:
+      properties:
+        invitations:
+          items:
+            $ref: '#/components/schemas/StaffInvitation'
+          type: array
+        members:
+          items:
+            $ref: '#/components/schemas/StaffMember'
+          type: array
+      required:
+        - members
+        - invitations
+      type: object
+    StaffRole:
+      enum:
+        - manager
+        - guard
+      type: string
+    SupportTicket:
+      properties:
+        createdAt:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        mailed:
+          type: boolean
+        text:
+          type: string
+      required:
+        - id
+        - text
+        - mailed
+        - createdAt
+      type: object
+    SupportTicketInput:
+      additionalProperties: false
+      properties:
+        id:
+          format: uuid
+          type: string
+        text:
+          maxLength: 2000
+          pattern: \S
+          type: string
+      required:
+        - id
+        - text
+      type: object
+    SupportTicketPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/SupportTicket'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
     Tokens:
       properties:
         accessToken:
@@ -3955,6 +5108,218 @@ components:
       required:
         - building
         - number
+      type: object
+    UnitCounts:
+      properties:
+        all:
+          type: integer
+        inactive:
+          type: integer
+        registered:
+          type: integer
+        unregistered:
+          type: integer
+      required:
+        - all
+        - registered
+        - unregistered
+        - inactive
+      type: object
+    UnitCreationResult:
+      properties:
+        createdCount:
+          type: integer
+      required:
+        - createdCount
+      type: object
+    UnitDetail:
+      properties:
+        active:
+          type: boolean
+        area:
+          format: double
+          type: number
+        building:
+          type: string
+        floor:
+          type: integer
+        households:
+          items:
+            $ref: '#/components/schemas/UnitHousehold'
+          type: array
+        id:
+          format: uuid
+          type: string
+        lineNumber:
+          type: integer
+        number:
+          type: string
+      required:
+        - id
+        - building
+        - number
+        - active
+        - households
+      type: object
+    UnitFilter:
+      enum:
+        - all
+        - registered
+        - unregistered
+        - inactive
+      type: string
+    UnitGridInput:
+      additionalProperties: false
+      properties:
+        buildings:
+          items:
+            maxLength: 20
+            type: string
+          maxItems: 200
+          minItems: 1
+          type: array
+        floorCount:
+          maximum: 99
+          minimum: 1
+          type: integer
+        lineCount:
+          maximum: 99
+          minimum: 1
+          type: integer
+      required:
+        - buildings
+        - floorCount
+        - lineCount
+      type: object
+    UnitHousehold:
+      properties:
+        id:
+          format: uuid
+          type: string
+        members:
+          items:
+            $ref: '#/components/schemas/HouseholdMember'
+          type: array
+        moveInDate:
+          format: date
+          type: string
+        moveOutDate:
+          format: date
+          type: string
+        status:
+          $ref: '#/components/schemas/HouseholdStatus'
+      required:
+        - id
+        - status
+        - members
+      type: object
+    UnitImport:
+      properties:
+        buildingCount:
+          type: integer
+        errorCount:
+          type: integer
+        errors:
+          description: The first 200 errors.
+          items:
+            $ref: '#/components/schemas/SpreadsheetProblem'
+          type: array
+        fileName:
+          type: string
+        hasOtherSheets:
+          description: The workbook has further sheets that were not read.
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        newUnitCount:
+          type: integer
+        unitCount:
+          type: integer
+        units:
+          description: The first 10 units.
+          items:
+            $ref: '#/components/schemas/ImportedUnit'
+          type: array
+      required:
+        - id
+        - fileName
+        - unitCount
+        - newUnitCount
+        - buildingCount
+        - hasOtherSheets
+        - errorCount
+        - errors
+        - units
+      type: object
+    UnitInput:
+      additionalProperties: false
+      properties:
+        active:
+          type: boolean
+        area:
+          format: double
+          maximum: 2000
+          minimum: 1
+          type: number
+        building:
+          maxLength: 20
+          type: string
+        floor:
+          maximum: 200
+          minimum: -10
+          type: integer
+        lineNumber:
+          maximum: 99
+          minimum: 0
+          type: integer
+        number:
+          maxLength: 20
+          type: string
+      required:
+        - building
+        - number
+        - active
+      type: object
+    UnitPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/UnitSummary'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    UnitSummary:
+      properties:
+        active:
+          type: boolean
+        area:
+          format: double
+          type: number
+        building:
+          type: string
+        floor:
+          type: integer
+        id:
+          format: uuid
+          type: string
+        memberNames:
+          items:
+            type: string
+          type: array
+        number:
+          type: string
+      required:
+        - id
+        - building
+        - number
+        - active
+        - memberNames
       type: object
     UploadedMedia:
       properties:
