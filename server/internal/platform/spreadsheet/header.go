@@ -67,7 +67,7 @@ func (s *Sheet) extractHeader(columns []Column) error {
 			return newFileError("spreadsheet_missing_column", "header has no %s column, expected one of %q", column.Key, column.Labels)
 		}
 	}
-	s.TitleRows = s.Rows[:headerIndex]
+	s.TitleRows, s.HeaderRowNumber = s.Rows[:headerIndex], headerRows[0].Number
 	// Paginated exports repeat the header.
 	s.Rows = slices.DeleteFunc(s.Rows[headerIndex+len(headerRows):], func(row Row) bool {
 		return slices.ContainsFunc(headerRows, func(header Row) bool { return slices.Equal(header.Cells, row.Cells) })

@@ -43,7 +43,8 @@ func (r Row) GetCell(index int) string {
 // Sheet is the content of a file below its header.
 type Sheet struct {
 	// Labels has the header label of every column, as the file spells it.
-	Labels []string
+	Labels          []string
+	HeaderRowNumber int
 	// TitleRows are the rows above the header.
 	TitleRows []Row
 	Rows      []Row
