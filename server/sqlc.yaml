@@ -37,6 +37,7 @@ sql:
   - { <<: *package, queries: internal/complexes, gen: { go: { <<: *options, out: internal/complexes/db } } }
   - { <<: *package, queries: internal/doors, gen: { go: { <<: *options, out: internal/doors/db } } }
   - { <<: *package, queries: internal/facilities, gen: { go: { <<: *options, out: internal/facilities/db } } }
+  - { <<: *package, queries: internal/fees, gen: { go: { <<: *options, out: internal/fees/db } } }
   - { <<: *package, queries: internal/homedevices, gen: { go: { <<: *options, out: internal/homedevices/db } } }
   - { <<: *package, queries: internal/media, gen: { go: { <<: *options, out: internal/media/db } } }
   - { <<: *package, queries: internal/memberships, gen: { go: { <<: *options, out: internal/memberships/db } } }

@@ -2,6 +2,8 @@ import auth from './auth';
 import calendar from './calendar';
 import common from './common';
 import doors from './doors';
+import feeImports from './feeImports';
+import fees from './fees';
 import home from './home';
 import join from './join';
 import media from './media';
@@ -16,6 +18,8 @@ export default {
   calendar,
   common,
   doors,
+  feeImports,
+  fees,
   home,
   join,
   media,

@@ -783,6 +783,207 @@ paths:
         - facilities
       x-access:
         - manager
+  /fee-certificate:
+    get:
+      operationId: getOwnRepairReserveCertificate
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RepairReserveCertificate'
+          description: The repair reserve billed to the caller's household.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fees
+      x-access:
+        - resident
+  /fee-certificates/{id}:
+    get:
+      operationId: getRepairReserveCertificate
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RepairReserveCertificate'
+          description: The repair reserve billed to the household with this id, also after its move-out.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fees
+      x-access:
+        - manager
+  /fee-imports:
+    post:
+      operationId: createFeeImport
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              properties:
+                dueDate:
+                  format: date
+                  type: string
+                file:
+                  format: binary
+                  type: string
+                month:
+                  $ref: '#/components/schemas/Month'
+              required:
+                - file
+                - month
+                - dueDate
+              type: object
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeeImport'
+          description: The preview. Nothing is published yet.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fee-imports
+      x-access:
+        - manager
+  /fee-imports/{id}:
+    get:
+      operationId: getFeeImport
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeeImport'
+          description: The preview, which expires after 24 hours.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fee-imports
+      x-access:
+        - manager
+    put:
+      operationId: updateFeeImport
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FeeImportSettings'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeeImport'
+          description: The new preview. The complex remembers each changed role.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fee-imports
+      x-access:
+        - manager
+  /fee-imports/{id}/publication:
+    post:
+      operationId: publishFeeImport
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FeePublicationInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeeRevision'
+          description: The revision. A repeated request returns it again.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fee-imports
+      x-access:
+        - manager
+  /fee-months:
+    get:
+      operationId: listFeeMonths
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeeMonthList'
+          description: The published months, highest first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fee-imports
+      x-access:
+        - manager
+  /fee-statements:
+    get:
+      operationId: getFeeHistory
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeeHistory'
+          description: Every statement of the caller's household, in one response so that all are readable offline.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fees
+      x-access:
+        - resident
+  /fee-template:
+    get:
+      operationId: getFeeTemplate
+      responses:
+        "200":
+          content:
+            application/octet-stream:
+              schema:
+                format: binary
+                type: string
+          description: An XLSX workbook with one row per unit.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fee-imports
+      x-access:
+        - manager
+  /fee-withdrawals:
+    post:
+      operationId: withdrawFeeMonth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FeeWithdrawalInput'
+        required: true
+      responses:
+        "204":
+          description: The statements, revisions and notifications of the month are deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fee-imports
+      x-access:
+        - manager
   /healthz:
     get:
       operationId: getLiveness
@@ -2349,6 +2550,35 @@ paths:
         - units
       x-access:
         - manager
+  /unit-fees:
+    get:
+      operationId: getUnitFees
+      parameters:
+        - in: query
+          name: building
+          required: true
+          schema:
+            maxLength: 30
+            type: string
+        - in: query
+          name: number
+          required: true
+          schema:
+            maxLength: 30
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnitFees'
+          description: Every statement of a unit, and the households that occupied it.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fees
+      x-access:
+        - manager
   /unit-grids:
     post:
       operationId: generateUnits
@@ -3602,6 +3832,363 @@ components:
       required:
         - items
       type: object
+    FeeBankAccount:
+      properties:
+        bankName:
+          type: string
+        holder:
+          type: string
+        number:
+          type: string
+      required:
+        - bankName
+        - number
+        - holder
+      type: object
+    FeeColumn:
+      properties:
+        label:
+          type: string
+        role:
+          $ref: '#/components/schemas/FeeColumnRole'
+        sample:
+          description: The first non-empty cell.
+          type: string
+      required:
+        - label
+        - role
+        - sample
+      type: object
+    FeeColumnRole:
+      enum:
+        - building
+        - unit
+        - address
+        - charge
+        - subtotal
+        - total
+        - arrears
+        - amountDue
+        - ignored
+      type: string
+    FeeHistory:
+      properties:
+        bankAccount:
+          $ref: '#/components/schemas/FeeBankAccount'
+        statements:
+          description: Highest month first.
+          items:
+            $ref: '#/components/schemas/FeeStatement'
+          type: array
+      required:
+        - statements
+      type: object
+    FeeHousehold:
+      properties:
+        current:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        moveInDate:
+          format: date
+          type: string
+        moveOutDate:
+          format: date
+          type: string
+      required:
+        - id
+        - current
+      type: object
+    FeeImport:
+      properties:
+        addedCount:
+          type: integer
+        columns:
+          items:
+            $ref: '#/components/schemas/FeeColumn'
+          type: array
+        correctedCount:
+          type: integer
+        dueDate:
+          format: date
+          type: string
+        errorCount:
+          type: integer
+        errorRows:
+          description: Every row with an error that can be excluded.
+          items:
+            type: integer
+          type: array
+        errors:
+          description: The first 200.
+          items:
+            $ref: '#/components/schemas/SpreadsheetProblem'
+          type: array
+        excludedRows:
+          items:
+            type: integer
+          type: array
+        fileName:
+          type: string
+        householdCount:
+          description: The rows that have no error and are not excluded.
+          type: integer
+        id:
+          format: uuid
+          type: string
+        month:
+          $ref: '#/components/schemas/Month'
+        notifies:
+          description: False when a higher month is already published.
+          type: boolean
+        percentTenths:
+          description: The change of the households that also have a statement for the previous month.
+          format: int64
+          type: integer
+        revisionNumber:
+          description: 1 for a month that is not published yet.
+          type: integer
+        totalAmount:
+          format: int64
+          type: integer
+        warningCount:
+          type: integer
+        warnings:
+          description: The first 200.
+          items:
+            $ref: '#/components/schemas/FeeWarning'
+          type: array
+      required:
+        - id
+        - month
+        - dueDate
+        - fileName
+        - columns
+        - householdCount
+        - totalAmount
+        - errors
+        - errorCount
+        - errorRows
+        - excludedRows
+        - warnings
+        - warningCount
+        - revisionNumber
+        - addedCount
+        - correctedCount
+        - notifies
+      type: object
+    FeeImportSettings:
+      additionalProperties: false
+      properties:
+        excludedRows:
+          items:
+            maximum: 20000000
+            minimum: 1
+            type: integer
+          maxItems: 30000
+          type: array
+        roles:
+          items:
+            $ref: '#/components/schemas/FeeColumnRole'
+          maxItems: 200
+          type: array
+      required:
+        - roles
+        - excludedRows
+      type: object
+    FeeLine:
+      properties:
+        amount:
+          format: int64
+          type: integer
+        difference:
+          format: int64
+          type: integer
+        label:
+          type: string
+      required:
+        - label
+        - amount
+      type: object
+    FeeMonth:
+      properties:
+        householdCount:
+          type: integer
+        month:
+          $ref: '#/components/schemas/Month'
+        revisions:
+          description: Newest first.
+          items:
+            $ref: '#/components/schemas/FeeRevision'
+          type: array
+        totalAmount:
+          format: int64
+          type: integer
+      required:
+        - month
+        - householdCount
+        - totalAmount
+        - revisions
+      type: object
+    FeeMonthList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/FeeMonth'
+          type: array
+      required:
+        - items
+      type: object
+    FeePublicationInput:
+      additionalProperties: false
+      description: The figures that the manager has seen. Publication is refused when they no longer hold.
+      properties:
+        householdCount:
+          maximum: 30000
+          minimum: 0
+          type: integer
+        reason:
+          $ref: '#/components/schemas/FeeReason'
+        totalAmount:
+          format: int64
+          maximum: 9000000000000000
+          minimum: -9000000000000000
+          type: integer
+      required:
+        - householdCount
+        - totalAmount
+      type: object
+    FeeReason:
+      maxLength: 200
+      pattern: \S
+      type: string
+    FeeRevision:
+      properties:
+        addedCount:
+          type: integer
+        correctedCount:
+          type: integer
+        dueDate:
+          format: date
+          type: string
+        fileName:
+          type: string
+        number:
+          type: integer
+        publishedAt:
+          format: date-time
+          type: string
+        reason:
+          type: string
+      required:
+        - number
+        - dueDate
+        - fileName
+        - addedCount
+        - correctedCount
+        - publishedAt
+      type: object
+    FeeStatement:
+      properties:
+        amountDue:
+          format: int64
+          type: integer
+        areaAverage:
+          format: int64
+          type: integer
+        arrears:
+          format: int64
+          type: integer
+        correctionReason:
+          type: string
+        lastYearTotal:
+          format: int64
+          type: integer
+        lines:
+          description: Largest first. A zero line appears only when it was not zero in the previous month.
+          items:
+            $ref: '#/components/schemas/FeeLine'
+          type: array
+        moveInMonth:
+          description: The arrears and the amount due are hidden in this month.
+          type: boolean
+        summary:
+          $ref: '#/components/schemas/FeeSummary'
+      required:
+        - summary
+        - lines
+        - moveInMonth
+      type: object
+    FeeSummary:
+      properties:
+        corrected:
+          type: boolean
+        difference:
+          description: Absent without a statement for the previous calendar month.
+          format: int64
+          type: integer
+        dueDate:
+          format: date
+          type: string
+        month:
+          $ref: '#/components/schemas/Month'
+        percentTenths:
+          description: 150 is +15.0%. Absent also when the previous total is zero or negative.
+          format: int64
+          type: integer
+        total:
+          format: int64
+          type: integer
+      required:
+        - month
+        - total
+        - dueDate
+        - corrected
+      type: object
+    FeeWarning:
+      properties:
+        code:
+          enum:
+            - unusualMonth
+            - titleMonth
+            - otherSheets
+            - skippedColumn
+            - possibleSubtotal
+            - missingHouseholds
+            - unusualTotal
+          type: string
+        count:
+          description: The number of missing households.
+          type: integer
+        previousTotal:
+          format: int64
+          type: integer
+        text:
+          description: The column label, or the month in the title.
+          type: string
+        total:
+          format: int64
+          type: integer
+        units:
+          description: At most 20.
+          items:
+            $ref: '#/components/schemas/UnitAddress'
+          type: array
+      required:
+        - code
+      type: object
+    FeeWithdrawalInput:
+      additionalProperties: false
+      properties:
+        month:
+          $ref: '#/components/schemas/Month'
+        reason:
+          $ref: '#/components/schemas/FeeReason'
+      required:
+        - month
+        - reason
+      type: object
     FieldError:
       properties:
         code:
@@ -4649,6 +5236,56 @@ components:
       required:
         - refreshToken
       type: object
+    RepairReserveCertificate:
+      properties:
+        complexAddress:
+          type: string
+        complexName:
+          type: string
+        issueDate:
+          format: date
+          type: string
+        memberNames:
+          items:
+            type: string
+          type: array
+        months:
+          items:
+            $ref: '#/components/schemas/RepairReserveMonth'
+          type: array
+        officePhone:
+          type: string
+        total:
+          format: int64
+          type: integer
+        unit:
+          $ref: '#/components/schemas/UnitAddress'
+      required:
+        - complexName
+        - complexAddress
+        - officePhone
+        - unit
+        - memberNames
+        - months
+        - total
+        - issueDate
+      type: object
+    RepairReserveMonth:
+      properties:
+        amount:
+          description: The amount billed for the whole month.
+          format: int64
+          type: integer
+        month:
+          $ref: '#/components/schemas/Month'
+        partial:
+          description: The household moved in or out during the month.
+          type: boolean
+      required:
+        - month
+        - amount
+        - partial
+      type: object
     SessionAttendee:
       properties:
         id:
@@ -5159,6 +5796,24 @@ components:
         - building
         - number
         - active
+        - households
+      type: object
+    UnitFees:
+      properties:
+        households:
+          items:
+            $ref: '#/components/schemas/FeeHousehold'
+          type: array
+        statements:
+          description: Highest month first.
+          items:
+            $ref: '#/components/schemas/FeeStatement'
+          type: array
+        unit:
+          $ref: '#/components/schemas/UnitAddress'
+      required:
+        - unit
+        - statements
         - households
       type: object
     UnitFilter:

@@ -81,7 +81,12 @@ CREATE TABLE fee_column_roles (
 -- A household may read a month unless is_move_out_month: that statement belongs to the occupant on its last day.
 CREATE VIEW household_fee_months AS
 SELECT household.id AS household_id, household.complex_id, statement.unit_id, statement.month,
-    coalesce(household.move_in_date >= statement.month, false)::boolean AS is_move_in_month,
+    (coalesce(household.move_in_date >= statement.month, false) OR EXISTS (
+        SELECT FROM households previous
+        WHERE previous.unit_id = household.unit_id AND previous.status = 'ended'
+            AND (household.status <> 'ended' OR previous.move_out_date < household.move_out_date)
+            AND (previous.move_in_date IS NULL OR previous.move_in_date < statement.month)
+            AND previous.move_out_date >= statement.month))::boolean AS is_move_in_month,
     coalesce(household.move_out_date < statement.month + interval '1 month', false)::boolean AS is_move_out_month
 FROM households household
 JOIN fee_statements statement ON statement.unit_id = household.unit_id

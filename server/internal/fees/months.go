@@ -90,7 +90,7 @@ func (h Handler) GetFeeTemplate(ctx context.Context, _ api.GetFeeTemplateRequest
 	if err != nil {
 		return nil, err
 	}
-	return api.GetFeeTemplate200ApplicationoctetStreamResponse{Body: content, ContentLength: int64(content.Len())}, nil
+	return api.GetFeeTemplate200ApplicationOctetStreamResponse{Body: content, ContentLength: int64(content.Len())}, nil
 }
 
 // DeleteExpired removes the months past the retention period and the imports that were never published.

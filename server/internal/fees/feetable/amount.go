@@ -6,7 +6,7 @@ import (
 	"strconv"
 	"strings"
 
-	"golang.org/x/text/unicode/norm"
+	"golang.org/x/text/width"
 )
 
 const (
@@ -33,7 +33,8 @@ func ParseAmount(text string) (amount int64, isValid bool) {
 	if amount, isPlain := parsePlainAmount(text); isPlain {
 		return amount, true
 	}
-	text = strings.TrimSpace(dashReplacer.Replace(norm.NFKC.String(text)))
+	// NFKC would also turn "10²" into "102".
+	text = strings.TrimSpace(dashReplacer.Replace(width.Fold.String(text)))
 	if text == "" {
 		return 0, true
 	}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { CertificateScreen } from '@/components/fees/CertificateScreen';
+
+export default function OwnCertificateScreen(): ReactElement {
+  return <CertificateScreen />;
+}
