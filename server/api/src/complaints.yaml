@@ -150,7 +150,7 @@ components:
         category: { $ref: '#/components/schemas/ComplaintCategory' }
         location: { type: string, maxLength: 100, pattern: '\S' }
         text: { type: string, maxLength: 3000, pattern: '\S' }
-        photoUrls: { $ref: '#/components/schemas/MediaURLs' }
+        photoUrls: { $ref: '#/components/schemas/CommunityPhotoURLs' }
         unit: { $ref: '#/components/schemas/ComplaintUnitInput' }
         plate: { type: string, maxLength: 30, pattern: '\S' }
     ComplaintStatusInput:

@@ -131,7 +131,7 @@ components:
         title: { type: string, maxLength: 60, pattern: '\S' }
         description: { type: string, maxLength: 3000 }
         price: { type: integer, minimum: 0, maximum: 100000000, description: 0 is free. }
-        photoUrls: { $ref: '#/components/schemas/MediaURLs' }
+        photoUrls: { $ref: '#/components/schemas/CommunityPhotoURLs' }
         state: { $ref: '#/components/schemas/ListingState' }
     NewListing:
       type: object
@@ -142,7 +142,7 @@ components:
         title: { type: string, maxLength: 60, pattern: '\S' }
         description: { type: string, maxLength: 3000 }
         price: { type: integer, minimum: 0, maximum: 100000000, description: 0 is free. }
-        photoUrls: { $ref: '#/components/schemas/MediaURLs' }
+        photoUrls: { $ref: '#/components/schemas/CommunityPhotoURLs' }
         state: { $ref: '#/components/schemas/ListingState' }
     ListingStateInput:
       type: object

@@ -1,6 +1,6 @@
 -- name: ListPosts :many
 SELECT sqlc.embed(post), author.nickname, author.photo_url,
-    EXISTS (SELECT FROM post_likes WHERE post_id = post.id AND user_id = @viewer_id) AS liked,
+    EXISTS (SELECT FROM post_likes WHERE post_id = post.id AND post_likes.user_id = @viewer_id) AS liked,
     (SELECT count(*) FROM post_likes WHERE post_id = post.id)::int AS like_count,
     (SELECT count(*) FROM comments WHERE post_id = post.id AND NOT EXISTS (
         SELECT FROM user_blocks WHERE blocker_id = @viewer_id AND blocked_id = comments.author_id))::int AS comment_count
@@ -17,7 +17,7 @@ LIMIT @fetch_count::int;
 
 -- name: GetPost :one
 SELECT sqlc.embed(post), author.nickname, author.photo_url,
-    EXISTS (SELECT FROM post_likes WHERE post_id = post.id AND user_id = @viewer_id) AS liked,
+    EXISTS (SELECT FROM post_likes WHERE post_id = post.id AND post_likes.user_id = @viewer_id) AS liked,
     (SELECT count(*) FROM post_likes WHERE post_id = post.id)::int AS like_count,
     (SELECT count(*) FROM comments WHERE post_id = post.id AND NOT EXISTS (
         SELECT FROM user_blocks WHERE blocker_id = @viewer_id AND blocked_id = comments.author_id))::int AS comment_count
