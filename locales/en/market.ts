@@ -1,0 +1,57 @@
+import type ko from '../ko/market';
+import type { Translation } from '../translation';
+
+export default {
+  title: 'Market',
+  create: 'New listing',
+  edit: 'Edit listing',
+  publish: 'Publish',
+  published: 'Listing published',
+  searchPlaceholder: 'Search listings',
+  emptyTitle: 'No listings here',
+  emptyMessage: 'Pass on something you no longer use.',
+  mine: 'Mine',
+  free: 'Free',
+  states: {
+    onSale: 'On sale',
+    reserved: 'Reserved',
+    sold: 'Sold',
+  },
+  stateHint: 'Marking it sold closes its chats to new messages',
+  withdrawn: 'This listing was taken down',
+  verifiedSeller: 'Verified neighbour',
+  chatCount: '{{count}} chats',
+  chatCount_one: '1 chat',
+  openChat: 'Chat with the seller',
+  listingMenu: 'Listing options',
+  fields: {
+    title: 'Title',
+    price: 'Price',
+    priceHint: 'Enter 0 to give it away for free.',
+    priceSuffix: 'KRW',
+    description: 'Description (optional)',
+    descriptionPlaceholder: 'Condition, age and where to meet',
+    photosHint: 'The first one is the cover',
+    state: 'State',
+  },
+  chats: {
+    title: 'Chats',
+    unread: '{{total}} new',
+    emptyTitle: 'No chats yet',
+    emptyMessage: 'Start one from a listing that you like.',
+    browse: 'Browse the market',
+    placeholder: 'Write a message',
+    messageHint: 'Opens options to report or block',
+    startTitle: 'Say hello',
+    startMessage: 'Only the two of you can read this chat.',
+    states: {
+      listingClosed: 'This chat no longer takes new messages',
+      recipientUnavailable: 'This neighbour cannot receive messages',
+    },
+  },
+  errors: {
+    listing_closed: 'Listing closed',
+    own_listing: 'This is your own listing',
+    recipient_unavailable: 'This neighbour cannot receive messages',
+  },
+} satisfies Translation<typeof ko>;
