@@ -33,14 +33,18 @@ sql:
           - { db_type: int4, nullable: true, go_type: { type: int, pointer: true } }
   - { <<: *package, queries: internal/accountdeletion, gen: { go: { <<: *options, out: internal/accountdeletion/db } } }
   - { <<: *package, queries: internal/auth, gen: { go: { <<: *options, out: internal/auth/db } } }
+  - { <<: *package, queries: internal/board, gen: { go: { <<: *options, out: internal/board/db } } }
   - { <<: *package, queries: internal/broadcasts, gen: { go: { <<: *options, out: internal/broadcasts/db } } }
+  - { <<: *package, queries: internal/complaints, gen: { go: { <<: *options, out: internal/complaints/db } } }
   - { <<: *package, queries: internal/complexes, gen: { go: { <<: *options, out: internal/complexes/db } } }
   - { <<: *package, queries: internal/doors, gen: { go: { <<: *options, out: internal/doors/db } } }
   - { <<: *package, queries: internal/facilities, gen: { go: { <<: *options, out: internal/facilities/db } } }
   - { <<: *package, queries: internal/fees, gen: { go: { <<: *options, out: internal/fees/db } } }
   - { <<: *package, queries: internal/homedevices, gen: { go: { <<: *options, out: internal/homedevices/db } } }
+  - { <<: *package, queries: internal/market, gen: { go: { <<: *options, out: internal/market/db } } }
   - { <<: *package, queries: internal/media, gen: { go: { <<: *options, out: internal/media/db } } }
   - { <<: *package, queries: internal/memberships, gen: { go: { <<: *options, out: internal/memberships/db } } }
+  - { <<: *package, queries: internal/moderation, gen: { go: { <<: *options, out: internal/moderation/db } } }
   - { <<: *package, queries: internal/moveout, gen: { go: { <<: *options, out: internal/moveout/db } } }
   - { <<: *package, queries: internal/notices, gen: { go: { <<: *options, out: internal/notices/db } } }
   - { <<: *package, queries: internal/notifications, gen: { go: { <<: *options, out: internal/notifications/db } } }

@@ -1,13 +1,18 @@
 import auth from './auth';
+import board from './board';
 import calendar from './calendar';
 import common from './common';
+import community from './community';
+import complaints from './complaints';
 import doors from './doors';
 import feeImports from './feeImports';
 import fees from './fees';
 import home from './home';
 import join from './join';
+import market from './market';
 import media from './media';
 import members from './members';
+import moderation from './moderation';
 import my from './my';
 import notices from './notices';
 import notifications from './notifications';
@@ -15,15 +20,20 @@ import spreadsheet from './spreadsheet';
 
 export default {
   auth,
+  board,
   calendar,
   common,
+  community,
+  complaints,
   doors,
   feeImports,
   fees,
   home,
   join,
+  market,
   media,
   members,
+  moderation,
   my,
   notices,
   notifications,

@@ -214,6 +214,52 @@ paths:
         - auth
       x-access:
         - public
+  /blocked-users:
+    get:
+      operationId: listBlockedUsers
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockedUserPage'
+          description: Most recently blocked first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - moderation
+      x-access:
+        - resident
+  /blocked-users/{id}:
+    delete:
+      operationId: unblockUser
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Not blocked.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - moderation
+      x-access:
+        - resident
+    put:
+      operationId: blockUser
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Blocked.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - moderation
+      x-access:
+        - resident
   /bookings:
     get:
       operationId: listFacilityBookings
@@ -442,6 +488,386 @@ paths:
         - resident
         - guard
         - manager
+  /chats:
+    get:
+      operationId: listChats
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatPage'
+          description: Chats with at least one message, most recent first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - market
+      x-access:
+        - resident
+  /chats/{id}:
+    get:
+      operationId: getChat
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Chat'
+          description: The chat, for its two participants.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - market
+      x-access:
+        - resident
+  /chats/{id}/messages:
+    get:
+      operationId: listChatMessages
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatMessagePage'
+          description: Newest first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - market
+      x-access:
+        - resident
+    post:
+      operationId: sendChatMessage
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewReply'
+        required: true
+      responses:
+        "204":
+          description: The message exists. A sold or withdrawn listing answers 409 "Listing closed".
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - market
+      x-access:
+        - resident
+  /chats/{id}/read:
+    put:
+      operationId: markChatRead
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Marked as read.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - market
+      x-access:
+        - resident
+  /comments/{id}:
+    delete:
+      operationId: deleteComment
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - board
+      x-access:
+        - resident
+        - manager
+    put:
+      operationId: updateComment
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommentInput'
+        required: true
+      responses:
+        "204":
+          description: Updated.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - board
+      x-access:
+        - resident
+        - manager
+  /complaint-assignees:
+    get:
+      operationId: listComplaintAssignees
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ComplaintAssigneeList'
+          description: The managers of the complex.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - complaints
+      x-access:
+        - manager
+  /complaint-counts:
+    get:
+      operationId: countComplaints
+      parameters:
+        - in: query
+          name: category
+          schema:
+            $ref: '#/components/schemas/ComplaintCategory'
+        - in: query
+          name: assignment
+          schema:
+            $ref: '#/components/schemas/ComplaintAssignment'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ComplaintCounts'
+          description: The size of the queue for each status.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - complaints
+      x-access:
+        - manager
+  /complaint-queue:
+    get:
+      operationId: listComplaintQueue
+      parameters:
+        - in: query
+          name: status
+          required: true
+          schema:
+            $ref: '#/components/schemas/ComplaintStatus'
+        - in: query
+          name: category
+          schema:
+            $ref: '#/components/schemas/ComplaintCategory'
+        - in: query
+          name: assignment
+          schema:
+            $ref: '#/components/schemas/ComplaintAssignment'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ComplaintPage'
+          description: Open complaints oldest first, closed ones newest first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - complaints
+      x-access:
+        - manager
+  /complaints:
+    get:
+      operationId: listComplaints
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ComplaintPage'
+          description: The household's complaints, or those that a guard filed from a plate. Newest first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - complaints
+      x-access:
+        - resident
+        - guard
+    post:
+      operationId: createComplaint
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewComplaint'
+        required: true
+      responses:
+        "204":
+          description: The complaint exists. A repeated id replaces the content while its status is received.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - complaints
+      x-access:
+        - resident
+        - guard
+        - manager
+  /complaints/{id}:
+    get:
+      operationId: getComplaint
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Complaint'
+          description: The complaint with its timeline.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - complaints
+      x-access:
+        - resident
+        - guard
+        - manager
+  /complaints/{id}/assignee:
+    put:
+      operationId: assignComplaint
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ComplaintAssigneeInput'
+        required: true
+      responses:
+        "204":
+          description: Changed.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - complaints
+      x-access:
+        - manager
+  /complaints/{id}/rating:
+    put:
+      operationId: rateComplaint
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ComplaintRating'
+        required: true
+      responses:
+        "204":
+          description: Rated.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - complaints
+      x-access:
+        - resident
+  /complaints/{id}/reopening:
+    post:
+      operationId: reopenComplaint
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ComplaintReopening'
+        required: true
+      responses:
+        "204":
+          description: Reopened.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - complaints
+      x-access:
+        - resident
+        - guard
+  /complaints/{id}/replies:
+    post:
+      operationId: replyToComplaint
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewReply'
+        required: true
+      responses:
+        "204":
+          description: The reply exists.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - complaints
+      x-access:
+        - resident
+        - guard
+        - manager
+  /complaints/{id}/status:
+    put:
+      operationId: setComplaintStatus
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ComplaintStatusInput'
+        required: true
+      responses:
+        "204":
+          description: Changed.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - complaints
+      x-access:
+        - manager
+  /complaints/{id}/visit:
+    put:
+      operationId: scheduleComplaintVisit
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ComplaintVisitInput'
+        required: true
+      responses:
+        "204":
+          description: Changed.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - complaints
+      x-access:
+        - manager
   /complex-settings:
     get:
       operationId: getComplexSettings
@@ -516,6 +942,24 @@ paths:
         - complexes
       x-access:
         - user
+  /content-removals:
+    post:
+      operationId: removeContent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContentRemoval'
+        required: true
+      responses:
+        "204":
+          description: Removed, and its author is told the reason.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - moderation
+      x-access:
+        - manager
   /door-devices:
     get:
       operationId: listDoorDevices
@@ -1265,6 +1709,149 @@ paths:
         - legal
       x-access:
         - public
+  /listings:
+    get:
+      operationId: listListings
+      parameters:
+        - in: query
+          name: state
+          schema:
+            $ref: '#/components/schemas/ListingState'
+        - in: query
+          name: mine
+          schema:
+            type: boolean
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ListingPage'
+          description: Newest first, without those of blocked users.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - market
+      x-access:
+        - resident
+        - manager
+    post:
+      operationId: createListing
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewListing'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Listing'
+          description: The listing. A repeated id replaces the content of the earlier attempt.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - market
+      x-access:
+        - resident
+  /listings/{id}:
+    delete:
+      operationId: deleteListing
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Withdrawn. Its chats stay readable.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - market
+      x-access:
+        - resident
+    get:
+      operationId: getListing
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Listing'
+          description: The listing. Only its seller gets one that a manager removed.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - market
+      x-access:
+        - resident
+        - manager
+    put:
+      operationId: updateListing
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ListingInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Listing'
+          description: The listing.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - market
+      x-access:
+        - resident
+  /listings/{id}/chat:
+    put:
+      operationId: openChat
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Chat'
+          description: The caller's one chat about the listing.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - market
+      x-access:
+        - resident
+  /listings/{id}/state:
+    put:
+      operationId: setListingState
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ListingStateInput'
+        required: true
+      responses:
+        "204":
+          description: Changed.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - market
+      x-access:
+        - resident
   /me:
     get:
       operationId: getProfile
@@ -2018,6 +2605,180 @@ paths:
         - resident
         - guard
         - manager
+  /posts:
+    get:
+      operationId: listPosts
+      parameters:
+        - in: query
+          name: topic
+          schema:
+            $ref: '#/components/schemas/PostTopic'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostPage'
+          description: Visible posts, newest first, without those of blocked users.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - board
+      x-access:
+        - resident
+        - manager
+    post:
+      operationId: createPost
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPost'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: The post. A repeated id replaces the content of the earlier attempt.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - board
+      x-access:
+        - resident
+        - manager
+  /posts/{id}:
+    delete:
+      operationId: deletePost
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Deleted with its comments.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - board
+      x-access:
+        - resident
+        - manager
+    get:
+      operationId: getPost
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: The post. Only its author gets a hidden or removed one.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - board
+      x-access:
+        - resident
+        - manager
+    put:
+      operationId: updatePost
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PostInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: The post.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - board
+      x-access:
+        - resident
+        - manager
+  /posts/{id}/comments:
+    get:
+      operationId: listComments
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommentPage'
+          description: Oldest first, without those of blocked users.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - board
+      x-access:
+        - resident
+        - manager
+    post:
+      operationId: createComment
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewReply'
+        required: true
+      responses:
+        "204":
+          description: The comment exists.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - board
+      x-access:
+        - resident
+        - manager
+  /posts/{id}/like:
+    delete:
+      operationId: unlikePost
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Not liked.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - board
+      x-access:
+        - resident
+        - manager
+    put:
+      operationId: likePost
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Liked.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - board
+      x-access:
+        - resident
+        - manager
   /provisioned-device-export:
     get:
       operationId: exportProvisionedDevices
@@ -2139,6 +2900,63 @@ paths:
         - health
       x-access:
         - public
+  /report-cases:
+    get:
+      operationId: listReportCases
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportCasePage'
+          description: Unresolved cases, oldest first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - moderation
+      x-access:
+        - manager
+  /report-cases/{id}/resolution:
+    put:
+      operationId: resolveReportCase
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportResolution'
+        required: true
+      responses:
+        "204":
+          description: Resolved, and the copies are deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - moderation
+      x-access:
+        - manager
+  /reports:
+    post:
+      operationId: createReport
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportInput'
+        required: true
+      responses:
+        "204":
+          description: Reported. Repeating a report changes nothing.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - moderation
+      x-access:
+        - resident
   /sessions/{id}:
     get:
       operationId: getSessionRoster
@@ -3158,6 +3976,19 @@ components:
         - items
         - nextCursor
       type: object
+    BlockedUserPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/CommunityMember'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
     BookingAttendanceInput:
       additionalProperties: false
       properties:
@@ -3358,6 +4189,399 @@ components:
       required:
         - items
       type: object
+    Chat:
+      properties:
+        counterpart:
+          $ref: '#/components/schemas/CommunityMember'
+        id:
+          format: uuid
+          type: string
+        lastMessage:
+          description: Empty without messages.
+          type: string
+        listing:
+          $ref: '#/components/schemas/ChatListing'
+        state:
+          $ref: '#/components/schemas/ChatState'
+        unreadCount:
+          type: integer
+        updatedAt:
+          format: date-time
+          type: string
+      required:
+        - id
+        - listing
+        - state
+        - lastMessage
+        - unreadCount
+        - updatedAt
+      type: object
+    ChatListing:
+      properties:
+        id:
+          format: uuid
+          type: string
+        photoUrl:
+          type: string
+        price:
+          type: integer
+        state:
+          $ref: '#/components/schemas/ListingState'
+        title:
+          type: string
+        withdrawn:
+          type: boolean
+      required:
+        - id
+        - title
+        - price
+        - state
+        - withdrawn
+      type: object
+    ChatMessage:
+      properties:
+        createdAt:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        mine:
+          type: boolean
+        text:
+          type: string
+      required:
+        - id
+        - mine
+        - text
+        - createdAt
+      type: object
+    ChatMessagePage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/ChatMessage'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    ChatPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Chat'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    ChatState:
+      enum:
+        - open
+        - listingClosed
+        - recipientUnavailable
+      type: string
+    Comment:
+      properties:
+        author:
+          $ref: '#/components/schemas/CommunityMember'
+        createdAt:
+          format: date-time
+          type: string
+        edited:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        official:
+          type: boolean
+        text:
+          type: string
+      required:
+        - id
+        - official
+        - text
+        - edited
+        - createdAt
+      type: object
+    CommentInput:
+      additionalProperties: false
+      properties:
+        text:
+          maxLength: 1000
+          pattern: \S
+          type: string
+      required:
+        - text
+      type: object
+    CommentPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Comment'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    CommunityMember:
+      description: Absent where the account was deleted.
+      properties:
+        id:
+          format: uuid
+          type: string
+        nickname:
+          type: string
+        photoUrl:
+          type: string
+      required:
+        - id
+        - nickname
+      type: object
+    CommunityPhotoURLs:
+      description: URLs that POST /media returned for photos.
+      items:
+        maxLength: 100
+        pattern: ^/media/[0-9a-f-]{36}\.jpg$
+        type: string
+      maxItems: 5
+      type: array
+      uniqueItems: true
+    Complaint:
+      properties:
+        events:
+          items:
+            $ref: '#/components/schemas/ComplaintEvent'
+          type: array
+        photoUrls:
+          items:
+            type: string
+          type: array
+        rating:
+          type: integer
+        reopenableUntil:
+          description: Present while it can be reopened.
+          format: date-time
+          type: string
+        summary:
+          $ref: '#/components/schemas/ComplaintSummary'
+      required:
+        - summary
+        - photoUrls
+        - events
+      type: object
+    ComplaintAssignee:
+      properties:
+        name:
+          type: string
+        userId:
+          format: uuid
+          type: string
+      required:
+        - userId
+        - name
+      type: object
+    ComplaintAssigneeInput:
+      additionalProperties: false
+      properties:
+        userId:
+          description: Omit it to unassign.
+          format: uuid
+          type: string
+      type: object
+    ComplaintAssigneeList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/ComplaintAssignee'
+          type: array
+      required:
+        - items
+      type: object
+    ComplaintAssignment:
+      enum:
+        - mine
+        - unassigned
+      type: string
+    ComplaintCategory:
+      enum:
+        - complaint
+        - defect
+      type: string
+    ComplaintCounts:
+      properties:
+        inProgress:
+          type: integer
+        received:
+          type: integer
+        rejected:
+          type: integer
+        resolved:
+          type: integer
+      required:
+        - received
+        - inProgress
+        - resolved
+        - rejected
+      type: object
+    ComplaintEvent:
+      properties:
+        byStaff:
+          type: boolean
+        createdAt:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        kind:
+          $ref: '#/components/schemas/ComplaintEventKind'
+        note:
+          type: string
+        visitDate:
+          format: date
+          type: string
+      required:
+        - id
+        - kind
+        - byStaff
+        - note
+        - createdAt
+      type: object
+    ComplaintEventKind:
+      enum:
+        - received
+        - inProgress
+        - resolved
+        - rejected
+        - reopened
+        - reply
+        - assigned
+        - visitScheduled
+        - visitCancelled
+      type: string
+    ComplaintPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/ComplaintSummary'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    ComplaintRating:
+      additionalProperties: false
+      properties:
+        rating:
+          maximum: 5
+          minimum: 1
+          type: integer
+      required:
+        - rating
+      type: object
+    ComplaintReopening:
+      additionalProperties: false
+      properties:
+        note:
+          maxLength: 1000
+          pattern: \S
+          type: string
+      required:
+        - note
+      type: object
+    ComplaintStatus:
+      enum:
+        - received
+        - inProgress
+        - resolved
+        - rejected
+      type: string
+    ComplaintStatusInput:
+      additionalProperties: false
+      properties:
+        note:
+          description: Required for rejected.
+          maxLength: 1000
+          type: string
+        status:
+          enum:
+            - inProgress
+            - resolved
+            - rejected
+          type: string
+      required:
+        - status
+      type: object
+    ComplaintSummary:
+      properties:
+        assignee:
+          $ref: '#/components/schemas/ComplaintAssignee'
+        category:
+          $ref: '#/components/schemas/ComplaintCategory'
+        createdAt:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        location:
+          type: string
+        plate:
+          type: string
+        status:
+          $ref: '#/components/schemas/ComplaintStatus'
+        text:
+          type: string
+        unit:
+          $ref: '#/components/schemas/UnitAddress'
+        visitDate:
+          format: date
+          type: string
+      required:
+        - id
+        - category
+        - location
+        - text
+        - status
+        - createdAt
+      type: object
+    ComplaintUnitInput:
+      additionalProperties: false
+      properties:
+        building:
+          maxLength: 30
+          pattern: \S
+          type: string
+        number:
+          maxLength: 30
+          pattern: \S
+          type: string
+      required:
+        - building
+        - number
+      type: object
+    ComplaintVisitInput:
+      additionalProperties: false
+      properties:
+        date:
+          description: Omit it to cancel the visit.
+          format: date
+          type: string
+      type: object
     Complex:
       properties:
         address:
@@ -3431,6 +4655,27 @@ components:
         - bankName
         - bankAccountNumber
         - bankAccountHolder
+      type: object
+    ContentRemoval:
+      additionalProperties: false
+      properties:
+        reason:
+          maxLength: 200
+          pattern: \S
+          type: string
+        targetId:
+          format: uuid
+          type: string
+        targetKind:
+          enum:
+            - post
+            - comment
+            - listing
+          type: string
+      required:
+        - targetKind
+        - targetId
+        - reason
       type: object
     DeviceProvisionInput:
       additionalProperties: false
@@ -4519,6 +5764,95 @@ components:
         - ko
         - en
       type: string
+    Listing:
+      properties:
+        chatCount:
+          type: integer
+        createdAt:
+          format: date-time
+          type: string
+        description:
+          type: string
+        id:
+          format: uuid
+          type: string
+        photoUrls:
+          items:
+            type: string
+          type: array
+        price:
+          type: integer
+        removalReason:
+          type: string
+        seller:
+          $ref: '#/components/schemas/CommunityMember'
+        state:
+          $ref: '#/components/schemas/ListingState'
+        title:
+          type: string
+      required:
+        - id
+        - title
+        - description
+        - price
+        - photoUrls
+        - state
+        - chatCount
+        - createdAt
+      type: object
+    ListingInput:
+      additionalProperties: false
+      properties:
+        description:
+          maxLength: 3000
+          type: string
+        photoUrls:
+          $ref: '#/components/schemas/CommunityPhotoURLs'
+        price:
+          description: 0 is free.
+          maximum: 100000000
+          minimum: 0
+          type: integer
+        state:
+          $ref: '#/components/schemas/ListingState'
+        title:
+          maxLength: 60
+          pattern: \S
+          type: string
+      required:
+        - title
+        - description
+        - price
+        - photoUrls
+        - state
+      type: object
+    ListingPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Listing'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    ListingState:
+      enum:
+        - onSale
+        - reserved
+        - sold
+      type: string
+    ListingStateInput:
+      additionalProperties: false
+      properties:
+        state:
+          $ref: '#/components/schemas/ListingState'
+      required:
+        - state
+      type: object
     LocalizedText:
       properties:
         en:
@@ -4785,11 +6119,112 @@ components:
           format: date
           type: string
       type: object
+    NewComplaint:
+      additionalProperties: false
+      description: Staff give either unit or plate. Residents give neither.
+      properties:
+        category:
+          $ref: '#/components/schemas/ComplaintCategory'
+        id:
+          description: Generated by the client. Repeating it creates nothing.
+          format: uuid
+          type: string
+        location:
+          maxLength: 100
+          pattern: \S
+          type: string
+        photoUrls:
+          $ref: '#/components/schemas/CommunityPhotoURLs'
+        plate:
+          maxLength: 30
+          pattern: \S
+          type: string
+        text:
+          maxLength: 3000
+          pattern: \S
+          type: string
+        unit:
+          $ref: '#/components/schemas/ComplaintUnitInput'
+      required:
+        - id
+        - category
+        - location
+        - text
+        - photoUrls
+      type: object
+    NewListing:
+      additionalProperties: false
+      properties:
+        description:
+          maxLength: 3000
+          type: string
+        id:
+          description: Generated by the client. Repeating it creates nothing.
+          format: uuid
+          type: string
+        photoUrls:
+          $ref: '#/components/schemas/CommunityPhotoURLs'
+        price:
+          description: 0 is free.
+          maximum: 100000000
+          minimum: 0
+          type: integer
+        state:
+          $ref: '#/components/schemas/ListingState'
+        title:
+          maxLength: 60
+          pattern: \S
+          type: string
+      required:
+        - id
+        - title
+        - description
+        - price
+        - photoUrls
+        - state
+      type: object
     NewPassword:
       description: At most 72 bytes of UTF-8.
       maxLength: 72
       minLength: 8
       type: string
+    NewPost:
+      additionalProperties: false
+      properties:
+        id:
+          description: Generated by the client. Repeating it creates nothing.
+          format: uuid
+          type: string
+        photoUrls:
+          $ref: '#/components/schemas/CommunityPhotoURLs'
+        text:
+          maxLength: 5000
+          pattern: \S
+          type: string
+        topic:
+          $ref: '#/components/schemas/PostTopic'
+      required:
+        - id
+        - topic
+        - text
+        - photoUrls
+      type: object
+    NewReply:
+      additionalProperties: false
+      description: A comment, a chat message or a reply to a complaint.
+      properties:
+        id:
+          description: Generated by the client. Repeating it creates nothing.
+          format: uuid
+          type: string
+        text:
+          maxLength: 1000
+          pattern: \S
+          type: string
+      required:
+        - id
+        - text
+      type: object
     Nickname:
       maxLength: 20
       pattern: \S
@@ -5044,6 +6479,94 @@ components:
     PhoneNumber:
       pattern: ^\+?[0-9][0-9 -]{6,18}[0-9]$
       type: string
+    Post:
+      properties:
+        author:
+          $ref: '#/components/schemas/CommunityMember'
+        commentCount:
+          type: integer
+        createdAt:
+          format: date-time
+          type: string
+        edited:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        likeCount:
+          type: integer
+        liked:
+          type: boolean
+        official:
+          description: Written by a manager.
+          type: boolean
+        photoUrls:
+          items:
+            type: string
+          type: array
+        removalReason:
+          type: string
+        status:
+          $ref: '#/components/schemas/PostStatus'
+        text:
+          type: string
+        topic:
+          $ref: '#/components/schemas/PostTopic'
+      required:
+        - id
+        - official
+        - topic
+        - text
+        - photoUrls
+        - status
+        - edited
+        - liked
+        - likeCount
+        - commentCount
+        - createdAt
+      type: object
+    PostInput:
+      additionalProperties: false
+      properties:
+        photoUrls:
+          $ref: '#/components/schemas/CommunityPhotoURLs'
+        text:
+          maxLength: 5000
+          pattern: \S
+          type: string
+        topic:
+          $ref: '#/components/schemas/PostTopic'
+      required:
+        - topic
+        - text
+        - photoUrls
+      type: object
+    PostPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Post'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    PostStatus:
+      enum:
+        - visible
+        - hidden
+        - removed
+      type: string
+    PostTopic:
+      enum:
+        - general
+        - question
+        - news
+        - lostAndFound
+      type: string
     Problem:
       properties:
         code:
@@ -5286,6 +6809,112 @@ components:
         - amount
         - partial
       type: object
+    ReportCase:
+      properties:
+        author:
+          $ref: '#/components/schemas/CommunityMember'
+        copies:
+          description: One per distinct version.
+          items:
+            $ref: '#/components/schemas/ReportCopy'
+          type: array
+        createdAt:
+          format: date-time
+          type: string
+        hidden:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        reasons:
+          description: One per report.
+          items:
+            $ref: '#/components/schemas/ReportReason'
+          type: array
+        targetKind:
+          $ref: '#/components/schemas/ReportTargetKind'
+      required:
+        - id
+        - targetKind
+        - hidden
+        - reasons
+        - copies
+        - createdAt
+      type: object
+    ReportCasePage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/ReportCase'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    ReportCopy:
+      description: The target as a reporter saw it.
+      properties:
+        photoUrls:
+          items:
+            type: string
+          type: array
+        text:
+          type: string
+      required:
+        - text
+        - photoUrls
+      type: object
+    ReportInput:
+      additionalProperties: false
+      properties:
+        reason:
+          $ref: '#/components/schemas/ReportReason'
+        targetId:
+          format: uuid
+          type: string
+        targetKind:
+          $ref: '#/components/schemas/ReportTargetKind'
+      required:
+        - targetKind
+        - targetId
+        - reason
+      type: object
+    ReportReason:
+      enum:
+        - spam
+        - abuse
+        - privacy
+        - fraud
+        - other
+      type: string
+    ReportResolution:
+      additionalProperties: false
+      properties:
+        decision:
+          description: keep restores a hidden post. remove warns a reported user.
+          enum:
+            - keep
+            - remove
+          type: string
+        reason:
+          maxLength: 200
+          pattern: \S
+          type: string
+      required:
+        - decision
+        - reason
+      type: object
+    ReportTargetKind:
+      enum:
+        - post
+        - comment
+        - listing
+        - message
+        - user
+      type: string
     SessionAttendee:
       properties:
         id:

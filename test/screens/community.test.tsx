@@ -1,0 +1,200 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
+
+import { buildPage } from '../fake-api/factories';
+import { FakeApi, Refusal } from '../fake-api/server';
+import { renderApp, setOnline } from '../support/render-app';
+
+const createdAt = '2027-03-10T00:30:00Z';
+const neighbour = { id: 'user-2', nickname: '달리는곰' };
+const post = {
+  id: 'post-1',
+  author: neighbour,
+  topic: 'news',
+  text: '같이 달려요',
+  photoUrls: [],
+  status: 'visible',
+  liked: false,
+  likeCount: 2,
+  commentCount: 0,
+  createdAt,
+};
+const listing = {
+  id: 'listing-1',
+  seller: neighbour,
+  title: '화분',
+  description: '',
+  price: 0,
+  photoUrls: [],
+  state: 'onSale',
+  chatCount: 0,
+  createdAt,
+};
+const chat = {
+  id: 'chat-1',
+  listing,
+  counterpart: neighbour,
+  state: 'open',
+  lastMessage: '',
+  unreadCount: 0,
+  updatedAt: createdAt,
+};
+
+const rejectWithTimeout = () => Promise.reject(new AxiosError('timeout', 'ECONNABORTED'));
+const typeText = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+function buildChatApi(messages = [], overrides = {}) {
+  return new FakeApi()
+    .on('GET /chats/:id', () => ({ ...chat, ...overrides }))
+    .on('GET /chats/:id/messages', () => buildPage(messages));
+}
+
+describe('board', () => {
+  it('shows a deleted account as a former resident', async () => {
+    await renderApp(
+      new FakeApi().on('GET /posts', () => buildPage([{ ...post, author: undefined }])),
+      '/community',
+    );
+
+    expect(await screen.findByText('Former resident')).toBeOnTheScreen();
+  });
+
+  it('shows a like at once and reverts it when the server refuses', async () => {
+    let refuseLike;
+    const api = new FakeApi()
+      .on('GET /posts', () => buildPage([post]))
+      .on('PUT /posts/:id/like', () => new Promise((_, reject) => (refuseLike = reject)));
+    await renderApp(api, '/community');
+
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Likes 2' }));
+    expect(await screen.findByRole('checkbox', { name: 'Likes 3' })).toBeChecked();
+    await act(async () => refuseLike(new Refusal(503, 'unavailable')));
+
+    expect(await screen.findByRole('checkbox', { name: 'Likes 2' })).not.toBeChecked();
+  });
+});
+
+describe('drafts', () => {
+  it('blocks posting offline and keeps the text', async () => {
+    const api = new FakeApi().on('POST /posts', () => post);
+    await renderApp(api, '/posts/new');
+    await typeText('Text', '장갑을 주웠어요');
+    await setOnline(false);
+
+    await pressButton('Post');
+
+    expect(await screen.findByText('You are offline. Try again once you are connected.')).toBeOnTheScreen();
+    expect(api.getRequests('POST /posts')).toHaveLength(0);
+    expect(screen.getByLabelText('Text')).toHaveDisplayValue('장갑을 주웠어요');
+  });
+
+  it('resubmits a reopened draft with the id of the attempt that timed out', async () => {
+    const api = new FakeApi().on('POST /posts', rejectWithTimeout).on('GET /posts', () => buildPage([post]));
+    await renderApp(api, '/community');
+    await pressButton('New post');
+    await typeText('Text', '장갑을 주웠어요');
+    await pressButton('Post');
+    await screen.findByText('The server is not responding');
+    await pressButton('Back');
+
+    await pressButton('New post');
+    await pressButton('Post');
+
+    await waitFor(() => expect(api.getRequests('POST /posts')).toHaveLength(2));
+    const [first, second] = api.getRequests('POST /posts');
+    expect(second.body).toEqual(first.body);
+  });
+
+  it('starts empty after a successful post', async () => {
+    await renderApp(
+      new FakeApi().on('POST /posts', () => post).on('GET /posts', () => buildPage([post])),
+      '/community',
+    );
+    await pressButton('New post');
+    await typeText('Text', '장갑을 주웠어요');
+    await pressButton('Post');
+
+    await pressButton('New post');
+
+    expect(await screen.findByLabelText('Text')).toHaveDisplayValue('');
+  });
+
+  it('resends a message that timed out with the same id', async () => {
+    const api = buildChatApi().on('POST /chats/:id/messages', rejectWithTimeout);
+    await renderApp(api, '/chats/chat-1');
+    await typeText('Write a message', '살게요');
+    await pressButton('Send');
+    await screen.findByText('The server is not responding');
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled());
+
+    await pressButton('Send');
+
+    await waitFor(() => expect(api.getRequests('POST /chats/:id/messages')).toHaveLength(2));
+    const [first, second] = api.getRequests('POST /chats/:id/messages');
+    expect(second.body).toEqual(first.body);
+  });
+});
+
+describe('market', () => {
+  it('shows a price of 0 as free', async () => {
+    await renderApp(
+      new FakeApi().on('GET /listings', () => buildPage([listing])),
+      '/market',
+    );
+
+    expect(await screen.findByText('Free')).toBeOnTheScreen();
+  });
+
+  it('marks an opened chat as read', async () => {
+    const api = buildChatApi([{ id: 'message-1', mine: false, text: '안녕하세요', createdAt }], { unreadCount: 1 });
+    api.on('PUT /chats/:id/read', () => undefined);
+
+    await renderApp(api, '/chats/chat-1');
+
+    await screen.findByText('안녕하세요');
+    await waitFor(() => expect(api.getRequests('PUT /chats/:id/read')).toHaveLength(1));
+  });
+});
+
+describe('complaints', () => {
+  it("starts a guard's draft from an unknown plate", async () => {
+    const api = new FakeApi('guard').on('POST /complaints', () => undefined);
+    await renderApp(api, '/complaints/new?plate=12가3456');
+    await typeText('Location', '지하 1층');
+
+    await pressButton('Submit');
+
+    await waitFor(() => expect(api.getRequests('POST /complaints')).toHaveLength(1));
+    expect(api.getRequests('POST /complaints')[0].body).toMatchObject({
+      plate: '12가3456',
+      text: expect.stringContaining('12가3456'),
+    });
+  });
+
+  it('requires a note to reject', async () => {
+    const summary = {
+      id: 'complaint-1',
+      category: 'defect',
+      location: '욕실',
+      text: '누수',
+      status: 'received',
+      plate: '12가3456',
+      createdAt,
+    };
+    await renderApp(
+      new FakeApi('manager').on('GET /complaints/:id', () => ({ summary, photoUrls: [], events: [] })),
+      '/complaints/complaint-1',
+    );
+    await pressButton('Reject');
+    await screen.findByText('Reject this request?');
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'Reject' }).at(-1));
+
+    expect(await screen.findByText('This is required')).toBeOnTheScreen();
+  });
+});
