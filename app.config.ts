@@ -1,6 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
 
 import palettes from './lib/theme/palettes.json';
+import englishNative from './locales/native/en.json';
+
+const purposes = englishNative.ios;
+const cameraPermission = purposes.NSCameraUsageDescription;
+const microphonePermission = purposes.NSMicrophoneUsageDescription;
 
 const config: ExpoConfig = {
   name: 'Madang',
@@ -12,10 +17,20 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales: { ko: './locales/native/ko.json', en: './locales/native/en.json' },
-  ios: { bundleIdentifier: 'app.madang', config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: 'app.madang',
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSLocalNetworkUsageDescription: purposes.NSLocalNetworkUsageDescription,
+      UIBackgroundModes: ['audio'],
+    },
+  },
   android: {
     package: 'app.madang',
     allowBackup: false,
+    googleServicesFile: process.env.MADANG_GOOGLE_SERVICES_FILE,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -24,7 +39,36 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['ko', 'en'] }],
+    'expo-background-task',
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: palettes.light.primary, defaultChannel: 'default' },
+    ],
+    [
+      'expo-image-picker',
+      { photosPermission: purposes.NSPhotoLibraryUsageDescription, cameraPermission, microphonePermission },
+    ],
+    ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
+    ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
+    './plugins/with-beacon-scanning',
+    [
+      'react-native-ble-manager',
+      { neverForLocation: false, bluetoothAlwaysPermission: purposes.NSBluetoothAlwaysUsageDescription },
+    ],
+    [
+      'expo-location',
+      {
+        // Geofencing needs the background mode on iOS.
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: false,
+        locationWhenInUsePermission: purposes.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: purposes.NSLocationAlwaysAndWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -45,7 +45,9 @@ function useAlerts(): void {
   const alertUser = useEffectEvent(async () => {
     if (AppState.currentState === 'background') return pollInbox(adapters);
     const [item] = await takeNewAlerts();
-    if (item && item.link !== pathname) showBanner('info', item.title[getLanguage()], () => router.push(item.link));
+    // A ringing call has its own screen.
+    if (item && item.link !== pathname && !item.link.startsWith('/calls/'))
+      showBanner('info', item.title[getLanguage()], () => router.push(item.link));
   });
   useEffect(() => subscribeToTopic('notifications', () => void alertUser().catch(ignoreFailure)), []);
   // A push comes from outside the app, so only a path of the app is followed.

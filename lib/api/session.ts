@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { jwtDecode } from 'jwt-decode';
 import { create } from 'zustand';
 
@@ -55,5 +56,5 @@ function setTokens(tokens: Tokens | undefined): void {
 
 async function clearAccountData(): Promise<void> {
   clearAccountStorage();
-  await clearQueryCache();
+  await Promise.all([clearQueryCache(), Image.clearMemoryCache(), Image.clearDiskCache()]);
 }

@@ -28,6 +28,7 @@ export class FakeApi {
     this.profile = buildProfile(access);
     this.on('GET /me', () => this.profile);
     this.on('GET /home', () => this.home);
+    this.on('GET /incoming-call', () => ({}));
     this.on('GET /complexes/:id/buildings', () => ({ items: ['101', '102'] }));
     this.on('POST /auth/refresh', () => this.issueTokens());
     httpClient.defaults.adapter = (config) => this.serveRequest(config);

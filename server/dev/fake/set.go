@@ -9,7 +9,6 @@ type Set struct {
 	Push     Push
 	Media    Media
 	Entry    Entry
-	Calls    Calls
 	Chargers Chargers
 }
 
@@ -19,6 +18,5 @@ func (s *Set) Install(adapters *app.Adapters) {
 	s.Push.install(adapters)
 	s.Media.install(adapters)
 	s.Entry.install(adapters)
-	s.Calls.install(adapters)
 	s.Chargers.install(adapters)
 }

@@ -1,0 +1,88 @@
+//go:build integration
+
+package integration
+
+import (
+	"net/http"
+	"sync"
+	"sync/atomic"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"madang/server/internal/api"
+	"madang/server/internal/testutil"
+	"madang/server/internal/testutil/cluster"
+)
+
+// sendWhileKillingReplica spreads one request per client over both replicas, kills the first replica after its tenth
+// success, and returns the users whose request was acknowledged.
+func sendWhileKillingReplica(pair replicaPair, clients []*testutil.Client, method, path string, body any) []uuid.UUID {
+	var acknowledgedUserIDs []uuid.UUID
+	var firstSuccessCount atomic.Int32
+	var mutex sync.Mutex
+	var group sync.WaitGroup
+	for index, client := range clients {
+		replica := []*cluster.Replica{pair.first, pair.second}[index%2]
+		group.Go(func() {
+			if status := replica.TrySend(client, method, path, body); status == 0 || status >= http.StatusMultipleChoices {
+				return
+			}
+			if replica == pair.first && firstSuccessCount.Add(1) == 10 {
+				replica.Kill()
+			}
+			mutex.Lock()
+			defer mutex.Unlock()
+			acknowledgedUserIDs = append(acknowledgedUserIDs, client.UserID)
+		})
+	}
+	group.Wait()
+	require.GreaterOrEqual(pair.t, firstSuccessCount.Load(), int32(10), "the first replica was not killed")
+	return acknowledgedUserIDs
+}
+
+func TestKilledReplicaLosesNoAcknowledgedBooking(t *testing.T) {
+	t.Parallel()
+	pair := startReplicaPair(t)
+
+	userIDs := sendWhileKillingReplica(pair, pair.NewResidentBatch(300), http.MethodPost, pair.createSession(200), nil)
+
+	assert.Equal(t, len(userIDs), pair.countRows(`facility_bookings WHERE user_id = ANY($1)`, userIDs))
+	assert.Equal(t, 1, pair.countRows(`facility_sessions WHERE booked_count = (SELECT count(*) FROM facility_bookings)`))
+}
+
+func TestKilledReplicaLosesNoAcknowledgedBallot(t *testing.T) {
+	t.Parallel()
+	pair := startReplicaPair(t)
+	voters := pair.NewResidentBatch(300)
+	path := "/votes/" + testutil.Decode[api.Vote](pair.manager.Post("/votes", api.VoteInput{
+		Title: "놀이터", Options: []string{"찬성", "반대"}, Scope: api.VoteScopeMember, Buildings: []string{}, AttachmentUrls: []string{},
+		OpensAt: pair.Clock.Now(), ClosesAt: time.Now().AddDate(0, 0, 3),
+	})).ID.String()
+	pair.manager.Post(path+"/publication", nil).RequireSuccess()
+
+	userIDs := sendWhileKillingReplica(pair, voters, http.MethodPut, path+"/ballot", api.VoteBallotInput{OptionIndex: 1})
+
+	assert.Equal(t, len(userIDs), pair.countRows(`vote_voters JOIN memberships ON memberships.id = voter_key WHERE user_id = ANY($1) AND option_index = 1`, userIDs))
+}
+
+func TestBroadcastSurvivesKilledReplicas(t *testing.T) {
+	t.Parallel()
+	pair := startReplicaPair(t)
+	pair.NewResidentBatch(99)
+	release := pair.blockWrites("inbox_items")
+	id := pair.sendBroadcast(pair.first, nil)
+	pair.waitUntilWriteIsBlocked()
+
+	// Either replica can hold the task.
+	pair.first.Kill()
+	pair.second.Kill()
+	release()
+	pair.second.Start()
+
+	pair.waitUntilBroadcastIsSent(id)
+	assert.Equal(t, 100, pair.countRows(`inbox_items`))
+}
