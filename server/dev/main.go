@@ -80,7 +80,7 @@ func runServer(ctx context.Context, databaseURL string) error {
 	if err := postgres.Migrate(ctx, adapters.Pool); err != nil {
 		return err
 	}
-	if adapters.Redis, err = openRedis(); err != nil {
+	if adapters.RedisURL, err = getRedisURL(); err != nil {
 		return err
 	}
 	fakes := &fake.Set{}
@@ -92,6 +92,7 @@ func runServer(ctx context.Context, databaseURL string) error {
 	if err != nil {
 		return err
 	}
+	defer server.Close()
 	demo, err := seed.Load(ctx, server)
 	if err != nil {
 		return err

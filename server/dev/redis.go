@@ -6,19 +6,16 @@ import (
 	"time"
 
 	"github.com/alicebob/miniredis/v2"
-	"github.com/redis/go-redis/v9"
-
-	"madang/server/internal/app"
 )
 
-// openRedis connects to REDIS_URL, or to an in-memory Redis that lives as long as the process.
-func openRedis() (*redis.Client, error) {
+// getRedisURL returns REDIS_URL, or starts an in-memory Redis that lives as long as the process.
+func getRedisURL() (string, error) {
 	if redisURL := os.Getenv("REDIS_URL"); redisURL != "" {
-		return app.OpenRedis(redisURL)
+		return redisURL, nil
 	}
 	server, err := miniredis.Run()
 	if err != nil {
-		return nil, fmt.Errorf("start in-memory Redis: %w", err)
+		return "", fmt.Errorf("start in-memory Redis: %w", err)
 	}
 	go func() {
 		// miniredis expires keys only when its clock is advanced.
@@ -26,5 +23,5 @@ func openRedis() (*redis.Client, error) {
 			server.FastForward(time.Second)
 		}
 	}()
-	return app.OpenRedis("redis://" + server.Addr())
+	return "redis://" + server.Addr(), nil
 }

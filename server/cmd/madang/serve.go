@@ -45,13 +45,9 @@ func runServer(ctx context.Context) error {
 	if err := postgres.Migrate(ctx, pool); err != nil {
 		return err
 	}
-	redisClient, err := app.OpenRedis(services.RedisURL)
-	if err != nil {
-		return err
-	}
 	adapters := app.Adapters{
 		Clock: clockwork.NewRealClock(), Logger: slog.New(slog.NewJSONHandler(os.Stdout, nil)),
-		Pool: pool, Redis: redisClient, Mailer: services.SMTP,
+		Pool: pool, RedisURL: services.RedisURL, Mailer: services.SMTP,
 	}
 	err = errors.Join(
 		openPushAdapters(ctx, &adapters), openMediaAdapters(ctx, &adapters), openEntryAdapters(ctx, &adapters),
@@ -64,6 +60,7 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	defer server.Close()
 	listener, err := net.Listen("tcp", settings.Address())
 	if err != nil {
 		return err

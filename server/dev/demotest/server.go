@@ -107,7 +107,7 @@ func BuildURL(operation middleware.Operation, id uuid.UUID, overrides map[string
 
 // buildExampleBody returns nil for an operation without a JSON body.
 func buildExampleBody(operation middleware.Operation) any {
-	if body := operation.Route.Operation.RequestBody; body != nil && !operation.IsUpload {
+	if body := operation.Route.Operation.RequestBody; body != nil && body.Value.Content["application/json"] != nil {
 		return buildExample(body.Value.Content.Get("application/json").Schema.Value)
 	}
 	return nil

@@ -31,7 +31,7 @@ type Adapters struct {
 	Clock    clockwork.Clock
 	Logger   *slog.Logger
 	Pool     *pgxpool.Pool
-	Redis    redis.UniversalClient
+	RedisURL string
 	Mailer   mail.Mailer
 	Push     PushAdapters
 	Media    MediaAdapters
@@ -45,16 +45,22 @@ type App struct {
 	Services backend.Services
 	// Handler serves the API. An entry point may wrap it before Run.
 	Handler http.Handler
+	// Close releases the Redis connections.
+	Close   func() error
 	metrics *metrics.Metrics
 }
 
 // New wires every feature. It fails when an operation of the contract has no access list.
 func New(settings config.Config, adapters Adapters) (*App, error) {
+	redisClient, err := openRedis(adapters.RedisURL)
+	if err != nil {
+		return nil, err
+	}
 	services := backend.Services{
 		Config: settings, Pool: adapters.Pool, Clock: adapters.Clock, Logger: adapters.Logger,
 		Limiter: ratelimit.Limiter{Pool: adapters.Pool, Clock: adapters.Clock},
-		Tasks:   tasks.NewQueue(adapters.Redis, adapters.Clock, adapters.Logger),
-		Live:    live.NewHub(adapters.Redis, adapters.Logger),
+		Tasks:   tasks.NewQueue(redisClient, adapters.Clock, adapters.Logger),
+		Live:    live.NewHub(redisClient, adapters.Logger),
 		Hooks:   &backend.Hooks{},
 	}
 	features, err := wireFeatures(services, adapters)
@@ -67,11 +73,11 @@ func New(settings config.Config, adapters Adapters) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
-	return &App{Services: services, Handler: router, metrics: collectors}, nil
+	return &App{Services: services, Handler: router, Close: redisClient.Close, metrics: collectors}, nil
 }
 
-// OpenRedis returns a client that connects on first use and honours context deadlines.
-func OpenRedis(redisURL string) (*redis.Client, error) {
+// openRedis returns a client that connects on first use and honours context deadlines.
+func openRedis(redisURL string) (*redis.Client, error) {
 	options, err := redis.ParseURL(redisURL)
 	if err != nil {
 		return nil, errors.New("REDIS_URL is not a redis:// or rediss:// URL")

@@ -14,7 +14,6 @@ import (
 	"madang/server/internal/platform/live"
 	"madang/server/internal/platform/principal"
 	"madang/server/internal/platform/ratelimit"
-	"madang/server/internal/platform/tasks"
 )
 
 // Services is embedded in each feature's Handler.
@@ -24,7 +23,7 @@ type Services struct {
 	Clock   clockwork.Clock
 	Logger  *slog.Logger
 	Limiter ratelimit.Limiter
-	Tasks   *tasks.Queue
+	Tasks   TaskQueue
 	Live    *live.Hub
 	Hooks   *Hooks
 }

@@ -41,6 +41,7 @@ type Server struct {
 	t        testing.TB
 	settings config.Config
 	adapters app.Adapters
+	redis    *miniredis.Miniredis
 }
 
 // Option changes the settings or adapters before the app is wired.
@@ -61,14 +62,12 @@ func NewServerWithData(t testing.TB, loadData func(*app.App) error, options ...O
 	})
 	require.NoError(t, err)
 	server := &Server{t: t, Clock: clockwork.NewFakeClockAt(StartTime), Fakes: &fake.Set{}, settings: settings}
-	redisClient, err := app.OpenRedis("redis://" + miniredis.RunT(t).Addr())
-	require.NoError(t, err)
-	t.Cleanup(func() { _ = redisClient.Close() })
+	server.redis = miniredis.RunT(t)
 	pool, err := postgres.Open(t.Context(), settings.DatabaseURL, settings.PoolSize)
 	require.NoError(t, err)
 	t.Cleanup(pool.Close)
 	logger := slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError}))
-	server.adapters = app.Adapters{Clock: server.Clock, Logger: logger, Pool: pool, Redis: redisClient}
+	server.adapters = app.Adapters{Clock: server.Clock, Logger: logger, Pool: pool, RedisURL: "redis://" + server.redis.Addr()}
 	server.Fakes.Install(&server.adapters)
 	for _, applyOption := range options {
 		applyOption(&server.settings, &server.adapters)
@@ -143,6 +142,7 @@ func WaitUntil(t testing.TB, description string, condition func() bool) {
 func (s *Server) startApp() *app.App {
 	wired, err := app.New(s.settings, s.adapters)
 	require.NoError(s.t, err)
+	s.t.Cleanup(func() { _ = wired.Close() })
 	httpServer := httptest.NewServer(wired.Handler)
 	s.t.Cleanup(httpServer.Close)
 	s.Services, s.URL = wired.Services, httpServer.URL
@@ -152,8 +152,8 @@ func (s *Server) startApp() *app.App {
 	return wired
 }
 
-func (s *Server) countLiveSubscribers() int64 {
-	return s.adapters.Redis.PubSubNumSub(s.t.Context(), live.RedisChannel).Val()[live.RedisChannel]
+func (s *Server) countLiveSubscribers() int {
+	return s.redis.PubSubNumSub(live.RedisChannel)[live.RedisChannel]
 }
 
 func (s *Server) runInBackground(run func(ctx context.Context) error) {

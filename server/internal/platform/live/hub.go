@@ -32,7 +32,7 @@ type envelope struct {
 
 // Hub holds this replica's connections.
 type Hub struct {
-	redis     redis.UniversalClient
+	bus       bus
 	logger    *slog.Logger
 	replicaID uuid.UUID
 	outbox    chan envelope
@@ -45,7 +45,7 @@ type Hub struct {
 // NewHub returns a hub without connections.
 func NewHub(client redis.UniversalClient, logger *slog.Logger) *Hub {
 	return &Hub{
-		redis: client, logger: logger, replicaID: uuid.New(),
+		bus: redisBus{client}, logger: logger, replicaID: uuid.New(),
 		outbox: make(chan envelope, outboxSize), connections: map[uuid.UUID]map[*connection]struct{}{},
 	}
 }
@@ -71,7 +71,7 @@ func (h *Hub) Revalidate(userIDs ...uuid.UUID) {
 func (h *Hub) Run(ctx context.Context) error {
 	var group sync.WaitGroup
 	group.Go(func() { h.forwardOutbox(ctx) })
-	h.receiveFromReplicas(ctx)
+	h.bus.subscribe(ctx, h.requestRefetch, h.deliverBatch)
 	group.Wait()
 	h.visitAllConnections(func(client *connection) { client.close() })
 	return nil

@@ -14,6 +14,33 @@ const (
 	publishTimeout = 250 * time.Millisecond
 )
 
+// bus keeps go-redis's types out of Hub, for the reason given at backend.TaskQueue.
+type bus interface {
+	publish(ctx context.Context, payload []byte) error
+	// subscribe blocks until ctx ends. onSubscribed runs after every connection and reconnection.
+	subscribe(ctx context.Context, onSubscribed func(), onMessage func(payload string))
+}
+
+type redisBus struct{ client redis.UniversalClient }
+
+func (b redisBus) publish(ctx context.Context, payload []byte) error {
+	return b.client.Publish(ctx, RedisChannel, payload).Err()
+}
+
+func (b redisBus) subscribe(ctx context.Context, onSubscribed func(), onMessage func(payload string)) {
+	subscription := b.client.Subscribe(ctx, RedisChannel)
+	stop := context.AfterFunc(ctx, func() { _ = subscription.Close() })
+	defer stop()
+	for received := range subscription.ChannelWithSubscriptions() {
+		switch message := received.(type) {
+		case *redis.Subscription:
+			onSubscribed()
+		case *redis.Message:
+			onMessage(message.Payload)
+		}
+	}
+}
+
 // forwardOutbox publishes in order from one goroutine, so a slow Redis delays no request.
 func (h *Hub) forwardOutbox(ctx context.Context) {
 	for {
@@ -39,25 +66,15 @@ func (h *Hub) publishBatch(ctx context.Context, batch []envelope) error {
 	}
 	ctx, cancel := context.WithTimeout(ctx, publishTimeout)
 	defer cancel()
-	return h.redis.Publish(ctx, RedisChannel, payload).Err()
+	return h.bus.publish(ctx, payload)
 }
 
-func (h *Hub) receiveFromReplicas(ctx context.Context) {
-	subscription := h.redis.Subscribe(ctx, RedisChannel)
-	stop := context.AfterFunc(ctx, func() { _ = subscription.Close() })
-	defer stop()
-	for received := range subscription.ChannelWithSubscriptions() {
-		switch message := received.(type) {
-		case *redis.Subscription:
-			// Pub/sub replays nothing, so after a gap every app revalidates and refetches.
-			h.visitAllConnections(func(client *connection) {
-				client.enqueueFrame(nil)
-				client.enqueueFrame(readyFrame)
-			})
-		case *redis.Message:
-			h.deliverBatch(message.Payload)
-		}
-	}
+// requestRefetch makes every app revalidate and refetch, because pub/sub replays nothing after a gap.
+func (h *Hub) requestRefetch() {
+	h.visitAllConnections(func(client *connection) {
+		client.enqueueFrame(nil)
+		client.enqueueFrame(readyFrame)
+	})
 }
 
 func (h *Hub) deliverBatch(payload string) {
