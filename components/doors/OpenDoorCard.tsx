@@ -1,48 +1,74 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { Skyline } from '@/components/shell/Skyline';
-import { Icon, Skeleton, Text, Touchable, useDialogs } from '@/components/ui';
+import { Icon, Skeleton, Text, Touchable } from '@/components/ui';
 import type { Door } from '@/lib/api/generated/madang.schemas';
-import { useOpenDoor } from '@/lib/hooks/use-doors';
+import { openDoorManually } from '@/lib/entry/opening';
+import { useDoorContext, useRememberedDoors } from '@/lib/hooks/use-doors';
 import { usePalette } from '@/lib/theme';
+import { joinClasses } from '@/lib/utils/class-names';
 
-/** `doors` is undefined while Home loads. */
-export function OpenDoorCard({ doors }: { doors?: Door[] }): ReactElement | null {
+import { ConfirmDoorSheet } from './ConfirmDoorSheet';
+import { describeOpening, openingIcons } from './door-labels';
+
+/** `doors` is undefined while Home loads, and the card then uses the last known list. */
+export function OpenDoorCard({ doors: loadedDoors }: { doors?: Door[] }): ReactElement | null {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { showActions } = useDialogs();
-  const opening = useOpenDoor();
+  const doors = useRememberedDoors(loadedDoors);
+  const { nearestDoor, defaultDoor, opening } = useDoorContext(doors ?? []);
+  const [isConfirming, setConfirming] = useState(false);
   if (!doors) return <Skeleton className="h-28" />;
-  if (doors.length === 0) return null;
+  if (!defaultDoor) return null;
 
-  const status = opening.isPending ? 'opening' : (opening.data?.result ?? 'idle');
-  const floor = opening.data?.elevatorFloor;
-  const actions = doors.map((door) => ({
-    label: door.name,
-    icon: 'door' as const,
-    onPress: () => opening.mutate(door.id),
-  }));
+  const status = opening?.status ?? 'idle';
+  const door = opening?.door ?? nearestDoor ?? defaultDoor;
+  const accent = status === 'failed' ? 'danger' : 'primary';
+  const floorHint = door.elevatorFloor === undefined ? undefined : t('doors.floorCall', { floor: door.elevatorFloor });
+  const detail = opening ? describeOpening(t, opening) : nearestDoor ? t('doors.nearby') : floorHint;
+  const subtitle = [door.name, detail].filter(Boolean).join(' · ');
+
+  function handlePress(): void {
+    if (status === 'opening') return;
+    if (status === 'failed' || door.id === nearestDoor?.id) void openDoorManually(door);
+    else setConfirming(true);
+  }
+
   return (
-    <Touchable
-      onPress={() => showActions({ title: t('doors.chooseDoor'), actions })}
-      className="min-h-28 flex-row items-center gap-4 overflow-hidden rounded-card bg-primary p-5"
-    >
-      <View className="absolute bottom-0 right-3">
-        <Skyline width={80} color={palette.onAccent} />
-      </View>
-      <View className="h-16 w-16 items-center justify-center rounded-full bg-onAccent">
-        <Icon name={status === 'opened' ? 'check' : 'door-open'} size={30} color="primary" />
-      </View>
-      <View className="flex-1" aria-live="polite">
-        <Text variant="title" color="onAccent">
-          {t(`doors.status.${status}`)}
-        </Text>
-        <Text variant="secondary" color="onAccent">
-          {floor === undefined ? doors[0]?.name : t('doors.elevatorCalled', { floor })}
-        </Text>
-      </View>
-    </Touchable>
+    <>
+      <Touchable
+        aria-label={[t('doors.status.idle'), opening && t(`doors.status.${status}`), subtitle]
+          .filter(Boolean)
+          .join(', ')}
+        aria-busy={status === 'opening'}
+        onPress={handlePress}
+        className={joinClasses(
+          'min-h-28 flex-row items-center gap-4 overflow-hidden rounded-card p-5',
+          status === 'failed' ? 'bg-danger' : 'bg-primary',
+        )}
+      >
+        <View className="absolute bottom-0 right-3">
+          <Skyline width={80} color={palette.onAccent} />
+        </View>
+        <View className="h-16 w-16 items-center justify-center rounded-full bg-onAccent">
+          {status === 'opening' ? (
+            <ActivityIndicator color={palette.primary} aria-hidden />
+          ) : (
+            <Icon name={openingIcons[status]} size={30} color={accent} />
+          )}
+        </View>
+        <View className="flex-1" aria-live="polite">
+          <Text variant="title" color="onAccent">
+            {t(`doors.status.${status}`)}
+          </Text>
+          <Text variant="secondary" color="onAccent">
+            {subtitle}
+          </Text>
+        </View>
+      </Touchable>
+      {isConfirming && <ConfirmDoorSheet doors={doors} initialDoor={door} onClose={() => setConfirming(false)} />}
+    </>
   );
 }

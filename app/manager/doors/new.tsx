@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { DoorDeviceForm } from '@/components/doors/DoorDeviceForm';
+
+export default function NewDoorDeviceRoute(): ReactElement {
+  return <DoorDeviceForm />;
+}

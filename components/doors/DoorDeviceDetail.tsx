@@ -1,0 +1,120 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Badge,
+  Button,
+  Callout,
+  Card,
+  IconButton,
+  KeyValueRow,
+  Row,
+  RowGroup,
+  Screen,
+  Text,
+  useDialogs,
+} from '@/components/ui';
+import type { DoorDevice } from '@/lib/api/generated/madang.schemas';
+import { useTestDoorDevice } from '@/lib/hooks/use-door-devices';
+import { useFormatter } from '@/lib/hooks/use-formatter';
+import { playHaptic } from '@/lib/utils/haptics';
+
+import { doorKinds, getDeviceBadge } from './door-labels';
+
+function Identifier({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <View>
+      <Text variant="caption">{label}</Text>
+      <Text selectable variant="secondary" color="text">
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+function DeviceTest({ device }: { device: DoorDevice }): ReactElement {
+  const { t } = useTranslation();
+  const { confirmAction } = useDialogs();
+  const test = useTestDoorDevice();
+  const action = device.kind === 'elevator' ? 'call' : 'open';
+  const label = t(`doors.test.${action}`);
+
+  async function runTest(): Promise<void> {
+    const options = {
+      title: device.name,
+      message: t(`doors.test.${action}Warning`),
+      confirmLabel: t('common.continue'),
+    };
+    if (!(await confirmAction(options))) return;
+    test.mutate(device.id, { onSuccess: ({ result }) => playHaptic(result === 'opened' ? 'success' : 'error') });
+  }
+
+  return (
+    <>
+      <View aria-live="polite">
+        {test.data?.result === 'opened' && (
+          <Callout tone="success" icon="check-circle-outline" message={t('doors.test.confirmed')} />
+        )}
+        {test.data?.result === 'failed' && (
+          <Callout tone="danger" icon="alert-circle-outline" message={t('doors.test.failed')} />
+        )}
+      </View>
+      <Button label={label} loading={test.isPending} onPress={runTest} />
+    </>
+  );
+}
+
+export function DoorDeviceDetail({ device }: { device: DoorDevice }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { id, kind, building, position, lineNumbers } = device;
+  const editDevice = (): void => router.push(`/manager/doors/${id}/edit`);
+  return (
+    <Screen
+      title={device.name}
+      actions={<IconButton icon="pencil-outline" label={t('common.edit')} onPress={editDevice} />}
+      footer={<DeviceTest device={device} />}
+    >
+      <RowGroup>
+        <Row
+          {...doorKinds[kind]}
+          title={t(`doors.kinds.${kind}`)}
+          subtitle={building ? formatter.formatBuilding(building) : t('doors.devices.common')}
+          trailing={<Badge {...getDeviceBadge(t, device)} />}
+        />
+        {!device.enabled && (
+          <KeyValueRow
+            label={t('doors.devices.connection')}
+            value={t(device.online ? 'doors.devices.online' : 'doors.devices.offline')}
+          />
+        )}
+        {kind === 'entrance' && <KeyValueRow label={t('doors.form.threshold')} value={`${device.rssiThreshold} dBm`} />}
+        {position && (
+          <KeyValueRow
+            label={t('doors.devices.position')}
+            value={`${position.latitude.toFixed(5)}, ${position.longitude.toFixed(5)}`}
+          />
+        )}
+        {kind === 'elevator' && (
+          <KeyValueRow label={t('doors.form.lines')} value={lineNumbers.join(', ') || t('common.all')} />
+        )}
+      </RowGroup>
+      <Card title={t('doors.devices.installer')}>
+        <Identifier label={t('doors.devices.topic')} value={device.topic} />
+        {kind === 'entrance' && (
+          <Identifier label={t('doors.devices.beacon')} value={device.beaconId ?? t('doors.devices.noBeacon')} />
+        )}
+      </Card>
+      <RowGroup>
+        <Row
+          icon="history"
+          tone="info"
+          title={t('doors.log.title')}
+          onPress={() => router.push(`/manager/access-log?doorId=${id}`)}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,104 @@
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+
+import type { Adapters } from '@/lib/adapters';
+import type { Door } from '@/lib/api/generated/madang.schemas';
+import { i18n } from '@/lib/i18n';
+import { showBanner } from '@/lib/utils/banner';
+
+import {
+  advanceAutoEntry,
+  findNearestDoor,
+  isPositionNearComplex,
+  SAMPLE_WINDOW_MS,
+  type TimedSample,
+} from './auto-entry';
+import { isOpeningDoor, openDoorManually, requestOpening } from './opening';
+import { getEntryValue, setEntryValue } from './storage';
+
+const STEP_INTERVAL_MS = 500;
+/** A longer gap between steps means that the OS suspended the app, and it does not count as scanning. */
+const MAX_STEP_MS = 2000;
+const POSITION_INTERVAL_MS = 5000;
+
+export const useNearestDoorStore = create<{ doorId?: string }>(() => ({}));
+
+/** Feeds beacon samples and the phone's position to the auto entry rule, and opens the door that it names. */
+class EntryMonitor {
+  private samples: TimedSample[] = [];
+  private isScanning = false;
+  private lastStepTime = Date.now();
+  private position = { isNearComplex: false, requestTime: -Infinity };
+
+  constructor(private readonly adapters: Adapters) {}
+
+  start(): () => void {
+    const timer = setInterval(() => this.runStep(), STEP_INTERVAL_MS);
+    const stopScan = this.adapters.beacons.startScan({
+      onSample: (sample) => {
+        this.samples.push({ ...sample, time: Date.now() });
+        // Samples also arrive while the OS pauses the timers of a background app.
+        if (Date.now() - this.lastStepTime >= STEP_INTERVAL_MS) this.runStep();
+      },
+      onScanningChange: (isScanning) => (this.isScanning = isScanning),
+    });
+    return () => {
+      clearInterval(timer);
+      stopScan();
+      useNearestDoorStore.setState({ doorId: undefined });
+    };
+  }
+
+  private runStep(): void {
+    const now = Date.now();
+    const elapsedMs = now - this.lastStepTime;
+    this.lastStepTime = now;
+    this.samples = this.samples.filter(({ time }) => now - time < SAMPLE_WINDOW_MS);
+    const observation = { doors: getEntryValue('doors') ?? [], samples: this.samples, now };
+    const nearestDoor = findNearestDoor(observation);
+    useNearestDoorStore.setState({ doorId: nearestDoor?.id });
+    const isEnabled = getEntryValue('autoEntry') === true;
+    if (isEnabled && nearestDoor) void this.refreshPosition(now);
+
+    const previous = getEntryValue('triggeredDoors') ?? {};
+    const { triggeredDoors, doorToOpen } = advanceAutoEntry(previous, {
+      ...observation,
+      scannedMs: this.isScanning && elapsedMs <= MAX_STEP_MS ? elapsedMs : 0,
+      isEnabled: isEnabled && !isOpeningDoor(),
+      isNearComplex: this.position.isNearComplex,
+    });
+    setEntryValue('triggeredDoors', triggeredDoors);
+    if (doorToOpen) void this.openAutomatically(doorToOpen);
+  }
+
+  private async refreshPosition(now: number): Promise<void> {
+    if (now - this.position.requestTime < POSITION_INTERVAL_MS) return;
+    this.position = { isNearComplex: false, requestTime: now };
+    const position = await this.adapters.location.getPosition();
+    this.position.isNearComplex =
+      !!position && isPositionNearComplex(position, getEntryValue('complexPositions') ?? []);
+  }
+
+  private async openAutomatically(door: Door): Promise<void> {
+    const result = await requestOpening(door, 'auto');
+    if (result === 'opened') showBanner('success', i18n.t('doors.autoOpened', { name: door.name }));
+    if (result !== 'failed') return;
+    const [title, body] = [i18n.t('doors.autoFailed', { name: door.name }), i18n.t('doors.status.failed')];
+    if (AppState.currentState === 'background') {
+      await this.adapters.notifications.present({ id: `entry-${door.id}`, title, body, link: '/entry' });
+    } else {
+      showBanner('danger', `${title} · ${body}`, () => void openDoorManually(door));
+    }
+  }
+}
+
+let consumerCount = 0;
+let stopMonitor: (() => void) | undefined;
+
+/** The screens and the background task share one scan. It needs the Bluetooth and location permissions. */
+export function acquireEntryMonitor(adapters: Adapters): () => void {
+  if (consumerCount++ === 0) stopMonitor = new EntryMonitor(adapters).start();
+  return () => {
+    if (--consumerCount === 0) stopMonitor?.();
+  };
+}
