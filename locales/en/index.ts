@@ -8,6 +8,7 @@ import doors from './doors';
 import feeImports from './feeImports';
 import fees from './fees';
 import home from './home';
+import homeDevices from './homeDevices';
 import join from './join';
 import market from './market';
 import media from './media';
@@ -29,6 +30,7 @@ export default {
   feeImports,
   fees,
   home,
+  homeDevices,
   join,
   market,
   media,
