@@ -1,10 +1,24 @@
 package app
 
-import "madang/server/internal/backend"
+import (
+	"madang/server/internal/backend"
+	"madang/server/internal/calls"
+)
 
-// CallAdapters are the external systems of this feature group.
-type CallAdapters struct{}
+// CallAdapters are the external systems of calls.
+type CallAdapters struct {
+	TURN calls.TURN
+}
 
-type callHandlers struct{}
+type callsHandler = calls.Handler
 
-func (h *handlers) wireCalls(_ backend.Services, _ Adapters) {}
+type callHandlers struct {
+	callsHandler
+}
+
+func (h *handlers) wireCalls(services backend.Services, adapters Adapters) {
+	h.callsHandler = calls.Handler{Services: services, TURN: adapters.Calls.TURN, OpenIntercom: h.doorsHandler.OpenIntercomDoor}
+	services.Tasks.RegisterRowTask(h.callsHandler.NewTimeoutTask())
+	services.Hooks.MembershipEnd = append(services.Hooks.MembershipEnd, h.EndMemberCalls)
+	services.Hooks.Retention = append(services.Hooks.Retention, calls.DeleteExpired)
+}
