@@ -2,7 +2,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AttachmentGallery } from '@/components/media';
+import { ReadCountsCard } from '@/components/notices/ReadCountsCard';
 import { Callout, Card, IconButton, QueryState, Screen, Text, useDialogs } from '@/components/ui';
+import { useAudienceLabel } from '@/lib/hooks/use-audience-label';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useDeleteNotice, useMarkNoticeRead, useNotice } from '@/lib/hooks/use-notices';
 import { useProfile } from '@/lib/hooks/use-profile';
@@ -39,6 +42,7 @@ export default function NoticeRoute(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const formatter = useFormatter();
+  const getAudienceLabel = useAudienceLabel();
   const isManager = useProfile().access === 'manager';
   const query = useNotice(id);
   useMarkNoticeRead(id);
@@ -52,6 +56,14 @@ export default function NoticeRoute(): ReactElement {
       <QueryState query={query}>
         {(notice) => (
           <>
+            {notice.scheduled && <Callout icon="clock-outline" message={t('notices.scheduledHint')} />}
+            {notice.buildings.length > 0 && (
+              <Callout
+                tone="neutral"
+                icon="office-building-outline"
+                message={t('notices.addressedTo', { audience: getAudienceLabel(notice.buildings) })}
+              />
+            )}
             {notice.eventDate && (
               <Callout
                 tone="primary"
@@ -62,6 +74,8 @@ export default function NoticeRoute(): ReactElement {
             <Card>
               <Text selectable>{notice.body}</Text>
             </Card>
+            <AttachmentGallery urls={notice.attachmentUrls} />
+            {isManager && !notice.scheduled && <ReadCountsCard noticeId={id} />}
           </>
         )}
       </QueryState>

@@ -11,6 +11,17 @@ export function NoticeRow({ notice }: { notice: NoticeSummary }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const event = notice.eventDate && t('notices.eventOn', { date: formatter.formatDate(notice.eventDate) });
+  const openNotice = (): void => router.push(`/notices/${notice.id}`);
+  if (notice.scheduled) {
+    return (
+      <Row
+        title={notice.title}
+        subtitle={t('notices.scheduledFor', { time: formatter.formatDateTime(notice.publishedAt) })}
+        trailing={<Badge tone="info" label={t('notices.scheduled')} />}
+        onPress={openNotice}
+      />
+    );
+  }
   return (
     <Row
       title={notice.title}
@@ -25,7 +36,7 @@ export function NoticeRow({ notice }: { notice: NoticeSummary }): ReactElement {
           </View>
         ) : undefined
       }
-      onPress={() => router.push(`/notices/${notice.id}`)}
+      onPress={openNotice}
     />
   );
 }

@@ -20,7 +20,33 @@ async function pickPhotos(maxCount: number): Promise<LocalFile[]> {
   return Promise.all((assets ?? []).map(compressPhoto));
 }
 
+/** An audio element cannot send headers, so the file is downloaded first. */
+const openAudio: MediaAdapters['openAudio'] = async ({ uri, headers }, onStatus) => {
+  const response = await fetch(uri, { headers });
+  if (!response.ok) throw new Error(`GET ${uri} returned status ${response.status}`);
+  const element = new Audio(URL.createObjectURL(await response.blob()));
+  const reportStatus = (): void =>
+    onStatus({
+      isPlaying: !element.paused,
+      position: element.currentTime,
+      duration: element.duration || 0,
+      hasFailed: element.error !== null,
+    });
+  for (const name of ['loadedmetadata', 'play', 'pause', 'timeupdate', 'error'])
+    element.addEventListener(name, reportStatus);
+  return {
+    play: () => element.play(),
+    pause: () => element.pause(),
+    seekTo: async (position) => void (element.currentTime = position),
+    release: () => {
+      element.pause();
+      URL.revokeObjectURL(element.src);
+    },
+  };
+};
+
 /** The browser's file chooser stands in for the library and the camera. */
 export const mediaAdapters: MediaAdapters = {
+  openAudio,
   photoPicker: { pickFromLibrary: pickPhotos, takePhoto: () => pickPhotos(1) },
 };

@@ -11,6 +11,14 @@ export const announcements: Feature = {
       access: ['incoming', 'resident'],
     },
     {
+      href: '/broadcasts',
+      label: 'broadcasts.title',
+      icon: 'volume-high',
+      tone: 'warning',
+      group: 'office',
+      access: ['resident'],
+    },
+    {
       href: '/calendar',
       label: 'calendar.title',
       icon: 'calendar-month-outline',
@@ -20,6 +28,15 @@ export const announcements: Feature = {
     },
   ],
   consoleRows: [
+    {
+      href: '/broadcasts',
+      label: 'broadcasts.title',
+      description: 'broadcasts.consoleDescription',
+      icon: 'bullhorn-outline',
+      tone: 'primary',
+      group: 'announce',
+      access: ['guard', 'manager'],
+    },
     {
       href: '/notices',
       label: 'notices.title',

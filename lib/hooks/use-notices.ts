@@ -2,12 +2,20 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Notice, NoticeInput, NoticeSummary } from '@/lib/api/generated/madang.schemas';
+import type {
+  Notice,
+  NoticeInput,
+  NoticeReadCounts,
+  NoticeSummary,
+  NoticeUnreadBuilding,
+} from '@/lib/api/generated/madang.schemas';
 import {
   createNotice,
   deleteNotice,
   getNotice,
+  getNoticeReadCounts,
   listNotices,
+  listNoticeUnreadHouseholds,
   markNoticeRead,
   updateNotice,
 } from '@/lib/api/generated/notices';
@@ -28,6 +36,18 @@ export function useNotice(id: string): UseQueryResult<Notice> {
   return useQuery({ queryKey: ['notice', id], queryFn: () => getNotice(id), ...persistedQueryOptions });
 }
 
+export function useNoticeReadCounts(id: string): UseQueryResult<NoticeReadCounts> {
+  return useQuery({ queryKey: ['notice', id, 'read-counts'], queryFn: () => getNoticeReadCounts(id), staleTime: 0 });
+}
+
+export function useNoticeUnreadBuildings(id: string): UseQueryResult<NoticeUnreadBuilding[]> {
+  return useQuery({
+    queryKey: ['notice', id, 'unread-households'],
+    queryFn: async () => (await listNoticeUnreadHouseholds(id)).items,
+    staleTime: 0,
+  });
+}
+
 export function useMarkNoticeRead(id: string): void {
   const { mutate } = useApiMutation({ mutationFn: markNoticeRead, invalidates: ['notices'], showsOwnError: true });
   useEffect(() => mutate(id), [id, mutate]);
@@ -39,7 +59,7 @@ export function useSaveNotice(id?: string): ApiMutation<Notice, NoticeInput> {
   return useApiMutation({
     mutationFn: (input: NoticeInput) => (id ? updateNotice(id, input) : createNotice(input)),
     invalidates: ['notices', 'notice'],
-    successMessage: t(id ? 'common.saved' : 'notices.published'),
+    successMessage: t('notices.saved'),
   });
 }
 

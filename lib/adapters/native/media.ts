@@ -9,6 +9,8 @@ import {
 import type { LocalFile } from '@/lib/adapters/types/core';
 import type { MediaAdapters } from '@/lib/adapters/types/media';
 
+import { openAudio } from './audio';
+
 const MAX_PHOTO_SIDE = 2048;
 const JPEG_QUALITY = 0.8;
 
@@ -35,6 +37,7 @@ async function compressPhotos({ assets }: ImagePickerResult): Promise<LocalFile[
 }
 
 export const mediaAdapters: MediaAdapters = {
+  openAudio,
   photoPicker: {
     pickFromLibrary: async (maxCount) =>
       compressPhotos(

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon, type IconName, Row, useDialogs } from '@/components/ui';
+import type { Call, CallInvolvement } from '@/lib/api/generated/madang.schemas';
+import { useFormatter } from '@/lib/hooks/use-formatter';
+import type { Tone } from '@/lib/theme';
+import { formatElapsedTime } from '@/lib/utils/duration';
+
+import { useCallPeer } from './use-call-peer';
+
+const involvements: Record<CallInvolvement, { icon: IconName; tone: Tone }> = {
+  placed: { icon: 'phone-outgoing-outline', tone: 'primary' },
+  answered: { icon: 'phone-incoming-outline', tone: 'info' },
+  missed: { icon: 'phone-missed-outline', tone: 'danger' },
+  declined: { icon: 'phone-cancel-outline', tone: 'neutral' },
+  invited: { icon: 'phone-forward-outline', tone: 'neutral' },
+};
+
+export function CallRow({
+  call,
+  onCallBack,
+}: {
+  call: Call;
+  onCallBack: (call: Call, video: boolean) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { showActions } = useDialogs();
+  const peer = useCallPeer(call);
+  const canCallBack = call.kind !== 'fromIntercom';
+
+  function describeOutcome(): string {
+    const { status, involvement, durationSeconds } = call;
+    if (status === 'ringing' || status === 'active') return t('calls.history.ongoing');
+    if (involvement === 'placed' && durationSeconds === undefined) return t('calls.history.notConnected');
+    const label = t(`calls.history.${involvement}`);
+    const wasParty = involvement === 'placed' || involvement === 'answered';
+    return wasParty ? `${label} ${formatElapsedTime(durationSeconds ?? 0)}` : label;
+  }
+
+  function offerCallBack(): void {
+    showActions({
+      title: peer.name,
+      actions: [
+        { label: t('calls.voice'), icon: 'phone-outline', onPress: () => onCallBack(call, false) },
+        { label: t('calls.video'), icon: 'video-outline', onPress: () => onCallBack(call, true) },
+      ],
+    });
+  }
+
+  return (
+    <Row
+      {...involvements[call.involvement]}
+      title={peer.name}
+      titleColor={call.involvement === 'missed' ? 'danger' : undefined}
+      subtitle={`${describeOutcome()} · ${formatter.formatDateTime(call.createdAt)}`}
+      trailing={canCallBack && <Icon name={call.video ? 'video-outline' : 'phone-outline'} color="primary" />}
+      onPress={canCallBack ? offerCallBack : undefined}
+    />
+  );
+}

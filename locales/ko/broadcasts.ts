@@ -1,0 +1,72 @@
+export default {
+  title: '안내 방송',
+  itemTitle: '안내 방송',
+  subtitle: '놓친 방송을 다시 듣고 읽을 수 있어요',
+  managerSubtitle: '글을 쓰면 음성으로 읽어서 보내요',
+  consoleDescription: '글을 쓰면 음성으로 읽어 줘요',
+  emptyTitle: '아직 방송이 없어요',
+  emptyMessage: '관리사무소의 안내 방송이 여기에 모여요.',
+  create: '새 방송',
+  text: '방송 내용',
+  textPlaceholder: '관리사무소에서 알려 드립니다.',
+  length: '{{used}} / {{limit}}자',
+  schedule: '예약 방송',
+  scheduleHint: '정한 시각에 자동으로 보내요',
+  send: '방송 보내기',
+  confirmTitle: '지금 방송할까요?',
+  confirm: '보내기',
+  retry: '다시 보내기',
+  reuse: '이 내용으로 새 방송',
+  deleteTitle: '방송을 삭제할까요?',
+  deleteSentMessage: '입주민의 방송 목록과 알림함에서도 사라지고 되돌릴 수 없어요.',
+  deleteUnsentMessage: '이 방송은 나가지 않아요.',
+  preview: {
+    title: '미리 보기',
+    placeholder: '입주민이 받을 알림이 여기에 보여요',
+    listen: '음성 미리 듣기',
+  },
+  player: {
+    play: '재생',
+    pause: '일시 정지',
+    rewind: '5초 뒤로',
+    position: '재생 위치',
+    failed: '음성을 불러오지 못했어요',
+  },
+  states: {
+    scheduled: {
+      label: '예약됨',
+      description: '정한 시각에 음성을 만들어 보내요',
+    },
+    draft: {
+      label: '대기 중',
+      description: '곧 음성을 만들기 시작해요',
+    },
+    synthesising: {
+      label: '음성 만드는 중',
+      description: '화면을 닫아도 끝까지 보내요',
+    },
+    sent: {
+      label: '보냄',
+      description: '입주민의 알림함에 도착했어요',
+    },
+    synthesisFailed: {
+      label: '실패',
+      description: '음성을 만들지 못해 아직 아무에게도 가지 않았어요',
+    },
+    pushFailed: {
+      label: '실패',
+      description: '알림함에는 도착했지만 휴대폰 알림이 실패했어요. 다시 보내도 두 번 알리지 않아요.',
+    },
+  },
+  errors: {
+    broadcast_not_speakable: '읽을 수 있는 글자를 넣어 주세요',
+    speech_unavailable: '지금은 음성을 만들 수 없어요. 잠시 뒤 다시 해 보세요.',
+    broadcast_not_failed: '이미 다시 보내고 있거나 보낸 방송이에요',
+    broadcast_in_progress: '보내는 중에는 삭제할 수 없어요',
+  },
+  auditActions: {
+    broadcast_created: '안내 방송 등록',
+    broadcast_retried: '안내 방송 재전송',
+    broadcast_deleted: '안내 방송 삭제',
+  },
+};
