@@ -35,6 +35,7 @@ sql:
   - { <<: *package, queries: internal/auth, gen: { go: { <<: *options, out: internal/auth/db } } }
   - { <<: *package, queries: internal/board, gen: { go: { <<: *options, out: internal/board/db } } }
   - { <<: *package, queries: internal/broadcasts, gen: { go: { <<: *options, out: internal/broadcasts/db } } }
+  - { <<: *package, queries: internal/calls, gen: { go: { <<: *options, out: internal/calls/db } } }
   - { <<: *package, queries: internal/complaints, gen: { go: { <<: *options, out: internal/complaints/db } } }
   - { <<: *package, queries: internal/complexes, gen: { go: { <<: *options, out: internal/complexes/db } } }
   - { <<: *package, queries: internal/doors, gen: { go: { <<: *options, out: internal/doors/db } } }

@@ -1,6 +1,8 @@
 import auth from './auth';
 import board from './board';
+import broadcasts from './broadcasts';
 import calendar from './calendar';
+import calls from './calls';
 import common from './common';
 import community from './community';
 import complaints from './complaints';
@@ -22,7 +24,9 @@ import spreadsheet from './spreadsheet';
 export default {
   auth,
   board,
+  broadcasts,
   calendar,
+  calls,
   common,
   community,
   complaints,

@@ -488,6 +488,194 @@ paths:
         - resident
         - guard
         - manager
+  /call-availability:
+    get:
+      operationId: getCallAvailability
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallAvailability'
+          description: The office hours, and whose phones a call would ring now.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - calls
+      x-access:
+        - resident
+  /calls:
+    get:
+      operationId: listCalls
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallPage'
+          description: The calls that the user placed or received, newest first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - calls
+      x-access:
+        - resident
+        - guard
+        - manager
+    post:
+      description: A resident calls the office. Staff and intercoms call the household of a unit.
+      operationId: startCall
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CallInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallSetup'
+          description: A call with the status ringing or busy.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - calls
+      x-access:
+        - resident
+        - guard
+        - manager
+        - device
+  /calls/{id}/accept:
+    post:
+      description: The first phone to accept becomes the callee. The others get 409.
+      operationId: acceptCall
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallSetup'
+          description: The active call.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - calls
+      x-access:
+        - resident
+        - guard
+        - manager
+  /calls/{id}/decline:
+    post:
+      description: Stops the user's phones. The call is declined once nobody is left ringing.
+      operationId: declineCall
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: The user's phones are not ringing.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - calls
+      x-access:
+        - resident
+        - guard
+        - manager
+  /calls/{id}/end:
+    post:
+      operationId: endCall
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CallEndInput'
+        required: true
+      responses:
+        "204":
+          description: The call is over.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - calls
+      x-access:
+        - resident
+        - guard
+        - manager
+        - device
+  /calls/{id}/heartbeat:
+    post:
+      description: Each party sends it every few seconds, and on each live event with the topic calls. A call fails after 60 s without one.
+      operationId: sendCallHeartbeat
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: The current state of the call.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - calls
+      x-access:
+        - resident
+        - guard
+        - manager
+        - device
+  /calls/{id}/open-door:
+    post:
+      description: Opens the calling intercom's door for the resident who accepted, while the call is active.
+      operationId: openCallDoor
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DoorOpening'
+          description: The logged attempt.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - calls
+      x-access:
+        - resident
+  /calls/{id}/signals:
+    post:
+      description: Relays the body to the other party of an active call, as a live event with the topic call-signal and the data {callId, signal}.
+      operationId: sendCallSignal
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CallSignal'
+        required: true
+      responses:
+        "204":
+          description: Relayed. It is lost if the other party's WebSocket is down.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - calls
+      x-access:
+        - resident
+        - guard
+        - manager
+        - device
   /chats:
     get:
       operationId: listChats
@@ -1608,6 +1796,72 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - moveout
+      x-access:
+        - manager
+  /incoming-call:
+    get:
+      operationId: getIncomingCall
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IncomingCall'
+          description: The call that is ringing for the caller, if any.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - calls
+      x-access:
+        - resident
+        - guard
+        - manager
+  /intercoms:
+    get:
+      operationId: listIntercoms
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntercomList'
+          description: The door devices of the kind intercom.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - calls
+      x-access:
+        - manager
+  /intercoms/{id}/secret:
+    delete:
+      operationId: revokeIntercomSecret
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: The intercom has no secret.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - calls
+      x-access:
+        - manager
+    post:
+      description: Replaces any earlier secret of the intercom.
+      operationId: issueIntercomSecret
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntercomSecret'
+          description: The secret, which cannot be read again.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - calls
       x-access:
         - manager
   /legal/account-deletion:
@@ -4189,6 +4443,202 @@ components:
       required:
         - items
       type: object
+    Call:
+      properties:
+        createdAt:
+          format: date-time
+          type: string
+        doorName:
+          type: string
+        durationSeconds:
+          description: Present when an answered call is over.
+          type: integer
+        id:
+          format: uuid
+          type: string
+        involvement:
+          $ref: '#/components/schemas/CallInvolvement'
+        kind:
+          $ref: '#/components/schemas/CallKind'
+        staffRole:
+          $ref: '#/components/schemas/CallStaffRole'
+        status:
+          $ref: '#/components/schemas/CallStatus'
+        unit:
+          $ref: '#/components/schemas/UnitAddress'
+        video:
+          type: boolean
+      required:
+        - id
+        - kind
+        - video
+        - status
+        - involvement
+        - unit
+        - createdAt
+      type: object
+    CallAvailability:
+      properties:
+        closesAt:
+          type: string
+        hasRecipient:
+          type: boolean
+        isOfficeOpen:
+          description: Managers ring while it is true and guards otherwise.
+          type: boolean
+        opensAt:
+          type: string
+        phone:
+          type: string
+        weekdays:
+          description: 0 is Sunday.
+          items:
+            type: integer
+          type: array
+      required:
+        - isOfficeOpen
+        - hasRecipient
+        - opensAt
+        - closesAt
+        - weekdays
+        - phone
+      type: object
+    CallEndInput:
+      additionalProperties: false
+      properties:
+        failed:
+          description: The media connection could not be established or restored.
+          type: boolean
+      required:
+        - failed
+      type: object
+    CallIceServer:
+      properties:
+        credential:
+          type: string
+        urls:
+          items:
+            type: string
+          type: array
+        username:
+          type: string
+      required:
+        - urls
+        - username
+        - credential
+      type: object
+    CallInput:
+      additionalProperties: false
+      properties:
+        building:
+          description: Required with number from staff and intercoms.
+          maxLength: 20
+          type: string
+        id:
+          description: Generated by the client. A repeated request returns the first call.
+          format: uuid
+          type: string
+        number:
+          maxLength: 20
+          type: string
+        video:
+          type: boolean
+      required:
+        - id
+        - video
+      type: object
+    CallInvolvement:
+      description: The reader's part in the call. It is invited while the call rings, and when another user answered.
+      enum:
+        - placed
+        - answered
+        - declined
+        - missed
+        - invited
+      type: string
+    CallKind:
+      enum:
+        - toOffice
+        - fromOffice
+        - fromIntercom
+      type: string
+    CallPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Call'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    CallSetup:
+      properties:
+        call:
+          $ref: '#/components/schemas/Call'
+        iceServers:
+          items:
+            $ref: '#/components/schemas/CallIceServer'
+          type: array
+      required:
+        - call
+        - iceServers
+      type: object
+    CallSignal:
+      additionalProperties: false
+      properties:
+        candidate:
+          description: For candidate, with sdpMLineIndex.
+          maxLength: 1000
+          type: string
+        enabled:
+          description: For camera. Whether the sender's camera is on.
+          type: boolean
+        negotiation:
+          description: The number of the offer that the signal belongs to.
+          maximum: 1000000
+          minimum: 0
+          type: integer
+        sdp:
+          description: For offer and answer.
+          maxLength: 32000
+          type: string
+        sdpMLineIndex:
+          maximum: 10
+          minimum: 0
+          type: integer
+        type:
+          $ref: '#/components/schemas/CallSignalType'
+      required:
+        - type
+        - negotiation
+      type: object
+    CallSignalType:
+      enum:
+        - offer
+        - answer
+        - candidate
+        - camera
+      type: string
+    CallStaffRole:
+      enum:
+        - guard
+        - manager
+      type: string
+    CallStatus:
+      enum:
+        - ringing
+        - active
+        - ended
+        - declined
+        - busy
+        - unanswered
+        - cancelled
+        - failed
+      type: string
     Chat:
       properties:
         counterpart:
@@ -5727,6 +6177,47 @@ components:
           description: Without it the whole inbox is marked.
           maxLength: 300
           type: string
+      type: object
+    IncomingCall:
+      properties:
+        call:
+          $ref: '#/components/schemas/Call'
+      type: object
+    Intercom:
+      properties:
+        building:
+          type: string
+        enabled:
+          type: boolean
+        id:
+          description: The id of the door device.
+          format: uuid
+          type: string
+        name:
+          type: string
+        secretIssuedAt:
+          format: date-time
+          type: string
+      required:
+        - id
+        - name
+        - enabled
+      type: object
+    IntercomList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Intercom'
+          type: array
+      required:
+        - items
+      type: object
+    IntercomSecret:
+      properties:
+        secret:
+          type: string
+      required:
+        - secret
       type: object
     InvitationRedemption:
       additionalProperties: false
