@@ -21,7 +21,10 @@ export function CalendarEntryRow({ entry }: { entry: CalendarEntry }): ReactElem
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { kind, title, date, startAt, block, link } = entry;
+  // For staff, the title of a move's reservation is its building.
+  const building = kind === 'elevator' || kind === 'ladderTruck' ? title : '';
   const details = [
+    building && formatter.formatBuilding(building),
     formatter.formatDate(date),
     startAt && formatter.formatTime(startAt),
     block && t(`calendar.blocks.${block}`),
@@ -29,7 +32,7 @@ export function CalendarEntryRow({ entry }: { entry: CalendarEntry }): ReactElem
   return (
     <Row
       {...entryStyles[kind]}
-      title={title || t(`calendar.kinds.${kind}`)}
+      title={(!building && title) || t(`calendar.kinds.${kind}`)}
       subtitle={details.filter(Boolean).join(' · ')}
       onPress={link ? () => router.push(link) : undefined}
     />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { InboxButton } from '@/components/notifications/InboxButton';
-import { QueryState, Row, RowGroup, Screen, Section, SkeletonRows } from '@/components/ui';
+import { Card, Icon, QueryState, Row, RowGroup, Screen, Section, SkeletonRows, Text } from '@/components/ui';
 import { features } from '@/lib/features';
 import type { ConsoleRow } from '@/lib/features/types';
 import { useHome } from '@/lib/hooks/use-home';
@@ -28,6 +28,16 @@ export function StaffConsole(): ReactElement {
       actions={<InboxButton />}
       onRefresh={home.refetch}
     >
+      <Card
+        flush
+        onPress={() => router.push('/plate-check')}
+        className="min-h-[52px] flex-row items-center gap-3 px-4 py-2"
+      >
+        <Icon name="car-search-outline" color="primary" />
+        <Text color="textSecondary" className="flex-1">
+          {t('home.plateSearch')}
+        </Text>
+      </Card>
       <QueryState query={home} skeleton={<SkeletonRows count={2} />}>
         {({ queues }) => (
           <View className="flex-row flex-wrap gap-3">

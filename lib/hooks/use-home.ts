@@ -23,5 +23,6 @@ export function useCalendar(month: string): UseQueryResult<CalendarEntry[]> {
     queryKey: ['calendar', month],
     queryFn: async () => (await getCalendar({ month })).items,
     ...persistedQueryOptions,
+    meta: { persist: true, topics: ['notices', 'bookings', 'fees'] },
   });
 }

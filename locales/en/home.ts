@@ -2,6 +2,8 @@ import type ko from '../ko/home';
 import type { Translation } from '../translation';
 
 export default {
+  callOffice: 'Call the office',
+  plateSearch: 'Check a plate',
   managerTitle: 'Management office',
   guardTitle: 'Guard room',
   oldestItem: 'Oldest: {{age}}',

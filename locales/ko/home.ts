@@ -1,4 +1,6 @@
 export default {
+  callOffice: '관리사무소에 전화',
+  plateSearch: '차량 번호 조회',
   managerTitle: '관리사무소',
   guardTitle: '경비실',
   oldestItem: '가장 오래된 건 {{age}}',

@@ -86,3 +86,23 @@ func TestBroadcastSurvivesKilledReplicas(t *testing.T) {
 	pair.waitUntilBroadcastIsSent(id)
 	assert.Equal(t, 100, pair.countRows(`inbox_items`))
 }
+
+func TestReplicaKilledDuringFeePublicationPublishesNothing(t *testing.T) {
+	t.Parallel()
+	pair := startReplicaPair(t)
+	fields := map[string]string{"month": time.Now().AddDate(0, -2, 0).Format("2006-01"), "dueDate": time.Now().Format(time.DateOnly)}
+	preview := testutil.Decode[api.FeeImport](pair.manager.Upload("/fee-imports", "fees.csv", []byte("동,호,일반관리비\n101,1203,1000\n101,101,2000"), fields))
+	path, input := "/fee-imports/"+preview.ID.String()+"/publication", api.FeePublicationInput{HouseholdCount: 2, TotalAmount: 3000}
+	release := pair.blockWrites("audit_entries")
+	var request sync.WaitGroup
+	request.Go(func() { pair.first.TrySend(pair.manager, http.MethodPost, path, input) })
+	pair.waitUntilWriteIsBlocked()
+
+	pair.first.Kill()
+	request.Wait()
+	release()
+
+	assert.Zero(t, pair.countRows(`fee_statements`))
+	pair.second.Connect(pair.manager).Post(path, input).RequireSuccess()
+	assert.Equal(t, 2, pair.countRows(`fee_statements`))
+}

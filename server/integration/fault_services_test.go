@@ -28,6 +28,7 @@ func TestCoreRequestsSucceedWithoutRedis(t *testing.T) {
 
 	resident.Post("/auth/login", api.LoginInput{Email: resident.Email, Password: testutil.Password}).RequireSuccess()
 	resident.Get("/home").RequireSuccess()
+	resident.Get("/fee-statements").RequireSuccess()
 	resident.Post(bookingPath, nil).RequireSuccess()
 	assert.Equal(t, api.DoorOpenResultOpened, openDoorManually(resident, door).Result)
 	assert.Equal(t, api.DoorOpenResultOpened, openDoorManually(pair.second.Connect(resident), door).Result)

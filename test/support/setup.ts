@@ -8,9 +8,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 // expo-router's test library installs Reanimated's mock, under which BottomSheetModal.present() never returns.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
-// The sheet's own scroll view needs a native node handle.
+// Metro bundles the sheet's source; the worklets of its CommonJS build hang under fake timers.
+// Its own scroll view needs a native node handle.
 jest.mock('@gorhom/bottom-sheet', () => ({
-  ...jest.requireActual('@gorhom/bottom-sheet'),
+  ...jest.requireActual('@gorhom/bottom-sheet/src'),
   BottomSheetScrollView: jest.requireActual('react-native').ScrollView,
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));

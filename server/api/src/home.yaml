@@ -24,6 +24,7 @@ components:
       properties:
         unreadLinks: { type: array, description: The link of each of the latest 100 unread notifications., items: { type: string } }
         notices: { type: array, items: { $ref: '#/components/schemas/NoticeSummary' } }
+        fee: { $ref: '#/components/schemas/FeeSummary' }
         doors: { type: array, items: { $ref: '#/components/schemas/Door' } }
         queues: { type: array, description: Empty for residents., items: { $ref: '#/components/schemas/WorkQueue' } }
     WorkQueue:

@@ -34,11 +34,11 @@ var malformedBodies = []string{"", "{", "null", "[]", `{"unknownField":1}`, stri
 type generatedRequest struct{ url, body string }
 
 func generateBadRequests(operation middleware.Operation, id uuid.UUID) []generatedRequest {
-	exampleURL, example := BuildURL(operation, id, nil), buildExampleBody(operation)
+	exampleURL, example := BuildURL(operation, id, nil), BuildBody(operation)
 	var requests []generatedRequest
 	for _, parameter := range operation.Route.Operation.Parameters {
 		for _, value := range extremeParameters {
-			requests = append(requests, generatedRequest{BuildURL(operation, id, map[string]string{parameter.Value.Name: value}), encodeJSON(example)})
+			requests = append(requests, generatedRequest{BuildURL(operation, id, map[string]string{parameter.Value.Name: value}), EncodeJSON(example)})
 		}
 	}
 	if operation.Route.Operation.RequestBody == nil {
@@ -49,7 +49,7 @@ func generateBadRequests(operation middleware.Operation, id uuid.UUID) []generat
 	}
 	if object, ok := example.(map[string]any); ok {
 		for _, body := range mutateProperties(object, operation.Route.Operation.RequestBody.Value.Content.Get("application/json").Schema.Value) {
-			requests = append(requests, generatedRequest{exampleURL, encodeJSON(body)})
+			requests = append(requests, generatedRequest{exampleURL, EncodeJSON(body)})
 		}
 	}
 	return requests
@@ -69,14 +69,6 @@ func mutateProperties(example map[string]any, schema *openapi3.Schema) []map[str
 		}
 	}
 	return bodies
-}
-
-func encodeJSON(value any) string {
-	if value == nil {
-		return ""
-	}
-	content, _ := json.Marshal(value)
-	return string(content)
 }
 
 func TestBadInputCausesNoServerErrorAndRefusalsChangeNothing(t *testing.T) {
@@ -127,7 +119,7 @@ func TestIdentifierOfAnotherComplexRevealsAndChangesNothing(t *testing.T) {
 		}
 		server.ExecuteSQL(`DELETE FROM rate_limits`)
 		send := func(id uuid.UUID) (int, string) {
-			response := client.SendJSON(operation.Route.Method, BuildURL(operation, id, nil), buildExampleBody(operation))
+			response := client.SendJSON(operation.Route.Method, BuildURL(operation, id, nil), BuildBody(operation))
 			return response.Status, strings.ReplaceAll(string(response.Body), id.String(), "{id}")
 		}
 		unknownStatus, unknownBody := send(uuid.New())

@@ -54,6 +54,7 @@ func wireFeatures(services backend.Services, adapters Adapters) (*handlers, erro
 	features.wireNeighbourhood(services, adapters)
 	features.homeHandler = home.Handler{
 		Services: services, Notices: features.noticesHandler, Doors: features.doorsHandler, Notifications: features.notificationsHandler,
+		Fees: features.feesHandler,
 	}
 	return features, nil
 }

@@ -73,27 +73,15 @@ func (h Handler) SignUp(ctx context.Context, request api.SignUpRequestObject) (a
 	return api.SignUp201JSONResponse(tokens), err
 }
 
-// LogIn answers an unknown email and a wrong password alike.
+// LogIn starts a login session.
 func (h Handler) LogIn(ctx context.Context, request api.LogInRequestObject) (api.LogInResponseObject, error) {
-	email := normalizeEmail(request.Body.Email)
-	if err := h.consumeLimits(ctx, loginLimit, email); err != nil {
-		return nil, err
-	}
-	user, err := db.New(h.Pool).GetUserByEmail(ctx, email)
-	if postgres.IsNoRows(err) {
-		user.PasswordHash = h.decoyHash
-	} else if err != nil {
-		return nil, fmt.Errorf("query user by email: %w", err)
-	}
-	if !matchesPassword(user.PasswordHash, request.Body.Password) {
-		return nil, apperror.New(apperror.KindUnauthenticated, "invalid_credentials", "email or password is incorrect")
-	}
-	if err := h.Limiter.Reset(ctx, loginLimit, email); err != nil {
+	userID, err := h.VerifyCredentials(ctx, request.Body.Email, request.Body.Password)
+	if err != nil {
 		return nil, err
 	}
 	var tokens api.Tokens
 	err = h.RunTransaction(ctx, func(tx pgx.Tx) error {
-		tokens, err = StartLoginSession(ctx, tx, h.Services, user.ID, convert.ValueOrZero(request.Body.DeviceName))
+		tokens, err = StartLoginSession(ctx, tx, h.Services, userID, convert.ValueOrZero(request.Body.DeviceName))
 		return err
 	})
 	return api.LogIn200JSONResponse(tokens), err

@@ -9,6 +9,7 @@ import (
 	"madang/server/internal/api"
 	"madang/server/internal/backend"
 	"madang/server/internal/doors"
+	"madang/server/internal/fees"
 	"madang/server/internal/notices"
 	"madang/server/internal/notifications"
 	"madang/server/internal/platform/dates"
@@ -23,6 +24,7 @@ type Handler struct {
 	Notices       notices.Handler
 	Doors         doors.Handler
 	Notifications notifications.Handler
+	Fees          fees.Handler
 }
 
 // GetHome returns the parts that the caller's access allows.
@@ -35,6 +37,9 @@ func (h Handler) GetHome(ctx context.Context, _ api.GetHomeRequestObject) (api.G
 	home := api.Home{Notices: noticePage.Items, Doors: []api.Door{}, Queues: []api.WorkQueue{}}
 	if home.UnreadLinks, err = h.Notifications.LoadUnreadLinks(ctx); err != nil {
 		return nil, fmt.Errorf("list unread links: %w", err)
+	}
+	if home.Fee, err = h.Fees.LoadLatestSummary(ctx); err != nil {
+		return nil, fmt.Errorf("load fee summary: %w", err)
 	}
 	if caller.Access != principal.Incoming {
 		if home.Doors, err = h.Doors.LoadEntrances(ctx); err != nil {
