@@ -5900,6 +5900,8 @@ components:
           items:
             $ref: '#/components/schemas/Door'
           type: array
+        fee:
+          $ref: '#/components/schemas/FeeSummary'
         notices:
           items:
             $ref: '#/components/schemas/NoticeSummary'
