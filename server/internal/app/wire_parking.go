@@ -1,7 +1,16 @@
 package app
 
-import "madang/server/internal/backend"
+import (
+	"madang/server/internal/backend"
+	"madang/server/internal/parking"
+)
 
-type parkingHandlers struct{}
+type parkingHandlers = parking.Handler
 
-func (h *handlers) wireParking(_ backend.Services, _ Adapters) {}
+func (h *handlers) wireParking(services backend.Services, _ Adapters) {
+	h.parkingHandlers = parking.Handler{Services: services}
+	hooks := services.Hooks
+	hooks.HouseholdEnd = append(hooks.HouseholdEnd, h.EndHouseholdParking)
+	hooks.Retention = append(hooks.Retention, parking.DeleteExpired)
+	hooks.WorkQueues = append(hooks.WorkQueues, h.CountParkingQueues)
+}
