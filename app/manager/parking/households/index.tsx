@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HouseholdFeeRow } from '@/components/parking/HouseholdFeeRow';
+import { ListScreen, SearchBar } from '@/components/ui';
+import { useParkingHouseholds } from '@/lib/hooks/use-parking-fees';
+
+export default function ParkingHouseholdsRoute(): ReactElement {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  return (
+    <ListScreen
+      title={t('parking.households.title')}
+      subtitle={t('parking.households.subtitle')}
+      header={<SearchBar placeholder={t('parking.households.search')} onSearch={setSearch} />}
+      query={useParkingHouseholds(search)}
+      renderItem={(household) => (
+        <HouseholdFeeRow
+          household={household}
+          onPress={() => router.push(`/manager/parking/households/${household.id}`)}
+        />
+      )}
+      empty={{
+        icon: 'home-search-outline',
+        title: t(search ? 'common.noResults' : 'parking.households.empty'),
+        message: t('parking.households.emptyHint'),
+      }}
+    />
+  );
+}
