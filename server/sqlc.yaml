@@ -49,6 +49,7 @@ sql:
   - { <<: *package, queries: internal/moveout, gen: { go: { <<: *options, out: internal/moveout/db } } }
   - { <<: *package, queries: internal/notices, gen: { go: { <<: *options, out: internal/notices/db } } }
   - { <<: *package, queries: internal/notifications, gen: { go: { <<: *options, out: internal/notifications/db } } }
+  - { <<: *package, queries: internal/parking, gen: { go: { <<: *options, out: internal/parking/db } } }
   - { <<: *package, queries: internal/platform/ratelimit, gen: { go: { <<: *options, out: internal/platform/ratelimit/db } } }
   - { <<: *package, queries: internal/profile, gen: { go: { <<: *options, out: internal/profile/db } } }
   - { <<: *package, queries: internal/slots, gen: { go: { <<: *options, out: internal/slots/db } } }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 
-import { ChipsField, NumberField, TextField } from '@/components/form';
+import { ChipsField, NumberField, SelectField, TextField } from '@/components/form';
 
 type PlateFieldProps = Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing' | 'returnKeyType'> & { hint?: string };
 
@@ -42,10 +42,10 @@ export function NightsField(): ReactElement {
 /** The fields `allowance` and `extraVehicleFee`. */
 export function TermsFields(): ReactElement {
   const { t } = useTranslation();
-  const options = [0, 1, 2, 3, 4, 5].map((count) => ({ value: count, label: String(count) }));
+  const options = [0, 1, 2, 3, 4, 5].map((count) => ({ value: count, label: t('parking.vehicleCount', { count }) }));
   return (
     <>
-      <ChipsField name="allowance" label={t('parking.fields.allowance')} options={options} />
+      <SelectField name="allowance" label={t('parking.fields.allowance')} options={options} />
       <NumberField
         name="extraVehicleFee"
         label={t('parking.fields.extraVehicleFee')}

@@ -47,6 +47,7 @@ function HouseholdActions({ pass }: { pass: VisitorPass }): ReactElement {
       )}
       {pass.lastDate < today && (
         <RegisterAgainButton
+          variant="soft"
           visitor={{ plate: pass.plate, memo: pass.memo, nights: pass.nights ?? 1 }}
           label={t('parking.visitors.registerAgain')}
         />

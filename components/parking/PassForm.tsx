@@ -60,9 +60,9 @@ export function PassForm({ pass }: { pass?: VisitorPass }): ReactElement {
     repeats: pass?.repeat !== undefined,
     repeat: pass?.repeat ?? { weekdays: [], until: getScheduleLimit(today) },
   });
-  const [plate, visitDate, nights, repeats] = useWatch({
+  const [visitDate, nights, repeats] = useWatch({
     control: form.control,
-    name: ['plate', 'visitDate', 'nights', 'repeats'],
+    name: ['visitDate', 'nights', 'repeats'],
   });
   const lastDate = formatter.formatDate(shiftDate(visitDate, nights));
   return (
@@ -74,6 +74,7 @@ export function PassForm({ pass }: { pass?: VisitorPass }): ReactElement {
       onSubmit={(input) => save.mutateAsync(input).then(navigateBack)}
     >
       {!pass && summary?.balance && <BalanceCard balance={summary.balance} />}
+      {!pass && summary && <RecentVisitors visitors={summary.recentVisitors} />}
       <Card>
         <PlateField />
         <MemoField />
@@ -89,7 +90,6 @@ export function PassForm({ pass }: { pass?: VisitorPass }): ReactElement {
         <SwitchField name="repeats" label={t('parking.fields.repeats')} hint={t('parking.fields.repeatsHint')} />
         {repeats && <RepeatFields visitDate={visitDate} />}
       </Card>
-      {!pass && plate === '' && <RecentVisitors visitors={summary?.recentVisitors ?? []} />}
     </FormScreen>
   );
 }

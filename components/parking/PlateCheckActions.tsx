@@ -92,7 +92,7 @@ export function PlateCheckActions({ check, onChanged }: { check: PlateCheck; onC
         <>
           <ManualGateButtons plate={plate} onRecorded={onChanged} />
           <RowGroup>
-            {result === 'unknown' && (
+            {result === 'unknown' && details.passes.every((pass) => pass.overstaySince) && (
               <Row
                 icon="car-arrow-right"
                 tone="info"

@@ -106,7 +106,8 @@ test("a manager sets a household's own terms", async ({ page }) => {
   await page.getByRole('button', { name: /107-203/ }).click();
 
   await pressButton(page, 'Change');
-  await page.getByRole('radio', { name: '0', exact: true }).click();
+  await pressButton(page, 'Free slots, 1 vehicle');
+  await pressButton(page, '0 vehicles');
   await page.getByRole('textbox', { name: 'Monthly fee per extra vehicle' }).fill('7000');
   await pressButton(page, 'Save');
 

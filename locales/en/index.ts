@@ -19,6 +19,7 @@ import moderation from './moderation';
 import my from './my';
 import notices from './notices';
 import notifications from './notifications';
+import parking from './parking';
 import spreadsheet from './spreadsheet';
 
 export default {
@@ -43,5 +44,6 @@ export default {
   my,
   notices,
   notifications,
+  parking,
   spreadsheet,
 };

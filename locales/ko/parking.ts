@@ -127,8 +127,8 @@ export default {
     unreadable: '번호 인식 실패',
     manual: '직원 기록',
     record: {
-      entry: '입차 기록',
-      exit: '출차 기록',
+      entry: '입차 처리',
+      exit: '출차 처리',
     },
     confirm: {
       entry: '{{plate}} 입차를 기록할까요?',

@@ -1616,6 +1616,117 @@ paths:
         - fee-imports
       x-access:
         - manager
+  /gate-cameras:
+    get:
+      operationId: listGateCameras
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GateCameraList'
+          description: The complex's cameras.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - gates
+      x-access:
+        - manager
+    post:
+      operationId: createGateCamera
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GateCameraInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GateCameraSecret'
+          description: The camera's secret, which is shown only once.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - gates
+      x-access:
+        - manager
+  /gate-cameras/{id}:
+    delete:
+      operationId: deleteGateCamera
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: The secret is revoked. The events remain.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - gates
+      x-access:
+        - manager
+  /gate-cameras/{id}/secret:
+    post:
+      operationId: rotateGateCameraSecret
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GateCameraSecret'
+          description: A new secret. The previous one is revoked.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - gates
+      x-access:
+        - manager
+  /gate-events:
+    get:
+      operationId: listGateEvents
+      parameters:
+        - in: query
+          name: plate
+          schema:
+            $ref: '#/components/schemas/PlateText'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GateEventPage'
+          description: Newest first. A resident gets only events inside the household's registrations and passes.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - gates
+      x-access:
+        - resident
+        - guard
+        - manager
+    post:
+      operationId: createGateEvent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CameraEventInput'
+        required: true
+      responses:
+        "204":
+          description: Stored now or earlier.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - gates
+      x-access:
+        - device
   /healthz:
     get:
       operationId: getLiveness
@@ -1706,6 +1817,101 @@ paths:
         - homedevices
       x-access:
         - resident
+  /household-parking:
+    get:
+      operationId: listHouseholdParking
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HouseholdParkingPage'
+          description: In unit order. Without a search, only households with a vehicle or their own terms.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - vehicles
+      x-access:
+        - manager
+  /household-parking/{id}:
+    get:
+      operationId: getHouseholdParking
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HouseholdParking'
+          description: The household's vehicles and fee.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - vehicles
+      x-access:
+        - manager
+  /household-parking/{id}/terms:
+    delete:
+      operationId: deleteHouseholdParkingTerms
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: The complex's rules apply again.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - vehicles
+      x-access:
+        - manager
+    put:
+      operationId: setHouseholdParkingTerms
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ParkingTerms'
+        required: true
+      responses:
+        "204":
+          description: Saved.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - vehicles
+      x-access:
+        - manager
+  /household-parking/{id}/vehicles:
+    post:
+      operationId: createHouseholdVehicle
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VehicleInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vehicle'
+          description: The vehicle.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - vehicles
+      x-access:
+        - manager
   /households/{id}/invitation:
     post:
       operationId: inviteHousehold
@@ -2106,6 +2312,25 @@ paths:
         - market
       x-access:
         - resident
+  /manual-gate-events:
+    post:
+      operationId: createManualGateEvent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ManualGateEventInput'
+        required: true
+      responses:
+        "204":
+          description: Stored with the current time.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - gates
+      x-access:
+        - guard
+        - manager
   /me:
     get:
       operationId: getProfile
@@ -2657,6 +2882,26 @@ paths:
         - memberships
       x-access:
         - manager
+  /move-car-requests:
+    post:
+      operationId: createMoveCarRequest
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlateInput'
+        required: true
+      responses:
+        "204":
+          description: The household of the vehicle or pass was notified.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - gates
+      x-access:
+        - resident
+        - guard
+        - manager
   /notices:
     get:
       operationId: listNotices
@@ -2856,6 +3101,132 @@ paths:
       x-access:
         - applicant
         - incoming
+        - resident
+        - guard
+        - manager
+  /parking-charges:
+    get:
+      operationId: getParkingCharges
+      parameters:
+        - in: query
+          name: month
+          required: true
+          schema:
+            $ref: '#/components/schemas/Month'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ParkingChargeList'
+          description: Each household that had a vehicle in the month.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - vehicles
+      x-access:
+        - manager
+  /parking-charges/export:
+    get:
+      operationId: exportParkingCharges
+      parameters:
+        - in: query
+          name: month
+          required: true
+          schema:
+            $ref: '#/components/schemas/Month'
+      responses:
+        "200":
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                format: binary
+                type: string
+          description: The month's charges as a workbook.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - vehicles
+      x-access:
+        - manager
+  /parking-settings:
+    get:
+      operationId: getParkingSettings
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ParkingSettings'
+          description: The complex's parking rules.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - vehicles
+      x-access:
+        - manager
+    put:
+      operationId: updateParkingSettings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ParkingSettings'
+        required: true
+      responses:
+        "204":
+          description: Saved.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - vehicles
+      x-access:
+        - manager
+  /plate-candidates:
+    get:
+      operationId: listPlateCandidates
+      parameters:
+        - in: query
+          name: digits
+          required: true
+          schema:
+            pattern: ^[0-9]{4}$
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlateCandidateList'
+          description: Known plates that end in the digits.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - gates
+      x-access:
+        - guard
+        - manager
+  /plate-checks:
+    post:
+      operationId: checkPlate
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlateInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlateCheck'
+          description: The result. Only staff get details.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - gates
+      x-access:
         - resident
         - guard
         - manager
@@ -3606,6 +3977,29 @@ paths:
         - support
       x-access:
         - user
+  /unannounced-visitors:
+    post:
+      operationId: createUnannouncedVisitor
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UnannouncedVisitorInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitorPass'
+          description: A pass from today, with its entry recorded.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - visitors
+      x-access:
+        - guard
+        - manager
   /unit-counts:
     get:
       operationId: getUnitCounts
@@ -3781,6 +4175,234 @@ paths:
       tags:
         - units
       x-access:
+        - manager
+  /vehicle-claims:
+    get:
+      operationId: listVehicleClaims
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VehicleClaimPage'
+          description: Undecided claims, oldest first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - vehicles
+      x-access:
+        - manager
+    post:
+      operationId: createVehicleClaim
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VehicleInput'
+        required: true
+      responses:
+        "204":
+          description: A manager will decide which household the plate belongs to.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - vehicles
+      x-access:
+        - resident
+  /vehicle-claims/{id}/decision:
+    post:
+      operationId: decideVehicleClaim
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VehicleClaimDecision'
+        required: true
+      responses:
+        "204":
+          description: An approval moves the plate to the claiming household.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - vehicles
+      x-access:
+        - manager
+  /vehicles:
+    get:
+      operationId: getOwnHouseholdParking
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HouseholdParking'
+          description: The household's vehicles and fee.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - vehicles
+      x-access:
+        - resident
+    post:
+      operationId: createVehicle
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VehicleInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vehicle'
+          description: The vehicle, with the normalised plate.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - vehicles
+      x-access:
+        - resident
+  /vehicles/{id}:
+    delete:
+      operationId: deleteVehicle
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: The registration has ended.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - vehicles
+      x-access:
+        - resident
+        - manager
+  /visitor-passes:
+    get:
+      operationId: listVisitorPasses
+      parameters:
+        - in: query
+          name: filter
+          schema:
+            $ref: '#/components/schemas/VisitorFilter'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitorPassPage'
+          description: A resident gets the household's passes. Staff get those that are valid today or overstaying.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - visitors
+      x-access:
+        - resident
+        - guard
+        - manager
+    post:
+      operationId: createVisitorPass
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VisitorPassInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitorPass'
+          description: The pass.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - visitors
+      x-access:
+        - resident
+  /visitor-passes/{id}:
+    delete:
+      operationId: cancelVisitorPass
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: An unused pass is deleted. A used repeating pass loses its remaining days.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - visitors
+      x-access:
+        - resident
+    get:
+      operationId: getVisitorPass
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitorPass'
+          description: The pass.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - visitors
+      x-access:
+        - resident
+        - guard
+        - manager
+    put:
+      operationId: updateVisitorPass
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VisitorPassInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitorPass'
+          description: The pass.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - visitors
+      x-access:
+        - resident
+  /visitor-summary:
+    get:
+      operationId: getVisitorSummary
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitorSummary'
+          description: The counts of the pass list, and a resident's monthly balance and recent visitors.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - visitors
+      x-access:
+        - resident
+        - guard
         - manager
   /vote-voters/{id}/paper-ballot:
     delete:
@@ -4639,6 +5261,23 @@ components:
         - cancelled
         - failed
       type: string
+    CameraEventInput:
+      additionalProperties: false
+      properties:
+        eventId:
+          maxLength: 100
+          minLength: 1
+          type: string
+        occurredAt:
+          format: date-time
+          type: string
+        plate:
+          $ref: '#/components/schemas/PlateText'
+      required:
+        - eventId
+        - plate
+        - occurredAt
+      type: object
     Chat:
       properties:
         counterpart:
@@ -5894,6 +6533,96 @@ components:
         - field
         - code
       type: object
+    GateCamera:
+      properties:
+        direction:
+          $ref: '#/components/schemas/GateDirection'
+        id:
+          format: uuid
+          type: string
+        lastEventAt:
+          format: date-time
+          type: string
+        name:
+          type: string
+      required:
+        - id
+        - name
+        - direction
+      type: object
+    GateCameraInput:
+      additionalProperties: false
+      properties:
+        direction:
+          $ref: '#/components/schemas/GateDirection'
+        name:
+          maxLength: 40
+          pattern: \S
+          type: string
+      required:
+        - name
+        - direction
+      type: object
+    GateCameraList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/GateCamera'
+          type: array
+      required:
+        - items
+      type: object
+    GateCameraSecret:
+      properties:
+        id:
+          format: uuid
+          type: string
+        secret:
+          type: string
+      required:
+        - id
+        - secret
+      type: object
+    GateDirection:
+      enum:
+        - entry
+        - exit
+      type: string
+    GateEvent:
+      properties:
+        cameraName:
+          description: Absent for a manual record.
+          type: string
+        direction:
+          $ref: '#/components/schemas/GateDirection'
+        id:
+          format: uuid
+          type: string
+        occurredAt:
+          format: date-time
+          type: string
+        plate:
+          description: Empty when the camera could not read it.
+          type: string
+      required:
+        - id
+        - plate
+        - direction
+        - occurredAt
+      type: object
+    GateEventPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/GateEvent'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
     Home:
       properties:
         doors:
@@ -6086,6 +6815,76 @@ components:
         - name
         - relation
         - relationConfirmed
+      type: object
+    HouseholdParking:
+      properties:
+        allowance:
+          type: integer
+        claimedPlates:
+          items:
+            type: string
+          type: array
+        extraVehicleFee:
+          type: integer
+        hasOwnTerms:
+          type: boolean
+        id:
+          description: The household.
+          format: uuid
+          type: string
+        monthlyFee:
+          type: integer
+        nextMonthlyFee:
+          description: The fee with one more vehicle. Absent at the maximum count.
+          type: integer
+        unit:
+          $ref: '#/components/schemas/UnitAddress'
+        vehicles:
+          items:
+            $ref: '#/components/schemas/Vehicle'
+          type: array
+      required:
+        - id
+        - unit
+        - vehicles
+        - claimedPlates
+        - allowance
+        - extraVehicleFee
+        - hasOwnTerms
+        - monthlyFee
+      type: object
+    HouseholdParkingPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/HouseholdParkingSummary'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    HouseholdParkingSummary:
+      properties:
+        hasOwnTerms:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        monthlyFee:
+          type: integer
+        unit:
+          $ref: '#/components/schemas/UnitAddress'
+        vehicleCount:
+          type: integer
+      required:
+        - id
+        - unit
+        - vehicleCount
+        - hasOwnTerms
+        - monthlyFee
       type: object
     HouseholdStatus:
       enum:
@@ -6402,6 +7201,17 @@ components:
           type: array
       required:
         - items
+      type: object
+    ManualGateEventInput:
+      additionalProperties: false
+      properties:
+        direction:
+          $ref: '#/components/schemas/GateDirection'
+        plate:
+          $ref: '#/components/schemas/PlateText'
+      required:
+        - plate
+        - direction
       type: object
     MediaURL:
       description: The url that POST /media returned. That of a PDF carries the original file name in the query parameter name.
@@ -6929,6 +7739,63 @@ components:
       required:
         - household
       type: object
+    ParkingChargeList:
+      properties:
+        items:
+          description: vehicleCount is the month's highest simultaneous count.
+          items:
+            $ref: '#/components/schemas/HouseholdParkingSummary'
+          type: array
+      required:
+        - items
+      type: object
+    ParkingSettings:
+      additionalProperties: false
+      properties:
+        allowance:
+          maximum: 5
+          minimum: 0
+          type: integer
+        extraVehicleFee:
+          maximum: 10000000
+          minimum: 0
+          type: integer
+        feeTiers:
+          description: The total monthly fee by vehicle count, from one vehicle. When empty, the allowance formula applies.
+          items:
+            maximum: 10000000
+            minimum: 0
+            type: integer
+          maxItems: 10
+          type: array
+        maxVehicleCount:
+          maximum: 20
+          minimum: 1
+          type: integer
+        monthlyPassLimit:
+          maximum: 300
+          minimum: 1
+          type: integer
+      required:
+        - allowance
+        - extraVehicleFee
+        - feeTiers
+      type: object
+    ParkingTerms:
+      additionalProperties: false
+      properties:
+        allowance:
+          maximum: 5
+          minimum: 0
+          type: integer
+        extraVehicleFee:
+          maximum: 10000000
+          minimum: 0
+          type: integer
+      required:
+        - allowance
+        - extraVehicleFee
+      type: object
     PasswordChangeInput:
       additionalProperties: false
       properties:
@@ -6971,6 +7838,65 @@ components:
       type: string
     PhoneNumber:
       pattern: ^\+?[0-9][0-9 -]{6,18}[0-9]$
+      type: string
+    PlateCandidateList:
+      properties:
+        items:
+          items:
+            type: string
+          type: array
+      required:
+        - items
+      type: object
+    PlateCheck:
+      properties:
+        details:
+          $ref: '#/components/schemas/PlateCheckDetails'
+        plate:
+          description: The normalised input.
+          type: string
+        result:
+          $ref: '#/components/schemas/PlateCheckResult'
+      required:
+        - result
+        - plate
+      type: object
+    PlateCheckDetails:
+      properties:
+        earlierUnknownTimes:
+          description: The first unknown result of each day, newest first.
+          items:
+            format: date-time
+            type: string
+          type: array
+        owner:
+          $ref: '#/components/schemas/VehicleOwner'
+        passes:
+          description: Passes that are valid now, also when the car has left, and overstaying ones.
+          items:
+            $ref: '#/components/schemas/VisitorPass'
+          type: array
+      required:
+        - passes
+        - earlierUnknownTimes
+      type: object
+    PlateCheckResult:
+      enum:
+        - registered
+        - visitor
+        - unknown
+      type: string
+    PlateInput:
+      additionalProperties: false
+      properties:
+        plate:
+          $ref: '#/components/schemas/PlateText'
+      required:
+        - plate
+      type: object
+    PlateText:
+      description: A licence plate as typed. The server normalises it.
+      maxLength: 60
       type: string
     Post:
       properties:
@@ -7242,6 +8168,19 @@ components:
           type: string
       required:
         - reason
+      type: object
+    RecentVisitor:
+      properties:
+        memo:
+          type: string
+        nights:
+          type: integer
+        plate:
+          type: string
+      required:
+        - plate
+        - memo
+        - nights
       type: object
     RefreshInput:
       additionalProperties: false
@@ -7856,6 +8795,30 @@ components:
         - accessToken
         - refreshToken
       type: object
+    UnannouncedVisitorInput:
+      additionalProperties: false
+      properties:
+        building:
+          maxLength: 30
+          type: string
+        memo:
+          maxLength: 60
+          type: string
+        nights:
+          maximum: 3
+          minimum: 1
+          type: integer
+        number:
+          maxLength: 30
+          type: string
+        plate:
+          $ref: '#/components/schemas/PlateText'
+      required:
+        - plate
+        - building
+        - number
+        - nights
+      type: object
     UnitAddress:
       properties:
         building:
@@ -8104,6 +9067,246 @@ components:
           $ref: '#/components/schemas/MediaURL'
       required:
         - url
+      type: object
+    Vehicle:
+      properties:
+        addedAt:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        model:
+          type: string
+        monthlyFee:
+          description: What this vehicle adds to the fee of the earlier ones.
+          type: integer
+        plate:
+          type: string
+      required:
+        - id
+        - plate
+        - model
+        - addedAt
+        - monthlyFee
+      type: object
+    VehicleClaim:
+      properties:
+        claimant:
+          $ref: '#/components/schemas/UnitAddress'
+        createdAt:
+          format: date-time
+          type: string
+        holder:
+          $ref: '#/components/schemas/UnitAddress'
+        id:
+          format: uuid
+          type: string
+        model:
+          type: string
+        plate:
+          type: string
+      required:
+        - id
+        - plate
+        - model
+        - claimant
+        - createdAt
+      type: object
+    VehicleClaimDecision:
+      additionalProperties: false
+      properties:
+        approved:
+          type: boolean
+      required:
+        - approved
+      type: object
+    VehicleClaimPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/VehicleClaim'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    VehicleInput:
+      additionalProperties: false
+      properties:
+        model:
+          maxLength: 40
+          type: string
+        plate:
+          $ref: '#/components/schemas/PlateText'
+      required:
+        - plate
+      type: object
+    VehicleOwner:
+      properties:
+        householdId:
+          format: uuid
+          type: string
+        model:
+          type: string
+        unit:
+          $ref: '#/components/schemas/UnitAddress'
+      required:
+        - householdId
+        - unit
+        - model
+      type: object
+    VisitorFilter:
+      enum:
+        - all
+        - inside
+        - scheduled
+        - finished
+        - overstay
+      type: string
+    VisitorPass:
+      properties:
+        cancellable:
+          type: boolean
+        editable:
+          type: boolean
+        entryAt:
+          format: date-time
+          type: string
+        exitAt:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        lastDate:
+          description: The last day of the validity.
+          format: date
+          type: string
+        memo:
+          type: string
+        nights:
+          type: integer
+        overstaySince:
+          description: For staff only.
+          format: date-time
+          type: string
+        plate:
+          type: string
+        repeat:
+          $ref: '#/components/schemas/VisitorRepeat'
+        status:
+          $ref: '#/components/schemas/VisitorStatus'
+        unannounced:
+          type: boolean
+        unit:
+          $ref: '#/components/schemas/UnitAddress'
+        visitDate:
+          format: date
+          type: string
+      required:
+        - id
+        - plate
+        - memo
+        - unit
+        - visitDate
+        - lastDate
+        - status
+        - unannounced
+        - editable
+        - cancellable
+      type: object
+    VisitorPassBalance:
+      properties:
+        limit:
+          type: integer
+        remaining:
+          type: integer
+      required:
+        - limit
+        - remaining
+      type: object
+    VisitorPassInput:
+      additionalProperties: false
+      description: Has either nights or repeat.
+      properties:
+        memo:
+          maxLength: 60
+          type: string
+        nights:
+          maximum: 3
+          minimum: 1
+          type: integer
+        plate:
+          $ref: '#/components/schemas/PlateText'
+        repeat:
+          $ref: '#/components/schemas/VisitorRepeat'
+        visitDate:
+          format: date
+          type: string
+      required:
+        - plate
+        - visitDate
+      type: object
+    VisitorPassPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/VisitorPass'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    VisitorRepeat:
+      additionalProperties: false
+      properties:
+        until:
+          format: date
+          type: string
+        weekdays:
+          description: 0 is Sunday.
+          items:
+            maximum: 6
+            minimum: 0
+            type: integer
+          maxItems: 7
+          minItems: 1
+          type: array
+          uniqueItems: true
+      required:
+        - weekdays
+        - until
+      type: object
+    VisitorStatus:
+      enum:
+        - scheduled
+        - inside
+        - done
+        - expired
+      type: string
+    VisitorSummary:
+      properties:
+        balance:
+          $ref: '#/components/schemas/VisitorPassBalance'
+        counts:
+          additionalProperties:
+            type: integer
+          description: Keyed by VisitorFilter.
+          type: object
+        recentVisitors:
+          items:
+            $ref: '#/components/schemas/RecentVisitor'
+          type: array
+      required:
+        - counts
+        - recentVisitors
       type: object
     Vote:
       properties:

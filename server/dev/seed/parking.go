@@ -78,33 +78,35 @@ func (d *Demo) seedVehicles(ctx context.Context) error {
 }
 
 func (d *Demo) seedVisitorPasses(ctx context.Context) error {
+	// The repeating pass ends on a Thursday, eight weeks after this week's.
+	repeatDayCount := 8*7 + int(time.Thursday-d.Today.Weekday())
 	return d.executeSQL(ctx, `
 		INSERT INTO visitor_passes (complex_id, household_id, plate, memo, visit_date, nights, weekdays, repeat_until,
 			unannounced, timezone, starts_at, ends_at, created_at)
 		SELECT complex_id, household_id, plate, memo, $1::date + day_offset, nights, weekdays::int[],
-			CASE WHEN nights IS NULL THEN $1::date + 56 END, false, $2::text, ($1::date + day_offset)::timestamp AT TIME ZONE $2,
-			($1::date + coalesce(day_offset + nights, 56) + 1)::timestamp AT TIME ZONE $2, ($1::date + day_offset - 2)::timestamp AT TIME ZONE $2
+			CASE WHEN nights IS NULL THEN $1::date + $3::int END, false, $2::text, ($1::date + day_offset)::timestamp AT TIME ZONE $2,
+			($1::date + coalesce(day_offset + nights, $3) + 1)::timestamp AT TIME ZONE $2, ($1::date + day_offset - 2)::timestamp AT TIME ZONE $2
 		FROM (VALUES ('resident', '57오1834', '부모님', -1, 3, '{}'), ('resident', '305하8812', '수학 선생님', 0, NULL, '{2,4}'),
 			('resident', '91주6205', '에어컨 기사님', -4, 1, '{}'), ('resident', '168서4470', '동생', -12, 1, '{}'),
 			('neighbour1', '224모3908', '친구', 0, 1, '{}'), ('neighbour2', '39거5521', '처남', -3, 1, '{}'),
 			('neighbour6', '118호2746', '요양보호사', -1, 2, '{}')) pass (login, plate, memo, day_offset, nights, weekdays)
-		JOIN users ON email = login || '@madang.test' JOIN memberships ON user_id = users.id AND status = 'verified'`, d.Today, timezone)
+		JOIN users ON email = login || '@madang.test' JOIN memberships ON user_id = users.id AND status = 'verified'`, d.Today, timezone, repeatDayCount)
 }
 
 func (d *Demo) seedGateEvents(ctx context.Context) error {
-	const day = 24 * time.Hour
 	for _, event := range []struct {
-		plate, direction string
-		age              time.Duration
+		plate, direction        string
+		dayOffset, hour, minute int
 	}{
-		{"168서4470", "entry", 12 * day}, {"168서4470", "exit", 12*day - 250*time.Minute},
-		{"91주6205", "entry", 4 * day}, {"91주6205", "exit", 4*day - 95*time.Minute}, {"39거5521", "entry", 3 * day},
-		{"48너2091", "exit", 31 * time.Hour}, {"48너2091", "entry", 1705 * time.Minute},
-		{"152머7315", "exit", 975 * time.Minute}, {"152머7315", "entry", 322 * time.Minute},
-		{"118호2746", "entry", 9 * time.Hour}, {"118호2746", "exit", 345 * time.Minute},
-		{"57오1834", "entry", 257 * time.Minute}, {"", "entry", 143 * time.Minute}, {"77버9140", "entry", 48 * time.Minute},
+		{"168서4470", "entry", -12, 17, 40}, {"168서4470", "exit", -12, 21, 52},
+		{"91주6205", "entry", -4, 10, 8}, {"91주6205", "exit", -4, 11, 43}, {"39거5521", "entry", -3, 19, 15},
+		{"48너2091", "exit", -2, 14, 21}, {"48너2091", "entry", -2, 17, 6},
+		{"152머7315", "exit", -1, 7, 48}, {"152머7315", "entry", -1, 19, 27},
+		{"118호2746", "entry", -1, 8, 55}, {"118호2746", "exit", -1, 13, 4},
+		{"57오1834", "entry", -1, 18, 32}, {"", "entry", -1, 21, 26}, {"77버9140", "entry", -1, 22, 41},
 	} {
-		input := api.CameraEventInput{EventID: uuid.NewString(), Plate: event.plate, OccurredAt: d.Now.Add(-event.age)}
+		occurredAt := time.Date(d.Today.Year(), d.Today.Month(), d.Today.Day()+event.dayOffset, event.hour, event.minute, 0, 0, d.Location)
+		input := api.CameraEventInput{EventID: uuid.NewString(), Plate: event.plate, OccurredAt: occurredAt}
 		if err := d.SendGateEvent(ctx, event.direction, input); err != nil {
 			return err
 		}

@@ -3,6 +3,7 @@ package parking
 import (
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -54,7 +55,9 @@ func (h Handler) CheckPlate(ctx context.Context, request api.CheckPlateRequestOb
 			HouseholdID: vehicle.HouseholdID, Model: vehicle.Model, Unit: api.UnitAddress{Building: vehicle.Building, Number: vehicle.Number},
 		}
 	}
-	if lookup.result != api.PlateCheckResultUnknown {
+	// A car that has left on a pass that is still valid is not held against the plate later.
+	hasValidPass := slices.ContainsFunc(lookup.passes, func(pass db.ListPlatePassesRow) bool { return !pass.Overstaying })
+	if lookup.vehicle != nil || hasValidPass {
 		return check, nil
 	}
 	return check, queries.CreateUnknownCheck(ctx, db.CreateUnknownCheckParams{

@@ -67,6 +67,17 @@ func TestStaffSeeValidPassOfCarThatHasLeft(t *testing.T) {
 	assert.Equal(t, api.VisitorStatusDone, check.Details.Passes[0].Status)
 }
 
+func TestCarThatLeftOnValidPassIsNotRecordedAsUnknown(t *testing.T) {
+	server, resident := newServer(t)
+	createPass(resident, buildPassInput(plate, 10))
+	newGate(server).recordExit(getMarchTime(10, 12))
+	guard := server.NewGuard()
+
+	checkPlate(guard, plate)
+
+	assert.Empty(t, checkPlate(guard, plate).Details.EarlierUnknownTimes)
+}
+
 func TestOverstayOfRepeatingPassIsUnknown(t *testing.T) {
 	server, resident := newServer(t)
 	createPass(resident, buildRepeatInput(31))
