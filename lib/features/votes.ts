@@ -1,3 +1,25 @@
 import type { Feature } from './types';
 
-export const votes: Feature = {};
+export const votes: Feature = {
+  shortcuts: [
+    {
+      href: '/votes',
+      label: 'votes.title',
+      icon: 'vote-outline',
+      tone: 'warning',
+      group: 'office',
+      access: ['resident'],
+    },
+  ],
+  consoleRows: [
+    {
+      href: '/votes',
+      label: 'votes.title',
+      description: 'votes.consoleDescription',
+      icon: 'vote-outline',
+      tone: 'primary',
+      group: 'announce',
+      access: ['manager'],
+    },
+  ],
+};

@@ -127,7 +127,7 @@ func TestCancellationPromotesAndNotifiesFirstWaitingPerson(t *testing.T) {
 	f.resident.Post(booking+"/cancellation", nil).RequireSuccess()
 
 	assert.Equal(t, api.FacilityBookingStatusBooked, listBookings(first, "upcoming")[0].Status)
-	assert.Equal(t, []string{"/facilities/history"}, first.ListNotificationLinks())
+	assert.Equal(t, []string{"/facilities?tab=history"}, first.ListNotificationLinks())
 	assert.Equal(t, new(1), listBookings(second, "upcoming")[0].WaitlistPosition)
 	assert.Empty(t, second.ListNotificationLinks())
 }

@@ -15,7 +15,7 @@ import (
 	"madang/server/internal/platform/principal"
 )
 
-const historyLink = "/facilities/history"
+const historyLink = "/facilities?tab=history"
 
 var (
 	promotedTitle          = notifications.Text{Korean: "자리가 나서 예약이 확정됐어요", English: "A seat opened and is now yours"}

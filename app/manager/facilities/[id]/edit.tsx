@@ -1,0 +1,11 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { FacilityForm } from '@/components/facilities/FacilityForm';
+import { QueryGate } from '@/components/ui';
+import { useFacility } from '@/lib/hooks/use-facilities';
+
+export default function EditFacilityRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <QueryGate query={useFacility(id)}>{(facility) => <FacilityForm facility={facility} />}</QueryGate>;
+}

@@ -1,0 +1,11 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { RosterScreen } from '@/components/facilities/RosterScreen';
+import { QueryGate } from '@/components/ui';
+import { useSessionRoster } from '@/lib/hooks/use-sessions';
+
+export default function SessionRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <QueryGate query={useSessionRoster(id)}>{(roster) => <RosterScreen roster={roster} />}</QueryGate>;
+}
