@@ -15,7 +15,10 @@ import { SlotPicker } from './SlotPicker';
 function EquipmentFields(): ReactElement {
   const { t } = useTranslation();
   // The rule that a move needs one of the two reports its error on `elevator`.
-  const ladderTruck = useController({ name: 'ladderTruck', rules: { deps: 'elevator' } });
+  const ladderTruck = useController<SlotBookingInput, 'ladderTruck'>({
+    name: 'ladderTruck',
+    rules: { deps: 'elevator' },
+  });
   const elevator = useController({ name: 'elevator' });
   const options = [
     { name: 'ladderTruck', icon: 'ladder', field: ladderTruck.field },

@@ -95,7 +95,7 @@ export function useShareRecord(vote: Vote): ApiMutation<void> {
     const body = html`<p class="note">${complexName} · ${name}</p>
       <h1>${vote.title}</h1>
       ${tables}`;
-    await files.shareHtmlAsPdf({ name: `${name}.pdf`, html: buildPrintDocument(name, body) });
+    await files.shareHtmlAsPdf({ name, html: buildPrintDocument(name, body) });
   }
 
   return useApiMutation({ mutationFn: shareRecord });
