@@ -49,7 +49,7 @@ export function CapacityBar({ session, state }: Props): ReactElement {
   const { t } = useTranslation();
   const { bookedCount, capacity, cancellationReason } = session;
   if (state === 'cancelled') return <Text variant="secondary">{cancellationReason}</Text>;
-  const availableTone = isNearlyFull(session) ? 'warning' : 'success';
+  const availableTone = isNearlyFull(session) ? 'warning' : 'primary';
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1">

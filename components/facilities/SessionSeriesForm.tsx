@@ -22,7 +22,7 @@ export function SessionSeriesForm({ facility }: { facility: Facility }): ReactEl
     weekdays: [],
     firstDate: today,
     lastDate: shiftDate(today, 27),
-    startTime: '',
+    startTime: '10:00',
     durationMinutes: 50,
     capacity: 10,
   });

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, FilterChips, ListScreen, Row, SearchBar, useDialogs } from '@/components/ui';
+import { Badge, Callout, FilterChips, ListScreen, Row, SearchBar, useDialogs } from '@/components/ui';
 import type { ListVoteVotersParticipation, Vote, VoteVoter } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useTogglePaperBallot, useVoters } from '@/lib/hooks/use-votes';
@@ -57,6 +57,7 @@ export function VoterList({ vote }: { vote: Vote }): ReactElement {
         <>
           <SearchBar placeholder={t('votes.voters.search')} onSearch={setSearch} />
           <FilterChips value={filter} onChange={setFilter} options={filters} />
+          {vote.status === 'open' && <Callout message={t('votes.voters.hint')} />}
         </>
       }
       query={useVoters(vote.id, { search: search || undefined, participation: filter === 'all' ? undefined : filter })}

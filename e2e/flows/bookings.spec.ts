@@ -2,8 +2,10 @@ import { expect, test } from '@playwright/test';
 
 import { logIn } from '../support/api';
 import { getVisibleText, openApp } from '../support/app';
-import { createFacilitySession } from '../support/bookings';
+import { createFacilitySession, deleteTestFacilities } from '../support/bookings';
 import { createResident } from '../support/members';
+
+test.afterAll(deleteTestFacilities);
 
 test('acceptance check 3: a full session refuses the booking with "Full"', async ({ page }) => {
   const { manager, facility, session } = await createFacilitySession('탁구 교실', 10);

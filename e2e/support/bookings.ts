@@ -31,6 +31,18 @@ export async function createFacilitySession(name, capacity) {
   return { manager, facility, session };
 }
 
+/** Deletes the facilities that have no photo, which are those that tests created. */
+export async function deleteTestFacilities() {
+  const manager = await logIn('manager');
+  for (const { id } of (await manager.get('/facilities')).items.filter(({ photoUrl }) => !photoUrl)) {
+    const { items } = await manager.get(`/facilities/${id}/sessions?firstDate=${getSeoulDate(0)}`);
+    for (const session of items.filter(({ bookedCount }) => bookedCount > 0)) {
+      await manager.post(`/sessions/${session.id}/cancellation`, { reason: '휴강' });
+    }
+    await manager.send('DELETE', `/facilities/${id}`);
+  }
+}
+
 /** Opens a household vote in building 108. */
 export async function openVote(title) {
   const manager = await logIn('manager');

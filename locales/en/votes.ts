@@ -153,6 +153,7 @@ export default {
     title: 'Voter list',
     description: 'See participation and record paper ballots',
     search: 'Search by building and unit',
+    hint: 'Tap a voter who received a paper ballot to record it',
     empty: 'No voters match',
     recordTitle: 'Record a paper ballot for {{unit}}?',
     recordMessage: 'They can then no longer vote in the app.',

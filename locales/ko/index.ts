@@ -7,6 +7,7 @@ import common from './common';
 import community from './community';
 import complaints from './complaints';
 import doors from './doors';
+import facilities from './facilities';
 import feeImports from './feeImports';
 import fees from './fees';
 import home from './home';
@@ -16,11 +17,13 @@ import market from './market';
 import media from './media';
 import members from './members';
 import moderation from './moderation';
+import moves from './moves';
 import my from './my';
 import notices from './notices';
 import notifications from './notifications';
 import parking from './parking';
 import spreadsheet from './spreadsheet';
+import votes from './votes';
 
 export default {
   auth,
@@ -32,6 +35,7 @@ export default {
   community,
   complaints,
   doors,
+  facilities,
   feeImports,
   fees,
   home,
@@ -41,9 +45,11 @@ export default {
   media,
   members,
   moderation,
+  moves,
   my,
   notices,
   notifications,
   parking,
   spreadsheet,
+  votes,
 };
