@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormScreen, TextField, useSchemaForm } from '@/components/form';
 import { ContactFields } from '@/components/members/ContactFields';
+import { RelationField } from '@/components/members/MemberFields';
 import { Card } from '@/components/ui';
 import { useRedeemInvitation } from '@/lib/hooks/use-members';
 import { invitationSchema } from '@/lib/validations/membership';
@@ -29,6 +30,7 @@ export default function InvitationRoute(): ReactElement {
           autoCapitalize="characters"
           autoCorrect={false}
         />
+        <RelationField hint={t('join.relationHint')} />
       </Card>
       <ContactFields />
     </FormScreen>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LatestNotices } from '@/components/notices/LatestNotices';
+import { OfficeContact } from '@/components/office/OfficeContact';
 import { Badge, Button, Callout, IconButton, KeyValueRow, Row, RowGroup, Screen, useDialogs } from '@/components/ui';
 import type { ProfileMembership } from '@/lib/api/generated/madang.schemas';
 import { invalidateTopics } from '@/lib/api/query-client';
@@ -57,6 +58,7 @@ function WaitingScreen({ membership }: { membership: ProfileMembership }): React
       {status === 'rejected' && <Button label={t('join.applyAgain')} onPress={() => router.push('/join')} />}
       <Button variant="soft" label={t('join.haveCode')} onPress={() => router.push('/invitation')} />
       <Button variant="neutral" label={t('join.cancel')} loading={cancel.isPending} onPress={confirmCancellation} />
+      <OfficeContact />
       <LatestNotices query={notices} />
     </Screen>
   );

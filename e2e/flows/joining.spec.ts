@@ -18,6 +18,7 @@ test('acceptance check 1: a new account waits, is approved and sees Home', async
   await page.getByRole('button', { name: 'Building, Choose' }).click();
   await page.getByRole('button', { name: 'Bldg 101' }).click();
   await page.getByRole('textbox', { name: 'Unit' }).fill('1203');
+  await page.getByRole('radio', { name: 'Family member' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('김새봄');
   await page.getByRole('textbox', { name: 'Phone number' }).fill('010-0000-0001');
   await page.getByRole('button', { name: 'Request verification' }).click();
@@ -27,6 +28,8 @@ test('acceptance check 1: a new account waits, is approved and sees Home', async
   await openApp(managerPage, 'manager', '/manager/members');
   await managerPage.getByRole('searchbox').fill('김새봄');
   await expect(managerPage.getByRole('button', { name: 'Approve', exact: true })).toHaveCount(1);
+  await managerPage.getByRole('button', { name: 'Approve', exact: true }).click();
+  await managerPage.getByRole('radio', { name: /Join the current household/ }).click();
   await managerPage.getByRole('button', { name: 'Approve', exact: true }).click();
 
   await expect(page.getByRole('heading', { name: '101-1203' })).toBeVisible();

@@ -1,8 +1,15 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
-import { listBuildings, searchComplexes } from '@/lib/api/generated/complexes';
-import type { Complex } from '@/lib/api/generated/madang.schemas';
+import {
+  getComplexSettings,
+  listBuildings,
+  searchComplexes,
+  updateComplexSettings,
+} from '@/lib/api/generated/complexes';
+import type { Complex, ComplexSettings } from '@/lib/api/generated/madang.schemas';
 
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { useProfile } from './use-profile';
 
 export function useComplexSearch(search: string): UseQueryResult<Complex[]> {
@@ -17,4 +24,17 @@ export function useBuildings(complexId?: string): UseQueryResult<string[]> {
   const { membership } = useProfile();
   const id = complexId ?? membership?.complex.id ?? '';
   return useQuery({ queryKey: ['units', 'buildings', id], queryFn: async () => (await listBuildings(id)).items });
+}
+
+export function useComplexSettings(): UseQueryResult<ComplexSettings> {
+  return useQuery({ queryKey: ['complexSettings'], queryFn: () => getComplexSettings() });
+}
+
+export function useUpdateComplexSettings(): ApiMutation<void, ComplexSettings> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: (input: ComplexSettings) => updateComplexSettings(input),
+    invalidates: ['complexSettings'],
+    successMessage: t('common.saved'),
+  });
 }

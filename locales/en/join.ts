@@ -16,6 +16,11 @@ export default {
   name: 'Name',
   phone: 'Phone number',
   contactHint: 'Neighbours never see your name or number.',
+  relationHint: 'The office confirms it. Staff can skip this.',
+  moveInYear: 'Move-in year',
+  moveInMonth: 'Move-in month',
+  moveInHint: 'The move-in month is optional. You will see fees from that month on.',
+  yearName: '{{year}}',
   submit: 'Request verification',
   invitationTitle: 'Invitation code',
   invitationSubtitle: 'A valid code verifies you at once',
@@ -32,5 +37,6 @@ export default {
   errors: {
     membership_exists: 'You already have a request or a membership',
     invalid_invitation: 'The code is incorrect, used or expired',
+    invalid_move_in_month: 'The move-in month cannot be in the future',
   },
 } satisfies Translation<typeof ko>;

@@ -12,6 +12,8 @@ import feeImports from './feeImports';
 import fees from './fees';
 import home from './home';
 import homeDevices from './homeDevices';
+import households from './households';
+import invitations from './invitations';
 import join from './join';
 import market from './market';
 import media from './media';
@@ -21,8 +23,10 @@ import moves from './moves';
 import my from './my';
 import notices from './notices';
 import notifications from './notifications';
+import office from './office';
 import parking from './parking';
 import spreadsheet from './spreadsheet';
+import units from './units';
 import votes from './votes';
 
 export default {
@@ -40,6 +44,8 @@ export default {
   fees,
   home,
   homeDevices,
+  households,
+  invitations,
   join,
   market,
   media,
@@ -49,7 +55,9 @@ export default {
   my,
   notices,
   notifications,
+  office,
   parking,
   spreadsheet,
+  units,
   votes,
 };

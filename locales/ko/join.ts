@@ -13,6 +13,11 @@ export default {
   name: '이름',
   phone: '휴대폰 번호',
   contactHint: '이름과 번호는 이웃에게 보이지 않아요.',
+  relationHint: '관리사무소가 확인해요. 직원은 고르지 않아도 돼요.',
+  moveInYear: '입주한 해',
+  moveInMonth: '입주한 달',
+  moveInHint: '입주 시기는 선택이에요. 이때부터의 관리비를 볼 수 있어요.',
+  yearName: '{{year}}년',
   submit: '인증 신청하기',
   invitationTitle: '초대 코드 입력',
   invitationSubtitle: '코드를 입력하면 바로 인증돼요',
@@ -29,5 +34,6 @@ export default {
   errors: {
     membership_exists: '이미 신청했거나 가입한 단지가 있어요',
     invalid_invitation: '코드가 틀렸거나 이미 사용했거나 만료됐어요',
+    invalid_move_in_month: '입주한 달은 이번 달까지 고를 수 있어요',
   },
 };

@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { FormScreen, UnitFields, useSchemaForm } from '@/components/form';
 import { ContactFields } from '@/components/members/ContactFields';
-import { Card } from '@/components/ui';
+import { MoveInMonthFields, RelationField } from '@/components/members/MemberFields';
+import { Card, Text } from '@/components/ui';
 import { useRequestMembership } from '@/lib/hooks/use-members';
 import { joinSchema } from '@/lib/validations/membership';
 
 export default function UnitRequestRoute(): ReactElement {
   const { t } = useTranslation();
   const { id, name } = useLocalSearchParams<{ id: string; name?: string }>();
-  const form = useSchemaForm(joinSchema, { building: '', number: '', name: '', phone: '' });
+  const form = useSchemaForm(joinSchema, { building: '', number: '', name: '', phone: '', year: '', month: '' });
   const request = useRequestMembership();
   return (
     <FormScreen
@@ -23,6 +24,9 @@ export default function UnitRequestRoute(): ReactElement {
     >
       <Card title={t('join.home')}>
         <UnitFields complexId={id} />
+        <RelationField />
+        <MoveInMonthFields />
+        <Text variant="caption">{t('join.moveInHint')}</Text>
       </Card>
       <ContactFields />
     </FormScreen>
