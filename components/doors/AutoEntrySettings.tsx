@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RowGroup, SwitchRow, Text, useDialogs } from '@/components/ui';
+import { Callout, RowGroup, SwitchRow, Text, useDialogs } from '@/components/ui';
 import type { Door } from '@/lib/api/generated/madang.schemas';
 import { setEntryValue, useEntryValue } from '@/lib/entry/storage';
 import { usePermission } from '@/lib/hooks/use-permission';
@@ -56,11 +56,12 @@ export function AutoEntrySettings({ doors }: { doors: Door[] }): ReactElement {
   const isOn = isRequested && !blocker && bluetooth.status === 'granted' && location.status === 'granted';
   return (
     <>
+      {blocker && <Callout tone="warning" message={t(`doors.auto.${blocker}`)} />}
       <RowGroup>
         <SwitchRow
           icon="walk"
           title={t('doors.auto.title')}
-          subtitle={t(`doors.auto.${blocker ?? 'hint'}`)}
+          subtitle={t('doors.auto.hint')}
           value={isOn}
           disabled={blocker !== undefined}
           onChange={(next) => (next ? void enableAutoEntry() : setEntryValue('autoEntry', false))}

@@ -35,7 +35,9 @@ export function DoorPad({ doors }: { doors: Door[] }): ReactElement | null {
 
   return (
     <Card flush className="items-center px-4 pb-5 pt-6">
-      <View className={joinClasses('rounded-full border p-5', isNearby ? 'border-primary' : 'border-border')}>
+      <View
+        className={joinClasses('rounded-full border p-5', isNearby && !hasFailed ? 'border-primary' : 'border-border')}
+      >
         <View className={joinClasses('rounded-full p-5', hasFailed ? 'bg-dangerSoft' : 'bg-primarySoft')}>
           <Touchable
             aria-label={t(`doors.status.${status}`)}

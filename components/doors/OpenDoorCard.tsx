@@ -28,7 +28,7 @@ export function OpenDoorCard({ doors: loadedDoors }: { doors?: Door[] }): ReactE
   const accent = status === 'failed' ? 'danger' : 'primary';
   const floorHint = door.elevatorFloor === undefined ? undefined : t('doors.floorCall', { floor: door.elevatorFloor });
   const detail = opening ? describeOpening(t, opening) : nearestDoor ? t('doors.nearby') : floorHint;
-  const subtitle = [door.name, detail].filter(Boolean).join(' · ');
+  const subtitle = [door.name, detail].filter(Boolean).join(opening ? '\n' : ' · ');
 
   function handlePress(): void {
     if (status === 'opening') return;
@@ -49,9 +49,11 @@ export function OpenDoorCard({ doors: loadedDoors }: { doors?: Door[] }): ReactE
           status === 'failed' ? 'bg-danger' : 'bg-primary',
         )}
       >
-        <View className="absolute bottom-0 right-3">
-          <Skyline width={80} color={palette.onAccent} />
-        </View>
+        {!opening && (
+          <View className="absolute bottom-0 right-3">
+            <Skyline width={80} color={palette.onAccent} />
+          </View>
+        )}
         <View className="h-16 w-16 items-center justify-center rounded-full bg-onAccent">
           {status === 'opening' ? (
             <ActivityIndicator color={palette.primary} aria-hidden />

@@ -32,7 +32,7 @@ function PowerIndicator({ control }: { control: DeviceControl }): ReactElement {
   );
 }
 
-function PowerSwitch({ device, control }: PartProps): ReactElement {
+function PowerSwitch({ device, control, isWide }: PartProps & { isWide: boolean }): ReactElement {
   const { t } = useTranslation();
   const { icon, tone } = deviceTypes[device.type];
   const { status, isOn } = control;
@@ -54,17 +54,17 @@ function PowerSwitch({ device, control }: PartProps): ReactElement {
       accessibilityHint={statusText}
       disabled={control.isDisabled}
       onPress={togglePower}
-      className="grow gap-3 p-4"
+      className={joinClasses('grow gap-3 p-4', isWide && 'flex-row items-center')}
     >
-      <View className="flex-row justify-between">
-        <IconChip icon={icon} tone={isOn ? tone : 'neutral'} />
-        <PowerIndicator control={control} />
-      </View>
-      <View>
+      <IconChip icon={icon} tone={isOn ? tone : 'neutral'} />
+      <View className={joinClasses(isWide && 'flex-1')}>
         <Text strong>{device.name}</Text>
         <Text aria-live="polite" variant="caption" color={toneColors[statusTones[status]].foreground}>
           {statusText}
         </Text>
+      </View>
+      <View className={joinClasses(!isWide && 'absolute right-4 top-4')}>
+        <PowerIndicator control={control} />
       </View>
     </Touchable>
   );
@@ -75,7 +75,7 @@ function SetpointStepper({ device, control, min, max }: PartProps & { min: numbe
   const { setpoint, isDisabled, stepSetpoint } = control;
   const name = formatDeviceName(device);
   return (
-    <View className="flex-row items-center justify-between border-t border-border px-1 py-0.5">
+    <View className="flex-row items-center justify-between border-t border-border px-3 py-0.5">
       <IconButton
         plain
         icon="minus"
@@ -103,7 +103,8 @@ function SetpointStepper({ device, control, min, max }: PartProps & { min: numbe
   );
 }
 
-export function DeviceTile({ device }: { device: HomeDevice }): ReactElement {
+/** A wide tile is one row high and spans the screen. */
+export function DeviceTile({ device, isWide }: { device: HomeDevice; isWide: boolean }): ReactElement {
   const control = useDeviceControl(device);
   return (
     <View
@@ -112,7 +113,7 @@ export function DeviceTile({ device }: { device: HomeDevice }): ReactElement {
         control.status === 'failed' ? 'border-danger' : 'border-border',
       )}
     >
-      <PowerSwitch device={device} control={control} />
+      <PowerSwitch device={device} control={control} isWide={isWide} />
       {device.setpointRange && <SetpointStepper device={device} control={control} {...device.setpointRange} />}
     </View>
   );

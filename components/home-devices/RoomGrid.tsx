@@ -3,25 +3,31 @@ import { View } from 'react-native';
 
 import { Section } from '@/components/ui';
 import type { HomeDevice } from '@/lib/api/generated/madang.schemas';
+import { joinClasses } from '@/lib/utils/class-names';
 
 import { DeviceTile } from './DeviceTile';
 
-/** Thermostats come first, so that tiles of the same height share a row. */
-function sortTiles(devices: HomeDevice[]): HomeDevice[] {
-  return [...devices.filter((device) => device.setpointRange), ...devices.filter((device) => !device.setpointRange)];
+/** Switches stand in pairs. An unpaired switch and each thermostat take the full width. */
+function RoomTiles({ devices }: { devices: HomeDevice[] }): ReactElement {
+  const switches = devices.filter((device) => !device.setpointRange);
+  const thermostats = devices.filter((device) => device.setpointRange);
+  const pairedCount = switches.length - (switches.length % 2);
+  return (
+    <View className="-m-1.5 flex-row flex-wrap">
+      {[...switches, ...thermostats].map((device, index) => (
+        <View key={device.id} className={joinClasses('p-1.5', index < pairedCount ? 'w-1/2' : 'w-full')}>
+          <DeviceTile device={device} isWide={index >= pairedCount} />
+        </View>
+      ))}
+    </View>
+  );
 }
 
 export function RoomGrid({ devices }: { devices: HomeDevice[] }): ReactElement[] {
   const rooms = [...new Set(devices.map((device) => device.room))];
   return rooms.map((room) => (
     <Section key={room} title={room}>
-      <View className="-m-1.5 flex-row flex-wrap items-start">
-        {sortTiles(devices.filter((device) => device.room === room)).map((device) => (
-          <View key={device.id} className="w-1/2 p-1.5">
-            <DeviceTile device={device} />
-          </View>
-        ))}
-      </View>
+      <RoomTiles devices={devices.filter((device) => device.room === room)} />
     </Section>
   ));
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
@@ -13,7 +14,7 @@ import {
   SAMPLE_WINDOW_MS,
   type TimedSample,
 } from './auto-entry';
-import { isOpeningDoor, openDoorManually, requestOpening } from './opening';
+import { isOpeningDoor, requestOpening } from './opening';
 import { getEntryValue, setEntryValue } from './storage';
 
 const STEP_INTERVAL_MS = 500;
@@ -87,7 +88,7 @@ class EntryMonitor {
     if (AppState.currentState === 'background') {
       await this.adapters.notifications.present({ id: `entry-${door.id}`, title, body, link: '/entry' });
     } else {
-      showBanner('danger', `${title} · ${body}`, () => void openDoorManually(door));
+      showBanner('danger', `${title} · ${body}`, () => router.navigate('/entry'));
     }
   }
 }

@@ -30,8 +30,8 @@ export default {
   auto: {
     title: 'Auto entry',
     hint: 'Opens as you walk up with the app open',
-    needsLocation: 'Needs the location permission',
-    needsBluetooth: 'Needs the Bluetooth permission',
+    needsLocation: 'Auto entry needs the location permission',
+    needsBluetooth: 'Auto entry needs the Bluetooth permission',
     noBeacons: 'None of your doors has a beacon yet',
   },
   handsFree: {

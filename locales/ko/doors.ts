@@ -27,8 +27,8 @@ export default {
   auto: {
     title: '자동 출입',
     hint: '앱을 켜고 다가가면 문이 열려요',
-    needsLocation: '위치 권한이 있어야 켤 수 있어요',
-    needsBluetooth: '블루투스 권한이 있어야 켤 수 있어요',
+    needsLocation: '자동 출입은 위치 권한이 있어야 켤 수 있어요',
+    needsBluetooth: '자동 출입은 블루투스 권한이 있어야 켤 수 있어요',
     noBeacons: '비콘이 설치된 문이 아직 없어요',
   },
   handsFree: {
@@ -107,8 +107,8 @@ export default {
     emptyMessage: '장치를 추가한 뒤 설치 업체에 토픽을 알려 주세요.',
   },
   test: {
-    open: '시험 삼아 열기',
-    call: '시험 삼아 부르기',
+    open: '시험 개방',
+    call: '시험 호출',
     openWarning: '문이 실제로 열리고 출입 기록에 남아요.',
     callWarning: '엘리베이터를 실제로 1층행으로 부르고 출입 기록에 남겨요.',
     confirmed: '장치가 정상으로 응답했어요',

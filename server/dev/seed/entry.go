@@ -31,14 +31,15 @@ func (d *Demo) seedAccessLog(ctx context.Context) error {
 		INSERT INTO access_logs (complex_id, door_id, user_id, membership_id, unit_id, method, result, created_at)
 		SELECT member.complex_id, door.id, member.user_id, member.id, member.unit_id,
 			CASE WHEN (n + member_index) % 3 = 0 THEN 'manual' ELSE 'auto' END, CASE WHEN (n + member_index) % 11 = 5 THEN 'failed' ELSE 'opened' END,
-			$2::timestamptz - n * interval '11 hours 7 minutes' - member_index * interval '47 minutes'
+			($2::date - 1 - n / 2 + time '19:10' - n % 2 * interval '7 hours' - (member_index * 37 + n * 11) % 180 * interval '1 minute')
+				AT TIME ZONE 'Asia/Seoul'
 		FROM (SELECT *, row_number() OVER (ORDER BY created_at) AS member_index FROM memberships WHERE complex_id = $1 AND status = 'verified') member
 		CROSS JOIN generate_series(0, 11) n
 		LEFT JOIN units unit ON unit.id = member.unit_id
 		JOIN doors door ON door.complex_id = $1 AND door.name = CASE
 			WHEN n % 4 = 2 THEN '커뮤니티센터'
 			WHEN n % 5 = 3 OR unit.id IS NULL THEN '후문 보행자 출입구'
-			ELSE unit.building || '동 공동현관' END`, d.ComplexID, d.Now)
+			ELSE unit.building || '동 공동현관' END`, d.ComplexID, d.Today)
 }
 
 func (d *Demo) seedHomeDevices(ctx context.Context) error {
