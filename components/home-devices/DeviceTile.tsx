@@ -90,7 +90,7 @@ function SetpointStepper({ device, control, min, max }: PartProps & { min: numbe
         maxFontSizeMultiplier={1.3}
         color={control.isOn ? 'text' : 'textSecondary'}
       >
-        {setpoint === undefined ? '—' : `${setpoint}°C`}
+        {setpoint === undefined ? '--°C' : `${setpoint}°C`}
       </Text>
       <IconButton
         plain

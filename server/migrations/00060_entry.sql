@@ -21,6 +21,7 @@ CREATE INDEX ON access_logs (membership_id);
 CREATE INDEX ON access_logs (door_id, created_at DESC, id DESC);
 CREATE INDEX ON access_logs (unit_id, created_at DESC, id DESC);
 CREATE INDEX ON access_logs (complex_id, created_at DESC, id DESC) WHERE result = 'failed';
+CREATE INDEX ON access_logs (complex_id, created_at DESC, id DESC) WHERE method IN ('intercom', 'test');
 
 -- is_on and setpoint hold what the device last reported. A command changes only the command_* columns,
 -- so its timeout is derived on read and has nothing to restore.
