@@ -9,12 +9,6 @@ import { buildHome } from '../fake-api/factories';
 import { FakeApi } from '../fake-api/server';
 import { renderApp } from '../support/render-app';
 
-// Metro bundles the sheet's source. The worklets of its CommonJS build capture all of react-native, which Jest cannot load.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  ...jest.requireActual('@gorhom/bottom-sheet/src'),
-  BottomSheetScrollView: jest.requireActual('react-native').ScrollView,
-}));
-
 const OPEN_ROUTE = 'POST /doors/:id/open';
 const lobby = {
   id: 'lobby',
