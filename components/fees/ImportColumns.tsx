@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Button, Row, RowGroup, Screen, Text, useDialogs } from '@/components/ui';
+import { Badge, Button, Icon, Row, RowGroup, Screen, Text, useDialogs } from '@/components/ui';
 import { FeeColumnRole, type FeeColumn, type FeeImport } from '@/lib/api/generated/madang.schemas';
 import { useUpdateFeeImport } from '@/lib/hooks/use-fee-imports';
 import { useFormatter } from '@/lib/hooks/use-formatter';
@@ -63,7 +63,12 @@ export function ImportColumns({ preview }: { preview: FeeImport }): ReactElement
             key={column.label}
             title={column.label}
             subtitle={column.sample && t('feeImports.sample', { value: column.sample })}
-            trailing={<Badge label={t(`feeImports.roles.${column.role}.label`)} tone={roleTones[column.role]} />}
+            trailing={
+              <>
+                <Badge label={t(`feeImports.roles.${column.role}.label`)} tone={roleTones[column.role]} />
+                <Icon name="chevron-down" color="textSecondary" />
+              </>
+            }
             onPress={() => chooseRole(column)}
           />
         ))}

@@ -1,7 +1,7 @@
 package feetable
 
 import (
-	"regexp"
+	"strconv"
 	"strings"
 
 	"github.com/google/uuid"
@@ -9,9 +9,6 @@ import (
 	"madang/server/internal/api"
 	"madang/server/internal/platform/unitname"
 )
-
-// formattedNumberPattern matches a building or unit number under a number format: "1,203" or "1203.0".
-var formattedNumberPattern = regexp.MustCompile(`^(\d+|\d,\d{3})(\.0+)?$`)
 
 // Unit is an active unit of the complex.
 type Unit struct {
@@ -64,9 +61,13 @@ func (d Directory) findUnitByAddress(text string) (Unit, bool) {
 	return d.findUnit(buildingName, number)
 }
 
+// removeNumberFormat restores a building or unit number that was saved as "1,203", "1203.0" or "1.203E+03".
 func removeNumberFormat(text string) string {
-	if match := formattedNumberPattern.FindStringSubmatch(text); match != nil {
-		return strings.ReplaceAll(match[1], ",", "")
+	if !strings.ContainsAny(text, ",.") {
+		return text
+	}
+	if number, isValid := ParseAmount(text); isValid {
+		return strconv.FormatInt(number, 10)
 	}
 	return text
 }

@@ -83,6 +83,7 @@ func TestEvaluateKeepsArrearsApartFromTheTotal(t *testing.T) {
 func TestEvaluateReadsEveryAddressLayout(t *testing.T) {
 	for _, content := range []string{
 		"동호수,청소비\n제101동 제102호,500\n", "호수,청소비\n101-102,500\n", "청소비,호,동\n500,102.0,101동\n", "동,호,청소비\n101동,,\n,102,500\n",
+		"동,호,청소비\n-,-,(원)\n1.01E+02,1.02E+02,500\n",
 	} {
 		assert.Equal(t, []string{"101-102 500"}, listTotals(evaluateFile(t, content)), content)
 	}

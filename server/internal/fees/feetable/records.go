@@ -50,7 +50,8 @@ func (e *evaluation) readRecords() []*record {
 	buildingText := e.directory.getOnlyBuilding()
 	var records []*record
 	for _, row := range e.Rows {
-		buildingCell, unitCell := row.GetCell(buildingIndex), row.GetCell(unitIndex)
+		// Dashes alone are a rule or a placeholder.
+		buildingCell, unitCell := strings.Trim(row.GetCell(buildingIndex), "-"), strings.Trim(row.GetCell(unitIndex), "-")
 		current := e.readAmounts(row)
 		current.isSummary = isSummaryLabel(buildingCell) || isSummaryLabel(unitCell) || unitCell == "" && slices.ContainsFunc(row.Cells, isSummaryLabel)
 		switch {
