@@ -1,5 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { parseISO } from 'date-fns/parseISO';
+import { differenceInDays } from 'date-fns/differenceInDays';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,10 +40,7 @@ export function ComplaintCard({ complaint }: { complaint: ComplaintSummary }): R
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isManager = useProfile().access === 'manager';
-  const waitingDayCount = differenceInCalendarDays(
-    parseISO(formatter.getToday()),
-    parseISO(formatter.getDateOf(createdAt)),
-  );
+  const waitingDayCount = differenceInDays(new Date(), createdAt);
   return (
     <Card onPress={() => router.push(`/complaints/${id}`)}>
       <ComplaintHeading complaint={complaint} />

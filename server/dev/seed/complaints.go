@@ -66,7 +66,7 @@ func (d *Demo) seedComplaint(ctx context.Context, complaint demoComplaint) error
 	}
 	// Only the latest notification about each complaint remains, so that the inbox is not filled with one subject.
 	return d.executeSQL(ctx, `
-		WITH complaint AS (UPDATE complaints SET created_at = $2 WHERE id = $1),
+		WITH complaint AS (UPDATE complaints SET created_at = $2, closed_at = closed_at - (created_at - $2) WHERE id = $1),
 		earlier_notifications AS (
 			DELETE FROM notifications WHERE id IN (SELECT id FROM notifications WHERE link = $3 ORDER BY delivered_at DESC OFFSET 1))
 		UPDATE complaint_events SET created_at = $2::timestamptz + interval '37 minutes' * (
