@@ -9,11 +9,18 @@ LEFT JOIN users author ON author.id = post.author_id
 WHERE post.complex_id = @complex_id AND post.status = 'visible'
     AND (post.created_at, post.id) < (@after_time::timestamptz, @after_id::uuid)
     AND (sqlc.narg(topic)::text IS NULL OR post.topic = sqlc.narg(topic))
-    AND (sqlc.narg(pattern)::text IS NULL
-        OR post.text ILIKE sqlc.narg(pattern) AND get_bigrams(post.text) @> get_bigrams(@search::text))
+    AND (@search::text = '' OR strpos(lower(post.text), lower(@search)) > 0)
+    AND (NOT @uses_search_index::boolean OR get_bigrams(post.text) @> get_bigrams(@search))
     AND NOT EXISTS (SELECT FROM user_blocks WHERE blocker_id = @viewer_id AND blocked_id = post.author_id)
 ORDER BY post.created_at DESC, post.id DESC
 LIMIT @fetch_count::int;
+
+-- The planner treats the bigrams of a term as independent, so it takes a frequent long term for a rare one.
+-- A term is rare when fewer than 5 of the latest 500 posts contain it.
+-- name: IsRareTerm :one
+SELECT count(*) < 5 FROM (
+    SELECT text FROM posts WHERE complex_id = @complex_id AND status = 'visible' ORDER BY created_at DESC, id DESC LIMIT 500) latest
+WHERE strpos(lower(latest.text), lower(@search::text)) > 0;
 
 -- name: GetPost :one
 SELECT sqlc.embed(post), author.nickname, author.photo_url,

@@ -62,6 +62,16 @@ func TestSearchMatchesLiteralSubstrings(t *testing.T) {
 	}
 }
 
+func TestSearchFindsEveryPostWithFrequentTerm(t *testing.T) {
+	_, author, reader := newBoard(t)
+	author.CreatePost("다른 글")
+	for range 6 {
+		author.CreatePost("지하 주차장")
+	}
+
+	assert.Len(t, reader.ListPostTexts("?search="+url.QueryEscape("주차")), 6)
+}
+
 func TestPostNamesAuthorByNicknameOnly(t *testing.T) {
 	server, author, reader := newBoard(t)
 	server.ExecuteSQL(`UPDATE users SET nickname = '솔이네' WHERE id = $1`, author.UserID)

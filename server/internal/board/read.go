@@ -34,12 +34,19 @@ func (h Handler) ListPosts(ctx context.Context, request api.ListPostsRequestObje
 	}
 	filter := db.ListPostsParams{
 		ComplexID: caller.ComplexID, ViewerID: caller.UserID, Topic: (*string)(params.Topic),
-		Pattern: postgres.BuildSearchPattern(params.Search), Search: strings.TrimSpace(convert.ValueOrZero(params.Search)),
+		Search:    strings.TrimSpace(convert.ValueOrZero(params.Search)),
 		AfterTime: page.After.Time, AfterID: page.After.ID, FetchCount: page.FetchCount,
 	}
 	var rows []db.ListPostsRow
-	err = community.RunFeedQuery(ctx, h.Services, filter.Pattern, func(querier postgres.Querier) (err error) {
-		rows, err = db.New(querier).ListPosts(ctx, filter)
+	err = community.RunFeedQuery(ctx, h.Services, filter.Search, func(querier postgres.Querier) (err error) {
+		queries := db.New(querier)
+		if filter.Search != "" {
+			filter.UsesSearchIndex, err = queries.IsRareTerm(ctx, db.IsRareTermParams{ComplexID: caller.ComplexID, Search: filter.Search})
+			if err != nil {
+				return err
+			}
+		}
+		rows, err = queries.ListPosts(ctx, filter)
 		return err
 	})
 	if err != nil {

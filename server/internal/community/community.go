@@ -67,10 +67,10 @@ func NewIDConflict(resource string, id uuid.UUID) error {
 	return apperror.Conflict("id_in_use", "%s %s already exists and cannot be replaced", resource, id)
 }
 
-// RunFeedQuery calls runQuery on the pool. With a search pattern it makes PostgreSQL plan for the actual term:
+// RunFeedQuery calls runQuery on the pool. With a non-empty search it makes PostgreSQL plan for the actual term:
 // a rare term needs the bigram index and a common one the feed index, and a cached plan would use one for both.
-func RunFeedQuery(ctx context.Context, services backend.Services, pattern *string, runQuery func(postgres.Querier) error) error {
-	if pattern == nil {
+func RunFeedQuery(ctx context.Context, services backend.Services, search string, runQuery func(postgres.Querier) error) error {
+	if search == "" {
 		return runQuery(services.Pool)
 	}
 	return services.RunTransaction(ctx, func(tx pgx.Tx) error {

@@ -8,7 +8,7 @@ WHERE listing.complex_id = @complex_id AND listing.withdrawn_at IS NULL
     AND (listing.created_at, listing.id) < (@after_time::timestamptz, @after_id::uuid)
     AND (sqlc.narg(state)::text IS NULL OR listing.state = sqlc.narg(state))
     AND (sqlc.narg(seller_id)::uuid IS NULL OR listing.seller_id = sqlc.narg(seller_id))
-    AND (sqlc.narg(pattern)::text IS NULL OR (listing.title || ' ' || listing.description) ILIKE sqlc.narg(pattern)
+    AND (@search::text = '' OR strpos(lower(listing.title || ' ' || listing.description), lower(@search)) > 0
         AND get_bigrams(listing.title || ' ' || listing.description) @> get_bigrams(@search::text))
     AND NOT EXISTS (SELECT FROM user_blocks WHERE blocker_id = @viewer_id AND blocked_id = listing.seller_id)
 ORDER BY listing.created_at DESC, listing.id DESC

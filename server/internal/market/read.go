@@ -36,14 +36,14 @@ func (h Handler) ListListings(ctx context.Context, request api.ListListingsReque
 	}
 	filter := db.ListListingsParams{
 		ComplexID: caller.ComplexID, ViewerID: caller.UserID, State: (*string)(params.State),
-		Pattern: postgres.BuildSearchPattern(params.Search), Search: strings.TrimSpace(convert.ValueOrZero(params.Search)),
+		Search:    strings.TrimSpace(convert.ValueOrZero(params.Search)),
 		AfterTime: page.After.Time, AfterID: page.After.ID, FetchCount: page.FetchCount,
 	}
 	if convert.ValueOrZero(params.Mine) {
 		filter.SellerID = &caller.UserID
 	}
 	var rows []db.ListListingsRow
-	err = community.RunFeedQuery(ctx, h.Services, filter.Pattern, func(querier postgres.Querier) (err error) {
+	err = community.RunFeedQuery(ctx, h.Services, filter.Search, func(querier postgres.Querier) (err error) {
 		rows, err = db.New(querier).ListListings(ctx, filter)
 		return err
 	})
