@@ -10,9 +10,9 @@ const BUILD_TIMEOUT_MS = 15 * 60_000;
 /** CHROMIUM_PATH, else a Chromium on PATH, else undefined for Playwright's own. */
 function findChromium(): string | undefined {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const candidates = directories.flatMap((directory) =>
-    ['chromium', 'chromium-browser'].map((name) => path.join(directory, name)),
-  );
+  // The headless shell starts pages faster than the full browser.
+  const names = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
+  const candidates = names.flatMap((name) => directories.map((directory) => path.join(directory, name)));
   return process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
 }
 
