@@ -123,7 +123,7 @@ test("a manager exports the month's charges", async ({ page }) => {
   expect((await download).suggestedFilename()).toMatch(/^parking-\d{4}-\d{2}\.xlsx$/);
 });
 
-test('an unknown plate starts a complaint with the plate filled in', async ({ page }) => {
+test('an unknown result opens the complaint route with the normalised plate', async ({ page }) => {
   await openApp(page, 'guard', '/plate-check');
   await submitPlate(page, '107아 0204', 'Check');
 

@@ -130,8 +130,8 @@ export default {
     unreadable: 'Unreadable plate',
     manual: 'Recorded by staff',
     record: {
-      entry: 'Record entry',
-      exit: 'Record exit',
+      entry: 'Log entry',
+      exit: 'Log exit',
     },
     confirm: {
       entry: 'Record the entry of {{plate}}?',
