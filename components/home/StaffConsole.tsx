@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { InboxButton } from '@/components/notifications/InboxButton';
+import { SetupChecklist } from '@/components/office/SetupChecklist';
 import { Card, Icon, QueryState, Row, RowGroup, Screen, Section, SkeletonRows, Text } from '@/components/ui';
 import { features } from '@/lib/features';
 import type { ConsoleRow } from '@/lib/features/types';
@@ -38,6 +39,7 @@ export function StaffConsole(): ReactElement {
           {t('home.plateSearch')}
         </Text>
       </Card>
+      <SetupChecklist />
       <QueryState query={home} skeleton={<SkeletonRows count={2} />}>
         {({ queues }) => (
           <View className="flex-row flex-wrap gap-3">
