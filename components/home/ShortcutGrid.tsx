@@ -1,36 +1,74 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, CountBadge, IconChip, Text, Touchable } from '@/components/ui';
-import { features } from '@/lib/features';
-import { useProfile } from '@/lib/hooks/use-profile';
+import { Button, Card, CountBadge } from '@/components/ui';
+import type { Shortcut } from '@/lib/features/types';
+import { usePrefetchContacts } from '@/lib/hooks/use-contacts';
+import { useShortcuts } from '@/lib/hooks/use-shortcuts';
+
+import { ShortcutGroup, ShortcutTile } from './ShortcutTile';
 
 type Props = {
   /** Unread notifications by the first segment of their link. */
   unreadCounts: Record<string, number>;
 };
 
+function getFirstSegment({ href }: Shortcut): string {
+  return href.split(/[/?]/)[1] ?? '';
+}
+
 export function ShortcutGrid({ unreadCounts }: Props): ReactElement {
   const { t } = useTranslation();
-  const { access } = useProfile();
-  const shortcuts = features
-    .flatMap((feature) => feature.shortcuts ?? [])
-    .filter((shortcut) => shortcut.access.includes(access));
+  const { pinned, groups } = useShortcuts();
+  const [isExpanded, setExpanded] = useState(false);
+  usePrefetchContacts();
+
+  const hiddenSegments = new Set(groups.flatMap(({ shortcuts }) => shortcuts.map(getFirstSegment)));
+  for (const shortcut of pinned) hiddenSegments.delete(getFirstSegment(shortcut));
+  const hiddenUnreadCount = [...hiddenSegments].reduce((sum, segment) => sum + (unreadCounts[segment] ?? 0), 0);
+
+  function renderTile(shortcut: Shortcut): ReactElement {
+    const { href, label, icon, tone } = shortcut;
+    return (
+      <ShortcutTile key={href} title={t(label)} icon={icon} tone={tone} onPress={() => router.push(href)}>
+        <CountBadge count={unreadCounts[getFirstSegment(shortcut)] ?? 0} />
+      </ShortcutTile>
+    );
+  }
+
   return (
-    <Card flush className="flex-row flex-wrap p-2">
-      {shortcuts.map(({ href, label, icon, tone }) => (
-        <Touchable key={href} onPress={() => router.push(href)} className="w-1/4 items-center gap-1.5 py-2.5">
-          <View>
-            <IconChip icon={icon} tone={tone} size={46} />
-            <CountBadge count={unreadCounts[href.split('/')[1] ?? ''] ?? 0} />
+    <Card flush>
+      <View className="flex-row flex-wrap p-2">
+        {pinned.map(renderTile)}
+        <ShortcutTile
+          title={t(isExpanded ? 'shortcuts.collapse' : 'common.all')}
+          icon={isExpanded ? 'chevron-up' : 'view-grid-outline'}
+          tone={isExpanded ? 'neutral' : 'primary'}
+          aria-expanded={isExpanded}
+          onPress={() => setExpanded(!isExpanded)}
+        >
+          {!isExpanded && <CountBadge count={hiddenUnreadCount} />}
+        </ShortcutTile>
+      </View>
+      {isExpanded && (
+        <>
+          {groups.map(({ name, shortcuts }) => (
+            <ShortcutGroup key={name} title={t(`shortcuts.groups.${name}`)}>
+              {shortcuts.map(renderTile)}
+            </ShortcutGroup>
+          ))}
+          <View className="border-t border-border">
+            <Button
+              variant="link"
+              icon="tune-variant"
+              label={t('shortcuts.edit')}
+              onPress={() => router.push('/shortcuts')}
+            />
           </View>
-          <Text variant="caption" color="text" className="text-center">
-            {t(label)}
-          </Text>
-        </Touchable>
-      ))}
+        </>
+      )}
     </Card>
   );
 }

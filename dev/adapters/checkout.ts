@@ -1,3 +1,5 @@
 import type { CheckoutAdapters } from '@/lib/adapters/types/checkout';
 
-export const checkoutAdapters: CheckoutAdapters = {};
+import { SimulatedCheckout } from './SimulatedCheckout';
+
+export const checkoutAdapters: CheckoutAdapters = { CheckoutView: SimulatedCheckout };

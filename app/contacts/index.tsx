@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ContactRow } from '@/components/contacts/ContactRow';
+import { IconButton, type IconName, QueryState, RowGroup, Screen, Section, StateCard } from '@/components/ui';
+import type { ContactCategory, ContactDirectory } from '@/lib/api/generated/madang.schemas';
+import { useContactDirectory } from '@/lib/hooks/use-contacts';
+import { useProfile } from '@/lib/hooks/use-profile';
+import type { Tone } from '@/lib/theme';
+
+const categoryStyles: Record<ContactCategory, { icon: IconName; tone: Tone }> = {
+  office: { icon: 'office-building-outline', tone: 'primary' },
+  guard: { icon: 'shield-account-outline', tone: 'info' },
+  emergency: { icon: 'alarm-light-outline', tone: 'danger' },
+  service: { icon: 'face-agent', tone: 'warning' },
+};
+
+/** Korea's national numbers. They are part of the app, so they need no request. */
+const nationalContacts = [
+  { key: 'fire', phone: '119', icon: 'fire-truck' },
+  { key: 'police', phone: '112', icon: 'police-badge-outline' },
+  { key: 'electricity', phone: '123', icon: 'flash-alert-outline' },
+  { key: 'gas', phone: '1544-4500', icon: 'gas-burner' },
+] as const;
+
+function ComplexContacts({ directory, isManager }: { directory: ContactDirectory; isManager: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { officePhone, officeOpensAt, officeClosesAt, items } = directory;
+  if (officePhone === '' && items.length === 0) {
+    return (
+      <StateCard
+        icon="card-account-phone-outline"
+        title={t('contacts.emptyTitle')}
+        message={t('contacts.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <RowGroup>
+      {officePhone !== '' && (
+        <ContactRow
+          name={t('contacts.office')}
+          phone={officePhone}
+          note={`${officeOpensAt}–${officeClosesAt}`}
+          {...categoryStyles.office}
+        />
+      )}
+      {items.map(({ id, name, phone, note, category }) => (
+        <ContactRow
+          key={id}
+          name={name}
+          phone={phone}
+          note={note}
+          onEdit={isManager ? () => router.push(`/manager/contacts/${id}`) : undefined}
+          {...categoryStyles[category]}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+export default function ContactsRoute(): ReactElement {
+  const { t } = useTranslation();
+  const isManager = useProfile().access === 'manager';
+  const query = useContactDirectory();
+  return (
+    <Screen
+      title={t('contacts.title')}
+      subtitle={t('contacts.subtitle')}
+      actions={
+        isManager && (
+          <IconButton icon="plus" label={t('contacts.create')} onPress={() => router.push('/manager/contacts/new')} />
+        )
+      }
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query}>
+        {(directory) => <ComplexContacts directory={directory} isManager={isManager} />}
+      </QueryState>
+      <Section title={t('contacts.emergencySection')}>
+        <RowGroup>
+          {nationalContacts.map(({ key, phone, icon }) => (
+            <ContactRow key={key} name={t(`contacts.national.${key}`)} phone={phone} icon={icon} tone="danger" />
+          ))}
+        </RowGroup>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { DocumentForm } from '@/components/documents/DocumentForm';
+
+export default function NewDocumentRoute(): ReactElement {
+  return <DocumentForm />;
+}

@@ -1,0 +1,41 @@
+export default {
+  title: '연락처',
+  subtitle: '누르면 바로 전화해요',
+  consoleDescription: '경비실, 방재실과 비상 연락처',
+  office: '관리사무소',
+  create: '연락처 추가',
+  edit: '연락처 수정',
+  editNamed: '{{name}} 수정',
+  emergencySection: '긴급 신고',
+  emptyTitle: '등록된 단지 연락처가 없어요',
+  emptyMessage: '관리사무소가 등록하면 여기에 나와요.',
+  deleteMessage: '입주민의 연락처 목록에서 사라져요.',
+  callFailed: '이 기기에서는 전화를 걸 수 없어요: {{phone}}',
+  national: {
+    fire: '화재·구급',
+    police: '경찰',
+    electricity: '전기 고장 (한국전력)',
+    gas: '가스 사고 (가스안전공사)',
+  },
+  categories: {
+    office: '사무실',
+    guard: '경비실',
+    emergency: '비상',
+    service: '생활',
+  },
+  fields: {
+    category: '구분',
+    name: '이름',
+    phone: '전화번호',
+    note: '안내 (선택)',
+    notePlaceholder: '24시간',
+  },
+  errors: {
+    too_many_contacts: '연락처는 50개까지 등록할 수 있어요',
+  },
+  auditActions: {
+    contact_created: '연락처 추가',
+    contact_updated: '연락처 수정',
+    contact_deleted: '연락처 삭제',
+  },
+};

@@ -1,0 +1,3 @@
+export default {
+  title: '삭제할까요?',
+};
