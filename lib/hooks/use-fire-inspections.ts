@@ -109,7 +109,8 @@ export function useExportUninspectedUnits(): ApiMutation<void, string> {
   const { files } = useAdapters();
   return useApiMutation({
     mutationFn: async (id: string) => {
-      const content = await exportUninspectedUnits(id, { responseType: 'arraybuffer' });
+      // The generated type says Blob, which responseType overrides.
+      const content = (await exportUninspectedUnits(id, { responseType: 'arraybuffer' })) as unknown as ArrayBuffer;
       await files.shareFile({
         name: `${t('fireInspection.manager.exportName')}.xlsx`,
         mimeType: XLSX_MIME_TYPE,

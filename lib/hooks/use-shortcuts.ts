@@ -8,7 +8,7 @@ import { useProfile } from './use-profile';
 export const MAX_PINNED_COUNT = 7;
 
 const STORAGE_KEY = 'pinnedShortcuts';
-const DEFAULT_HREFS = ['/visitors', '/facilities', '/votes', '/devices', '/complaints', '/chargers', '/parcels'];
+const DEFAULT_HREFS = ['/parking', '/facilities', '/votes', '/home-devices', '/complaints', '/chargers', '/parcels'];
 const GROUP_ORDER: Shortcut['group'][] = ['living', 'parking', 'booking', 'office', 'community', 'nearby'];
 
 type Shortcuts = {
