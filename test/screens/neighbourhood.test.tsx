@@ -153,7 +153,7 @@ describe('shortcut grid', () => {
 
   it('counts the unread notifications of hidden functions on the expand tile', async () => {
     const api = new FakeApi();
-    api.home = buildHome({ unreadCounts: { shop: 2, 'fire-inspection': 1, parcels: 5 } });
+    api.home = buildHome({ unreadLinks: ['/shop/deal-1', '/shop/deal-2', '/fire-inspection', '/parcels'] });
 
     await renderApp(api, '/');
 
