@@ -36,11 +36,16 @@ sql:
   - { <<: *package, queries: internal/board, gen: { go: { <<: *options, out: internal/board/db } } }
   - { <<: *package, queries: internal/broadcasts, gen: { go: { <<: *options, out: internal/broadcasts/db } } }
   - { <<: *package, queries: internal/calls, gen: { go: { <<: *options, out: internal/calls/db } } }
+  - { <<: *package, queries: internal/chargers, gen: { go: { <<: *options, out: internal/chargers/db } } }
   - { <<: *package, queries: internal/complaints, gen: { go: { <<: *options, out: internal/complaints/db } } }
   - { <<: *package, queries: internal/complexes, gen: { go: { <<: *options, out: internal/complexes/db } } }
+  - { <<: *package, queries: internal/contacts, gen: { go: { <<: *options, out: internal/contacts/db } } }
+  - { <<: *package, queries: internal/deals, gen: { go: { <<: *options, out: internal/deals/db } } }
+  - { <<: *package, queries: internal/documents, gen: { go: { <<: *options, out: internal/documents/db } } }
   - { <<: *package, queries: internal/doors, gen: { go: { <<: *options, out: internal/doors/db } } }
   - { <<: *package, queries: internal/facilities, gen: { go: { <<: *options, out: internal/facilities/db } } }
   - { <<: *package, queries: internal/fees, gen: { go: { <<: *options, out: internal/fees/db } } }
+  - { <<: *package, queries: internal/fireinspections, gen: { go: { <<: *options, out: internal/fireinspections/db } } }
   - { <<: *package, queries: internal/homedevices, gen: { go: { <<: *options, out: internal/homedevices/db } } }
   - { <<: *package, queries: internal/market, gen: { go: { <<: *options, out: internal/market/db } } }
   - { <<: *package, queries: internal/media, gen: { go: { <<: *options, out: internal/media/db } } }
@@ -49,7 +54,9 @@ sql:
   - { <<: *package, queries: internal/moveout, gen: { go: { <<: *options, out: internal/moveout/db } } }
   - { <<: *package, queries: internal/notices, gen: { go: { <<: *options, out: internal/notices/db } } }
   - { <<: *package, queries: internal/notifications, gen: { go: { <<: *options, out: internal/notifications/db } } }
+  - { <<: *package, queries: internal/parcels, gen: { go: { <<: *options, out: internal/parcels/db } } }
   - { <<: *package, queries: internal/parking, gen: { go: { <<: *options, out: internal/parking/db } } }
+  - { <<: *package, queries: internal/places, gen: { go: { <<: *options, out: internal/places/db } } }
   - { <<: *package, queries: internal/platform/ratelimit, gen: { go: { <<: *options, out: internal/platform/ratelimit/db } } }
   - { <<: *package, queries: internal/profile, gen: { go: { <<: *options, out: internal/profile/db } } }
   - { <<: *package, queries: internal/slots, gen: { go: { <<: *options, out: internal/slots/db } } }

@@ -676,6 +676,58 @@ paths:
         - guard
         - manager
         - device
+  /charger-districts:
+    get:
+      operationId: listChargerDistricts
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChargerDistrictList'
+          description: The districts that are polled for the complex.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - chargers
+      x-access:
+        - manager
+    put:
+      operationId: replaceChargerDistricts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChargerDistrictsInput'
+        required: true
+      responses:
+        "204":
+          description: Saved.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - chargers
+      x-access:
+        - manager
+  /charger-stations:
+    get:
+      operationId: listChargerStations
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChargerStationList'
+          description: Up to 100 stations within about 5 km of the complex, nearest first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - chargers
+      x-access:
+        - incoming
+        - resident
+        - guard
+        - manager
   /chats:
     get:
       operationId: listChats
@@ -1130,6 +1182,84 @@ paths:
         - complexes
       x-access:
         - user
+  /contacts:
+    get:
+      operationId: getContactDirectory
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactDirectory'
+          description: The office and the other numbers of the complex. Applicants get the office only.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - contacts
+      x-access:
+        - applicant
+        - incoming
+        - resident
+        - guard
+        - manager
+    post:
+      operationId: createContact
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContactInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: The contact.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - contacts
+      x-access:
+        - manager
+  /contacts/{id}:
+    delete:
+      operationId: deleteContact
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - contacts
+      x-access:
+        - manager
+    put:
+      operationId: updateContact
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContactInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: The contact.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - contacts
+      x-access:
+        - manager
   /content-removals:
     post:
       operationId: removeContent
@@ -1146,6 +1276,292 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - moderation
+      x-access:
+        - manager
+  /coupons/{id}:
+    delete:
+      operationId: deleteCoupon
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Deleted with its claims.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - coupons
+      x-access:
+        - manager
+    get:
+      operationId: getCoupon
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Coupon'
+          description: The coupon.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - coupons
+      x-access:
+        - incoming
+        - resident
+        - manager
+    put:
+      operationId: updateCoupon
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CouponInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Coupon'
+          description: The coupon.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - coupons
+      x-access:
+        - manager
+  /coupons/{id}/claim:
+    put:
+      operationId: claimCoupon
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Coupon'
+          description: The coupon with its code. A repeated request returns the first claim.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - coupons
+      x-access:
+        - incoming
+        - resident
+  /deals:
+    get:
+      operationId: listDeals
+      parameters:
+        - in: query
+          name: kind
+          schema:
+            $ref: '#/components/schemas/DealKind'
+        - in: query
+          name: ended
+          schema:
+            type: boolean
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DealPage'
+          description: Current deals by end date. With ended, managers get the ended deals instead, latest first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - deals
+      x-access:
+        - incoming
+        - resident
+        - manager
+    post:
+      operationId: createDeal
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DealInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deal'
+          description: The deal.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - deals
+      x-access:
+        - manager
+  /deals/{id}:
+    delete:
+      operationId: deleteDeal
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - deals
+      x-access:
+        - manager
+    get:
+      operationId: getDeal
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deal'
+          description: The deal. Only managers can read an ended one.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - deals
+      x-access:
+        - incoming
+        - resident
+        - manager
+    put:
+      operationId: updateDeal
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DealInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deal'
+          description: The deal.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - deals
+      x-access:
+        - manager
+  /documents:
+    get:
+      operationId: listComplexDocuments
+      parameters:
+        - in: query
+          name: category
+          schema:
+            $ref: '#/components/schemas/ComplexDocumentCategory'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ComplexDocumentPage'
+          description: Newest first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - documents
+      x-access:
+        - incoming
+        - resident
+        - guard
+        - manager
+    post:
+      operationId: createComplexDocument
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ComplexDocumentInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ComplexDocument'
+          description: The document.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - documents
+      x-access:
+        - manager
+  /documents/{id}:
+    delete:
+      operationId: deleteComplexDocument
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - documents
+      x-access:
+        - manager
+    get:
+      operationId: getComplexDocument
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ComplexDocument'
+          description: The document.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - documents
+      x-access:
+        - incoming
+        - resident
+        - guard
+        - manager
+    put:
+      operationId: updateComplexDocument
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ComplexDocumentInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ComplexDocument'
+          description: The document.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - documents
       x-access:
         - manager
   /door-devices:
@@ -1616,6 +2032,212 @@ paths:
         - fee-imports
       x-access:
         - manager
+  /fire-defects/{id}/repair-request:
+    put:
+      operationId: requestFireDefectRepair
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FireRepairRequest'
+          description: The repair request. A repeated request returns the first one.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fire-inspections
+      x-access:
+        - resident
+        - manager
+  /fire-inspections:
+    get:
+      operationId: listFireInspections
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FireInspectionPage'
+          description: Newest first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fire-inspections
+      x-access:
+        - manager
+    post:
+      operationId: openFireInspection
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FireInspectionInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FireInspection'
+          description: The period, open from now until the end of dueDate.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fire-inspections
+      x-access:
+        - manager
+  /fire-inspections/{id}:
+    delete:
+      operationId: deleteFireInspection
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Deleted. A period with reports is refused.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fire-inspections
+      x-access:
+        - manager
+    get:
+      operationId: getFireInspectionProgress
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FireInspectionProgress'
+          description: The period with its counts.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fire-inspections
+      x-access:
+        - manager
+    put:
+      operationId: updateFireInspection
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FireInspectionInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FireInspection'
+          description: The period.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fire-inspections
+      x-access:
+        - manager
+  /fire-inspections/{id}/defects:
+    get:
+      operationId: listFireDefects
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FireDefectPage'
+          description: Newest first.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fire-inspections
+      x-access:
+        - manager
+  /fire-inspections/{id}/export:
+    get:
+      operationId: exportUninspectedUnits
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                format: binary
+                type: string
+          description: The remaining units as a workbook.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fire-inspections
+      x-access:
+        - manager
+  /fire-inspections/{id}/remaining-units:
+    get:
+      operationId: listUninspectedUnits
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UninspectedUnitPage'
+          description: Active units without a report, in address order.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fire-inspections
+      x-access:
+        - manager
+  /fire-inspections/{id}/reminders:
+    post:
+      operationId: remindUninspectedUnits
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Sent. A second reminder on the same day is dropped.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fire-inspections
+      x-access:
+        - manager
+  /fire-inspections/{id}/report:
+    put:
+      operationId: submitFireReport
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FireReportInput'
+        required: true
+      responses:
+        "204":
+          description: Saved. It replaces the household's earlier answers.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fire-inspections
+      x-access:
+        - resident
   /gate-cameras:
     get:
       operationId: listGateCameras
@@ -2389,6 +3011,26 @@ paths:
         - resident
         - guard
         - manager
+  /me/coupons:
+    get:
+      operationId: listClaimedCoupons
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CouponPage'
+          description: Latest expiry first, so expired coupons come last.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - coupons
+      x-access:
+        - incoming
+        - resident
   /me/deletion:
     post:
       operationId: deleteAccount
@@ -2407,6 +3049,22 @@ paths:
         - accountdeletion
       x-access:
         - user
+  /me/fire-inspection:
+    get:
+      operationId: getHouseholdFireInspection
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HouseholdFireInspection'
+          description: The latest period and the household's answers.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - fire-inspections
+      x-access:
+        - resident
   /me/household:
     get:
       operationId: getOwnHousehold
@@ -3104,6 +3762,82 @@ paths:
         - resident
         - guard
         - manager
+  /parcels:
+    get:
+      operationId: listParcels
+      parameters:
+        - in: query
+          name: status
+          required: true
+          schema:
+            $ref: '#/components/schemas/ParcelStatus'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ParcelPage'
+          description: Newest first. Residents get the parcels of their household. Staff can search by unit.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - parcels
+      x-access:
+        - resident
+        - guard
+        - manager
+    post:
+      operationId: createParcel
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ParcelInput'
+        required: true
+      responses:
+        "204":
+          description: Recorded. A repeated id changes nothing.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - parcels
+      x-access:
+        - guard
+        - manager
+  /parcels/{id}:
+    delete:
+      operationId: deleteParcel
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - parcels
+      x-access:
+        - guard
+        - manager
+  /parcels/{id}/pickup:
+    put:
+      operationId: recordParcelPickup
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Recorded. A repeated request keeps the first time.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - parcels
+      x-access:
+        - resident
+        - guard
+        - manager
   /parking-charges:
     get:
       operationId: getParkingCharges
@@ -3180,6 +3914,176 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - vehicles
+      x-access:
+        - manager
+  /place-imports:
+    post:
+      operationId: previewPlaceImport
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              properties:
+                category:
+                  $ref: '#/components/schemas/PlaceCategory'
+                file:
+                  format: binary
+                  type: string
+              required:
+                - file
+                - category
+              type: object
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlaceImport'
+          description: What the file would change. No place is changed yet.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - places
+      x-access:
+        - manager
+  /place-imports/{id}/confirmation:
+    post:
+      operationId: confirmPlaceImport
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Imported.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - places
+      x-access:
+        - manager
+  /places:
+    get:
+      operationId: listPlaces
+      parameters:
+        - in: query
+          name: category
+          required: true
+          schema:
+            $ref: '#/components/schemas/PlaceCategory'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlaceList'
+          description: Every place of the category by name, so that the app can sort by a position that it does not send.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - places
+      x-access:
+        - incoming
+        - resident
+        - manager
+    post:
+      operationId: createPlace
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlaceInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Place'
+          description: The place.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - places
+      x-access:
+        - manager
+  /places/{id}:
+    delete:
+      operationId: deletePlace
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "204":
+          description: Deleted with its coupons.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - places
+      x-access:
+        - manager
+    get:
+      operationId: getPlace
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlaceDetail'
+          description: The place with its coupons.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - places
+      x-access:
+        - incoming
+        - resident
+        - manager
+    put:
+      operationId: updatePlace
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlaceInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Place'
+          description: The place.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - places
+      x-access:
+        - manager
+  /places/{id}/coupons:
+    post:
+      operationId: createCoupon
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CouponInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Coupon'
+          description: The coupon.
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - coupons
       x-access:
         - manager
   /plate-candidates:
@@ -5278,6 +6182,142 @@ components:
         - plate
         - occurredAt
       type: object
+    Charger:
+      properties:
+        connectors:
+          items:
+            $ref: '#/components/schemas/ChargerConnector'
+          type: array
+        id:
+          type: string
+        outputKilowatts:
+          type: integer
+        restricted:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/ChargerStatus'
+      required:
+        - id
+        - connectors
+        - status
+        - restricted
+      type: object
+    ChargerConnector:
+      enum:
+        - dcCombo
+        - acSlow
+        - chademo
+        - ac3
+        - nacs
+        - dcComboSlow
+        - busCombo
+      type: string
+    ChargerDistrict:
+      properties:
+        code:
+          type: string
+        stationCount:
+          type: integer
+        updatedAt:
+          format: date-time
+          type: string
+      required:
+        - code
+        - stationCount
+      type: object
+    ChargerDistrictList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/ChargerDistrict'
+          type: array
+      required:
+        - items
+      type: object
+    ChargerDistrictsInput:
+      additionalProperties: false
+      properties:
+        codes:
+          items:
+            pattern: ^[0-9]{5}$
+            type: string
+          maxItems: 3
+          type: array
+          uniqueItems: true
+      required:
+        - codes
+      type: object
+    ChargerStation:
+      properties:
+        address:
+          type: string
+        chargers:
+          items:
+            $ref: '#/components/schemas/Charger'
+          type: array
+        freeParking:
+          type: boolean
+        hours:
+          type: string
+        id:
+          type: string
+        latitude:
+          format: double
+          type: number
+        longitude:
+          format: double
+          type: number
+        name:
+          type: string
+        operator:
+          type: string
+        operatorPhone:
+          type: string
+        restriction:
+          description: Who may use the restricted chargers.
+          type: string
+        updatedAt:
+          description: The last successful synchronisation.
+          format: date-time
+          type: string
+      required:
+        - id
+        - name
+        - address
+        - latitude
+        - longitude
+        - hours
+        - operator
+        - operatorPhone
+        - restriction
+        - freeParking
+        - updatedAt
+        - chargers
+      type: object
+    ChargerStationList:
+      properties:
+        feedState:
+          enum:
+            - unavailable
+            - noDistrict
+            - pending
+            - ready
+          type: string
+        items:
+          items:
+            $ref: '#/components/schemas/ChargerStation'
+          type: array
+      required:
+        - feedState
+        - items
+      type: object
+    ChargerStatus:
+      enum:
+        - available
+        - inUse
+        - offline
+        - unknown
+      type: string
     Chat:
       properties:
         counterpart:
@@ -5696,6 +6736,63 @@ components:
         - longitude
         - timezone
       type: object
+    ComplexDocument:
+      properties:
+        category:
+          $ref: '#/components/schemas/ComplexDocumentCategory'
+        fileUrl:
+          type: string
+        id:
+          format: uuid
+          type: string
+        publishedAt:
+          format: date-time
+          type: string
+        title:
+          type: string
+      required:
+        - id
+        - category
+        - title
+        - fileUrl
+        - publishedAt
+      type: object
+    ComplexDocumentCategory:
+      enum:
+        - bylaws
+        - minutes
+        - accounts
+        - other
+      type: string
+    ComplexDocumentInput:
+      additionalProperties: false
+      properties:
+        category:
+          $ref: '#/components/schemas/ComplexDocumentCategory'
+        fileUrl:
+          $ref: '#/components/schemas/MediaURL'
+        title:
+          maxLength: 100
+          pattern: \S
+          type: string
+      required:
+        - category
+        - title
+        - fileUrl
+      type: object
+    ComplexDocumentPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/ComplexDocument'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
     ComplexList:
       properties:
         items:
@@ -5745,6 +6842,73 @@ components:
         - bankAccountNumber
         - bankAccountHolder
       type: object
+    Contact:
+      properties:
+        category:
+          $ref: '#/components/schemas/ContactCategory'
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+        note:
+          type: string
+        phone:
+          type: string
+      required:
+        - id
+        - category
+        - name
+        - phone
+        - note
+      type: object
+    ContactCategory:
+      enum:
+        - office
+        - guard
+        - emergency
+        - service
+      type: string
+    ContactDirectory:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Contact'
+          type: array
+        officeClosesAt:
+          type: string
+        officeOpensAt:
+          type: string
+        officePhone:
+          description: Empty until the office enters it.
+          type: string
+      required:
+        - officePhone
+        - officeOpensAt
+        - officeClosesAt
+        - items
+      type: object
+    ContactInput:
+      additionalProperties: false
+      properties:
+        category:
+          $ref: '#/components/schemas/ContactCategory'
+        name:
+          maxLength: 40
+          pattern: \S
+          type: string
+        note:
+          maxLength: 60
+          type: string
+        phone:
+          pattern: ^\+?[0-9][0-9 -]{1,17}[0-9]$
+          type: string
+      required:
+        - category
+        - name
+        - phone
+        - note
+      type: object
     ContentRemoval:
       additionalProperties: false
       properties:
@@ -5765,6 +6929,166 @@ components:
         - targetKind
         - targetId
         - reason
+      type: object
+    Coupon:
+      properties:
+        claimCount:
+          description: Sent to managers.
+          type: integer
+        claimedAt:
+          format: date-time
+          type: string
+        code:
+          description: Sent to managers and to a member who has claimed the coupon.
+          type: string
+        expiryDate:
+          format: date
+          type: string
+        id:
+          format: uuid
+          type: string
+        placeId:
+          format: uuid
+          type: string
+        placeName:
+          type: string
+        terms:
+          type: string
+        title:
+          type: string
+      required:
+        - id
+        - placeId
+        - placeName
+        - title
+        - terms
+        - expiryDate
+      type: object
+    CouponInput:
+      additionalProperties: false
+      properties:
+        code:
+          pattern: ^[A-Za-z0-9-]{3,32}$
+          type: string
+        expiryDate:
+          description: The last valid day.
+          format: date
+          type: string
+        terms:
+          maxLength: 500
+          type: string
+        title:
+          maxLength: 80
+          pattern: \S
+          type: string
+      required:
+        - title
+        - terms
+        - code
+        - expiryDate
+      type: object
+    CouponPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Coupon'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    Deal:
+      properties:
+        checkoutUrl:
+          type: string
+        description:
+          type: string
+        discountPercent:
+          type: integer
+        endDate:
+          format: date
+          type: string
+        id:
+          format: uuid
+          type: string
+        kind:
+          $ref: '#/components/schemas/DealKind'
+        photoUrl:
+          type: string
+        price:
+          type: integer
+        title:
+          type: string
+      required:
+        - id
+        - kind
+        - title
+        - description
+        - price
+        - discountPercent
+        - checkoutUrl
+        - endDate
+      type: object
+    DealInput:
+      additionalProperties: false
+      properties:
+        checkoutUrl:
+          description: An HTTPS address without credentials.
+          maxLength: 2000
+          type: string
+        description:
+          maxLength: 2000
+          type: string
+        discountPercent:
+          maximum: 99
+          minimum: 0
+          type: integer
+        endDate:
+          description: The last day of the deal.
+          format: date
+          type: string
+        kind:
+          $ref: '#/components/schemas/DealKind'
+        photoUrl:
+          $ref: '#/components/schemas/MediaURL'
+        price:
+          description: KRW after the discount.
+          maximum: 100000000
+          minimum: 0
+          type: integer
+        title:
+          maxLength: 80
+          pattern: \S
+          type: string
+      required:
+        - kind
+        - title
+        - description
+        - price
+        - discountPercent
+        - checkoutUrl
+        - endDate
+      type: object
+    DealKind:
+      enum:
+        - shopping
+        - travel
+      type: string
+    DealPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Deal'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
       type: object
     DeviceProvisionInput:
       additionalProperties: false
@@ -6533,6 +7857,176 @@ components:
         - field
         - code
       type: object
+    FireAnswer:
+      properties:
+        complaintId:
+          format: uuid
+          type: string
+        id:
+          format: uuid
+          type: string
+        item:
+          $ref: '#/components/schemas/FireChecklistItem'
+        note:
+          type: string
+        photoUrls:
+          items:
+            type: string
+          type: array
+        result:
+          $ref: '#/components/schemas/FireCheckResult'
+        submittedAt:
+          format: date-time
+          type: string
+      required:
+        - id
+        - item
+        - result
+        - note
+        - photoUrls
+        - submittedAt
+      type: object
+    FireAnswerInput:
+      additionalProperties: false
+      properties:
+        item:
+          $ref: '#/components/schemas/FireChecklistItem'
+        note:
+          description: Required for a defect.
+          maxLength: 500
+          type: string
+        photoUrls:
+          $ref: '#/components/schemas/MediaURLs'
+        result:
+          $ref: '#/components/schemas/FireCheckResult'
+      required:
+        - item
+        - result
+        - note
+        - photoUrls
+      type: object
+    FireCheckResult:
+      enum:
+        - ok
+        - defect
+        - absent
+      type: string
+    FireChecklistItem:
+      enum:
+        - extinguisher
+        - automaticExtinguisher
+        - kitchenSuppressor
+        - sprinkler
+        - detector
+        - gasAlarm
+        - escapeDevice
+        - refugeSpace
+      type: string
+    FireDefect:
+      properties:
+        answer:
+          $ref: '#/components/schemas/FireAnswer'
+        unit:
+          $ref: '#/components/schemas/UnitAddress'
+      required:
+        - unit
+        - answer
+      type: object
+    FireDefectPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/FireDefect'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    FireInspection:
+      properties:
+        dueDate:
+          format: date
+          type: string
+        id:
+          format: uuid
+          type: string
+        openedAt:
+          format: date-time
+          type: string
+        title:
+          type: string
+      required:
+        - id
+        - title
+        - dueDate
+        - openedAt
+      type: object
+    FireInspectionInput:
+      additionalProperties: false
+      properties:
+        dueDate:
+          format: date
+          type: string
+        title:
+          maxLength: 60
+          pattern: \S
+          type: string
+      required:
+        - title
+        - dueDate
+      type: object
+    FireInspectionPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/FireInspection'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    FireInspectionProgress:
+      properties:
+        completedCount:
+          type: integer
+        defectCount:
+          type: integer
+        inspection:
+          $ref: '#/components/schemas/FireInspection'
+        unitCount:
+          type: integer
+      required:
+        - inspection
+        - unitCount
+        - completedCount
+        - defectCount
+      type: object
+    FireRepairRequest:
+      properties:
+        complaintId:
+          format: uuid
+          type: string
+      required:
+        - complaintId
+      type: object
+    FireReportInput:
+      additionalProperties: false
+      properties:
+        answers:
+          items:
+            $ref: '#/components/schemas/FireAnswerInput'
+          maxItems: 8
+          minItems: 8
+          type: array
+      required:
+        - answers
+      type: object
     GateCamera:
       properties:
         direction:
@@ -6768,6 +8262,18 @@ components:
         - incoming
         - new
       type: string
+    HouseholdFireInspection:
+      properties:
+        answers:
+          description: Empty until the household submits.
+          items:
+            $ref: '#/components/schemas/FireAnswer'
+          type: array
+        inspection:
+          $ref: '#/components/schemas/FireInspection'
+      required:
+        - answers
+      type: object
     HouseholdInvitation:
       properties:
         code:
@@ -7739,6 +9245,92 @@ components:
       required:
         - household
       type: object
+    Parcel:
+      properties:
+        id:
+          format: uuid
+          type: string
+        kind:
+          $ref: '#/components/schemas/ParcelKind'
+        memo:
+          type: string
+        movedOut:
+          description: The household has left the unit.
+          type: boolean
+        pickedUpAt:
+          format: date-time
+          type: string
+        receivedAt:
+          format: date-time
+          type: string
+        storageLocation:
+          type: string
+        unit:
+          $ref: '#/components/schemas/UnitAddress'
+      required:
+        - id
+        - unit
+        - kind
+        - storageLocation
+        - memo
+        - movedOut
+        - receivedAt
+      type: object
+    ParcelInput:
+      additionalProperties: false
+      properties:
+        building:
+          maxLength: 30
+          pattern: \S
+          type: string
+        id:
+          format: uuid
+          type: string
+        kind:
+          $ref: '#/components/schemas/ParcelKind'
+        memo:
+          maxLength: 100
+          type: string
+        number:
+          maxLength: 30
+          pattern: \S
+          type: string
+        storageLocation:
+          maxLength: 40
+          pattern: \S
+          type: string
+      required:
+        - id
+        - building
+        - number
+        - kind
+        - storageLocation
+        - memo
+      type: object
+    ParcelKind:
+      enum:
+        - box
+        - chilled
+        - registeredMail
+      type: string
+    ParcelPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Parcel'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
+      type: object
+    ParcelStatus:
+      enum:
+        - held
+        - pickedUp
+      type: string
     ParkingChargeList:
       properties:
         items:
@@ -7839,6 +9431,189 @@ components:
     PhoneNumber:
       pattern: ^\+?[0-9][0-9 -]{6,18}[0-9]$
       type: string
+    Place:
+      properties:
+        address:
+          type: string
+        category:
+          $ref: '#/components/schemas/PlaceCategory'
+        hours:
+          type: string
+        id:
+          format: uuid
+          type: string
+        latitude:
+          format: double
+          type: number
+        longitude:
+          format: double
+          type: number
+        name:
+          type: string
+        phone:
+          type: string
+        specialty:
+          type: string
+      required:
+        - id
+        - category
+        - name
+        - specialty
+        - address
+        - phone
+        - hours
+      type: object
+    PlaceCategory:
+      enum:
+        - hospital
+        - academy
+        - shop
+      type: string
+    PlaceDetail:
+      properties:
+        coupons:
+          items:
+            $ref: '#/components/schemas/Coupon'
+          type: array
+        place:
+          $ref: '#/components/schemas/Place'
+      required:
+        - place
+        - coupons
+      type: object
+    PlaceImport:
+      properties:
+        duplicateCount:
+          type: integer
+        duplicates:
+          description: The first 100.
+          items:
+            $ref: '#/components/schemas/PlaceImportDuplicate'
+          type: array
+        errors:
+          description: The first problem of each of the first 100 invalid rows.
+          items:
+            $ref: '#/components/schemas/SpreadsheetProblem'
+          type: array
+        id:
+          format: uuid
+          type: string
+        invalidCount:
+          type: integer
+        newCount:
+          type: integer
+        rowCount:
+          description: The sum of newCount, updatedCount, duplicateCount and invalidCount.
+          type: integer
+        samples:
+          items:
+            $ref: '#/components/schemas/PlaceInput'
+          type: array
+        unlocatedCount:
+          description: Places without coordinates.
+          type: integer
+        updatedCount:
+          type: integer
+      required:
+        - id
+        - rowCount
+        - newCount
+        - updatedCount
+        - duplicateCount
+        - invalidCount
+        - unlocatedCount
+        - samples
+        - duplicates
+        - errors
+      type: object
+    PlaceImportDuplicate:
+      properties:
+        firstRow:
+          type: integer
+        name:
+          type: string
+        row:
+          type: integer
+      required:
+        - row
+        - firstRow
+        - name
+      type: object
+    PlaceInput:
+      additionalProperties: false
+      properties:
+        address:
+          maxLength: 200
+          pattern: \S
+          type: string
+        category:
+          $ref: '#/components/schemas/PlaceCategory'
+        hours:
+          maxLength: 300
+          type: string
+        latitude:
+          format: double
+          maximum: 90
+          minimum: -90
+          type: number
+        longitude:
+          format: double
+          maximum: 180
+          minimum: -180
+          type: number
+        name:
+          maxLength: 100
+          pattern: \S
+          type: string
+        phone:
+          pattern: ^(\+?[0-9][0-9 -]{5,17}[0-9])?$
+          type: string
+        specialty:
+          maxLength: 60
+          type: string
+      required:
+        - category
+        - name
+        - specialty
+        - address
+        - phone
+        - hours
+      type: object
+    PlaceList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/PlaceSummary'
+          type: array
+      required:
+        - items
+      type: object
+    PlaceSummary:
+      properties:
+        address:
+          type: string
+        hasCoupon:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        latitude:
+          format: double
+          type: number
+        longitude:
+          format: double
+          type: number
+        name:
+          type: string
+        specialty:
+          type: string
+      required:
+        - id
+        - name
+        - specialty
+        - address
+        - hasCoupon
+      type: object
     PlateCandidateList:
       properties:
         items:
@@ -8818,6 +10593,33 @@ components:
         - building
         - number
         - nights
+      type: object
+    UninspectedUnit:
+      properties:
+        hasMembers:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        unit:
+          $ref: '#/components/schemas/UnitAddress'
+      required:
+        - id
+        - unit
+        - hasMembers
+      type: object
+    UninspectedUnitPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/UninspectedUnit'
+          type: array
+        nextCursor:
+          nullable: true
+          type: string
+      required:
+        - items
+        - nextCursor
       type: object
     UnitAddress:
       properties:
