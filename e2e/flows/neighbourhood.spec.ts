@@ -136,3 +136,14 @@ test('a chosen shortcut stays on Home after a restart', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'My coupons' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Chargers' })).toHaveCount(0);
 });
+
+test('allowing location moves the station nearest to the phone to the top', async ({ page }) => {
+  await openApp(page, 'resident', '/chargers', { position: { latitude: 37.5449, longitude: 127.0162 } });
+  const getTop = async (name) => (await getVisibleText(page, name).boundingBox()).y;
+  expect(await getTop('푸른숲아파트 지하 2층')).toBeLessThan(await getTop('한빛동 주민센터'));
+
+  await page.getByRole('button', { name: 'Use my location' }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
+
+  await expect.poll(async () => (await getTop('한빛동 주민센터')) < (await getTop('푸른숲아파트 지하 2층'))).toBe(true);
+});

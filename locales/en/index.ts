@@ -3,13 +3,18 @@ import board from './board';
 import broadcasts from './broadcasts';
 import calendar from './calendar';
 import calls from './calls';
+import chargers from './chargers';
 import common from './common';
 import community from './community';
 import complaints from './complaints';
+import contacts from './contacts';
+import coupons from './coupons';
+import documents from './documents';
 import doors from './doors';
 import facilities from './facilities';
 import feeImports from './feeImports';
 import fees from './fees';
+import fireInspection from './fireInspection';
 import home from './home';
 import homeDevices from './homeDevices';
 import households from './households';
@@ -21,10 +26,15 @@ import members from './members';
 import moderation from './moderation';
 import moves from './moves';
 import my from './my';
+import nearby from './nearby';
 import notices from './notices';
 import notifications from './notifications';
 import office from './office';
+import parcels from './parcels';
 import parking from './parking';
+import removal from './removal';
+import shop from './shop';
+import shortcuts from './shortcuts';
 import spreadsheet from './spreadsheet';
 import units from './units';
 import votes from './votes';
@@ -35,13 +45,18 @@ export default {
   broadcasts,
   calendar,
   calls,
+  chargers,
   common,
   community,
   complaints,
+  contacts,
+  coupons,
+  documents,
   doors,
   facilities,
   feeImports,
   fees,
+  fireInspection,
   home,
   homeDevices,
   households,
@@ -53,10 +68,15 @@ export default {
   moderation,
   moves,
   my,
+  nearby,
   notices,
   notifications,
   office,
+  parcels,
   parking,
+  removal,
+  shop,
+  shortcuts,
   spreadsheet,
   units,
   votes,
