@@ -1,3 +1,4 @@
+import { differenceInDays } from 'date-fns/differenceInDays';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,7 @@ export function RequestSummary({ member, onPress }: { member: Member; onPress?: 
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { occupantNames, declaredMoveInDate } = member;
+  const dayCount = differenceInDays(new Date(), member.createdAt);
   return (
     <View className="gap-3 pb-4">
       <View>
@@ -21,7 +23,7 @@ export function RequestSummary({ member, onPress }: { member: Member; onPress?: 
           leading={<Avatar name={member.name} />}
           title={formatter.formatUnit(member.unit)}
           subtitle={`${member.name} · ${member.phone}`}
-          value={formatter.formatAge(member.createdAt)}
+          value={dayCount > 0 ? t('members.daysAgo', { count: dayCount }) : formatter.formatAge(member.createdAt)}
           onPress={onPress}
         />
         <View className="flex-row flex-wrap gap-2">

@@ -22,3 +22,9 @@ export async function createResident(building, number, nickname?) {
   await (await logIn('manager')).post(`/members/${membership.id}/approval`);
   return user;
 }
+
+/** The manager's route for a unit such as `101-1203`. */
+export async function findUnitPath(address) {
+  const { items } = await (await logIn('manager')).get(`/units?search=${address}`);
+  return `/manager/units/${items[0].id}`;
+}

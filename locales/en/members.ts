@@ -32,6 +32,7 @@ export default {
   declaredMoveIn: 'Moved in {{month}}',
   startsOn: 'Moves in {{date}}',
   endsOn: 'Leaves {{date}}',
+  daysAgo: '{{count}} d ago',
   approve: 'Approve',
   approved: 'Approved',
   reviewTitle: 'Request',

@@ -1,0 +1,82 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect, test } from '@playwright/test';
+
+import { TEST_PASSWORD } from '../../dev/logins';
+import { createUser, logIn } from '../support/api';
+import { getVisibleText, openApp } from '../support/app';
+import { createApplicant, createResident, findUnitPath } from '../support/members';
+
+test('a moved-out household loses its open app at once', async ({ page, browser }) => {
+  await openApp(page, await createResident('104', '101'));
+  await expect(page.getByRole('heading', { name: '104-101' })).toBeVisible();
+  const managerPage = await browser.newPage();
+  await openApp(managerPage, 'manager', await findUnitPath('104-101'));
+
+  await managerPage.getByRole('button', { name: 'Move the household out' }).click();
+  await managerPage.getByRole('button', { name: 'Move out', exact: true }).click();
+  await managerPage.getByRole('dialog').getByRole('button', { name: 'Move out' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Join Complex' })).toBeVisible();
+  await expect(getVisibleText(managerPage, 'No members yet')).toBeVisible();
+  await managerPage.close();
+});
+
+test('the code of a printed letter verifies a new account', async ({ page, browser }) => {
+  const managerPage = await browser.newPage();
+  await openApp(managerPage, 'manager', await findUnitPath('104-201'));
+  await managerPage.getByRole('button', { name: 'Create an invitation code' }).click();
+  await managerPage.getByRole('button', { name: 'Continue' }).click();
+  const download = managerPage.waitForEvent('download');
+  await managerPage.getByRole('button', { name: 'Save or print as PDF' }).click();
+  const [code] = (await readFile(await (await download).path(), 'utf8')).match(/[A-Z2-7]{4}-[A-Z2-7]{4}-[A-Z2-7]{4}/);
+  await managerPage.close();
+
+  await openApp(page, await createUser(), `/invitation?code=${code}`);
+  await page.getByRole('textbox', { name: 'Name' }).fill('김새봄');
+  await page.getByRole('textbox', { name: 'Phone number' }).fill('010-0000-0001');
+  await page.getByRole('button', { name: 'Verify' }).click();
+
+  await expect(page.getByRole('heading', { name: '104-201' })).toBeVisible();
+});
+
+test('bulk approval verifies the selected applicants', async ({ page }) => {
+  const applicants = [await createApplicant('104', '301'), await createApplicant('104', '302')];
+  await openApp(page, 'manager', '/manager/members');
+  await page.getByRole('searchbox').fill('104-30');
+  await expect(page.getByRole('button', { name: 'Approve', exact: true })).toHaveCount(2);
+
+  await page.getByRole('button', { name: 'Select several' }).click();
+  await page.getByRole('button', { name: 'Select all' }).click();
+  await page.getByRole('button', { name: 'Approve 2' }).click();
+
+  await expect(getVisibleText(page, '2 approved')).toBeVisible();
+  for (const applicant of applicants) expect((await applicant.get('/me')).access).toBe('resident');
+});
+
+test('an imported file changes a unit after its preview', async ({ page }) => {
+  await openApp(page, 'manager', '/manager/units/import');
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /Choose a file/ }).click();
+  await (
+    await chooser
+  ).setFiles({ name: 'units.csv', mimeType: 'text/csv', buffer: Buffer.from('동,호,면적\n104동,0401호,101.5\n') });
+
+  await page.getByRole('button', { name: 'Check the file' }).click();
+  await page.getByRole('button', { name: 'Apply' }).click();
+
+  await expect(getVisibleText(page, /no new units/)).toBeVisible();
+  expect((await (await logIn('manager')).get('/units?search=104-401')).items[0].area).toBe(101.5);
+});
+
+test('deleting the account signs out', async ({ page }) => {
+  const resident = await createResident('104', '501');
+  await openApp(page, resident, '/account/delete');
+
+  await page.getByRole('textbox', { name: 'Password' }).fill(TEST_PASSWORD);
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect(page).toHaveURL(/introduction|sign-in/);
+  await expect(resident.get('/me')).rejects.toThrow('401');
+});
