@@ -89,12 +89,14 @@ export function StatementScreen({
       title={showsTitle ? title : undefined}
       onRefresh={query.refetch}
       headerCenter={
-        <MonthSelector
-          month={month}
-          onMonthChange={onMonthChange}
-          minMonth={summaries.at(-1)?.month}
-          maxMonth={latestMonth}
-        />
+        <View className="-mx-2">
+          <MonthSelector
+            month={month}
+            onMonthChange={onMonthChange}
+            minMonth={summaries.at(-1)?.month}
+            maxMonth={latestMonth}
+          />
+        </View>
       }
       actions={
         <IconButton
