@@ -78,15 +78,15 @@ export function PlateCheckActions({ check, onChanged }: { check: PlateCheck; onC
   return (
     <>
       {details && <StaffDetails details={details} />}
-      {result === 'unknown' ? (
+      {result !== 'unknown' && <MoveRequestButton key={plate} plate={plate} />}
+      {result === 'unknown' && !details && <Callout message={t('parking.check.unknownHint')} />}
+      {result === 'unknown' && details && (
         <Button
           variant="danger"
           icon="file-edit-outline"
           label={t('parking.check.complain')}
           onPress={() => openWithPlate('/complaints/new')}
         />
-      ) : (
-        <MoveRequestButton key={plate} plate={plate} />
       )}
       {details && (
         <>

@@ -167,6 +167,7 @@ export default {
     earlierUnknown: 'Found unknown on {{count}} days before',
     earlierUnknown_one: 'Found unknown once before',
     complain: 'Report illegal parking',
+    unknownHint: 'If it is in the way, tell the guard or the office.',
     move: 'Ask to move this car',
     moveTitle: 'Ask for this car to be moved?',
     moveMessage: 'The household gets “Please move your car”, without your name or unit.',

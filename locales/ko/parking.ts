@@ -164,6 +164,7 @@ export default {
     earlierUnknown: '전에도 미등록으로 조회됐어요 ({{count}}일)',
     earlierUnknown_one: '전에도 미등록으로 조회됐어요 ({{count}}일)',
     complain: '불법 주차 민원 작성',
+    unknownHint: '통행에 방해가 되면 경비실이나 관리사무소에 알려 주세요.',
     move: '차량 이동 요청',
     moveTitle: '차를 옮겨 달라고 알릴까요?',
     moveMessage: '‘차를 옮겨 주세요’ 알림이 가요. 누가 보냈는지는 알리지 않아요.',

@@ -114,6 +114,18 @@ it('hides a result as soon as the plate is edited', async () => {
   expect(screen.queryByText('Registered')).toBeNull();
 });
 
+it('refers a resident to the office for an unknown plate', async () => {
+  await renderApp(
+    new FakeApi().on('POST /plate-checks', () => ({ result: 'unknown', plate: '12가3456' })),
+    '/plate-check',
+  );
+
+  await submitPlate('12가3456', 'Check');
+
+  expect(await screen.findByText(/tell the guard or the office/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Report illegal parking' })).toBeNull();
+});
+
 it('lists candidates and gives no result for four digits', async () => {
   const api = new FakeApi('guard').on('GET /plate-candidates', () => ({ items: ['48너2091'] }));
   await renderApp(api, '/plate-check');
