@@ -54,14 +54,14 @@ export function FacilityForm({ facility }: { facility?: Facility }): ReactElemen
       </Card>
       <Card title={t('facilities.rules')}>
         <View className="flex-row gap-3">
-          <View className="flex-1">
+          <View className="flex-[3]">
             <NumberField
               name="opensDaysBefore"
               label={t('facilities.fields.opensDaysBefore')}
               suffix={t('facilities.fields.daysBefore')}
             />
           </View>
-          <View className="flex-1">
+          <View className="flex-[2]">
             <TimeField name="opensAtTime" label={t('facilities.fields.opensAtTime')} />
           </View>
         </View>

@@ -33,12 +33,14 @@ export function VoteCard({ vote }: { vote: VoteSummary }): ReactElement {
   const { status, ballotCount, eligibleCount } = vote;
   return (
     <Card onPress={() => router.push(`/votes/${vote.id}`)}>
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1 gap-0.5">
-          <Text variant="section">{vote.title}</Text>
-          <Text variant="caption">{formatByline(formatter, vote)}</Text>
+      <View className="gap-0.5">
+        <View className="flex-row items-start gap-3">
+          <Text variant="section" className="flex-1">
+            {vote.title}
+          </Text>
+          <VoteBadge vote={vote} />
         </View>
-        <VoteBadge vote={vote} />
+        <Text variant="caption">{formatByline(formatter, vote)}</Text>
       </View>
       {status !== 'draft' && status !== 'scheduled' && (
         <View className="gap-2">
