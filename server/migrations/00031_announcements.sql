@@ -10,11 +10,16 @@ CREATE INDEX ON notices (published_at) WHERE scheduled;
 CREATE INDEX ON notices (created_by);
 
 -- Whether a caller with the x-access level "access", who lives in "building", may read a notice.
+-- For the same rule written with AND and OR, the planner expects few rows and sorts them all instead of using the list's index.
 -- +goose StatementBegin
 CREATE FUNCTION can_read_notice(is_public boolean, is_scheduled boolean, buildings text[], access text, building text)
 RETURNS boolean LANGUAGE sql IMMUTABLE AS $$
-    SELECT access = 'manager' OR (NOT is_scheduled AND (is_public OR access <> 'applicant')
-        AND (cardinality(buildings) = 0 OR access = 'guard' OR building = ANY(buildings)))
+    SELECT CASE
+        WHEN access = 'manager' THEN true
+        WHEN is_scheduled THEN false
+        WHEN access = 'applicant' AND NOT is_public THEN false
+        ELSE cardinality(buildings) = 0 OR access = 'guard' OR building = ANY(buildings)
+    END
 $$;
 -- +goose StatementEnd
 

@@ -4,7 +4,8 @@ SELECT id, title, pinned, scheduled, event_date, published_at,
 FROM notices
 WHERE notices.complex_id = @complex_id AND can_read_notice(public, scheduled, buildings, @access::text, @building::text)
     AND (pinned, published_at, id) < (@after_pinned::boolean, @after_time::timestamptz, @after_id::uuid)
-    AND (sqlc.narg(pattern)::text IS NULL OR title ILIKE sqlc.narg(pattern) OR body ILIKE sqlc.narg(pattern))
+    -- With "pattern IS NULL OR" in place of coalesce, the generic plan looks expensive and every request is planned anew.
+    AND coalesce(title ILIKE sqlc.narg(pattern)::text OR body ILIKE sqlc.narg(pattern)::text, true)
 ORDER BY pinned DESC, published_at DESC, id DESC
 LIMIT @fetch_count::int;
 
