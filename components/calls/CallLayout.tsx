@@ -37,7 +37,7 @@ export function CallLayout({ call, status, video, preview, children }: Props): R
           </View>
         )}
         {preview && (
-          <View className="absolute bottom-4 right-4 h-32 w-24 overflow-hidden rounded-card bg-surfaceMuted">
+          <View className="absolute bottom-4 right-4 h-32 w-24 overflow-hidden rounded-card border border-border bg-surfaceMuted">
             {preview}
           </View>
         )}

@@ -5,7 +5,6 @@ import { Icon, type IconName, Row, useDialogs } from '@/components/ui';
 import type { Call, CallInvolvement } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import type { Tone } from '@/lib/theme';
-import { formatElapsedTime } from '@/lib/utils/duration';
 
 import { useCallPeer } from './use-call-peer';
 
@@ -36,7 +35,9 @@ export function CallRow({
     if (involvement === 'placed' && durationSeconds === undefined) return t('calls.history.notConnected');
     const label = t(`calls.history.${involvement}`);
     const wasParty = involvement === 'placed' || involvement === 'answered';
-    return wasParty ? `${label} ${formatElapsedTime(durationSeconds ?? 0)}` : label;
+    if (!wasParty || durationSeconds === undefined) return label;
+    const duration = { minutes: Math.floor(durationSeconds / 60), seconds: durationSeconds % 60 };
+    return `${label} ${t(duration.minutes > 0 ? 'calls.history.minutes' : 'calls.history.seconds', duration)}`;
   }
 
   function offerCallBack(): void {

@@ -10,7 +10,7 @@ import { type Attachment, getDocumentName, MAX_ATTACHMENT_COUNT } from './attach
 import { MediaImage } from './MediaImage';
 import { useAttachmentSources } from './use-attachment-sources';
 
-const TILE_SIZE = 92;
+const TILE_SIZE = 74;
 const tileStyle = { width: TILE_SIZE, height: TILE_SIZE };
 
 type TileProps = { attachment: Attachment; number: number; disabled: boolean; onRemove: () => void };
@@ -22,8 +22,8 @@ function AttachmentTile({ attachment, number, disabled, onRemove }: TileProps): 
   return (
     <View className="overflow-hidden rounded-control bg-surfaceMuted" style={tileStyle}>
       {documentName ? (
-        <View className="flex-1 justify-between p-2">
-          <Icon name="file-pdf-box" size={26} color="danger" />
+        <View className="flex-1 justify-between p-1.5">
+          <Icon name="file-pdf-box" size={22} color="danger" />
           <Text variant="micro" color="text" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {documentName}
           </Text>

@@ -64,6 +64,8 @@ export default {
     emptyTitle: 'No calls yet',
     emptyMessage: 'Calls of the last 90 days appear here.',
     ongoing: 'In progress',
+    minutes: '{{minutes}} min {{seconds}} s',
+    seconds: '{{seconds}} s',
     notConnected: 'Not connected',
     placed: 'Outgoing',
     answered: 'Incoming',

@@ -61,6 +61,8 @@ export default {
     emptyTitle: '통화 기록이 없어요',
     emptyMessage: '최근 90일의 통화가 여기에 보여요.',
     ongoing: '통화 중',
+    minutes: '{{minutes}}분 {{seconds}}초',
+    seconds: '{{seconds}}초',
     notConnected: '연결 안 됨',
     placed: '건 전화',
     answered: '받은 전화',

@@ -1,4 +1,4 @@
-import { createElement, type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 
 import type { CallAdapters, VideoViewProps } from '@/lib/adapters/types/calls';
 
@@ -9,7 +9,7 @@ function VideoView({ stream, isPreview, isMirrored }: VideoViewProps): ReactElem
   }, [stream]);
   const fit = { objectFit: isPreview ? 'cover' : 'contain', transform: isMirrored ? 'scaleX(-1)' : undefined } as const;
   const style = { position: 'absolute', width: '100%', height: '100%', ...fit } as const;
-  return createElement('video', { ref: elementRef, autoPlay: true, muted: true, playsInline: true, style });
+  return <video ref={elementRef} autoPlay muted playsInline style={style} />;
 }
 
 /** A phone plays remote audio by itself, and a browser needs an element. */
