@@ -36,6 +36,7 @@ func Open(ctx context.Context, databaseURL string, poolSize int32) (*pgxpool.Poo
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	settings.MaxConns = poolSize
+	settings.AfterConnect = registerUUIDCodec
 	settings.ConnConfig.ConnectTimeout = connectTimeout
 	pool, err := pgxpool.NewWithConfig(ctx, settings)
 	if err != nil {
