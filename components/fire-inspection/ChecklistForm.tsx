@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { ChipsField, FormScreen, TextField, useSchemaForm } from '@/components/form';
 import { AttachmentsField, useAttachmentUpload } from '@/components/media';
-import { Card, IconChip, Text } from '@/components/ui';
+import { Card, IconChip } from '@/components/ui';
 import {
   type FireAnswer,
   type FireAnswerInput,

@@ -62,7 +62,7 @@ export function CouponCard({ coupon, showsPlace }: { coupon: Coupon; showsPlace?
         <View className="border-t border-dashed border-border p-3">
           {isManager ? (
             <Button
-              variant="neutral"
+              variant="link"
               label={t('coupons.edit')}
               onPress={() => router.push(`/manager/coupons/${coupon.id}`)}
             />

@@ -8,7 +8,7 @@ export default {
   reset: '기본값으로',
   removeNamed: '{{name}} 빼기',
   groups: {
-    living: '우리 집',
+    living: '생활',
     parking: '주차·충전',
     booking: '예약',
     office: '관리사무소',

@@ -41,8 +41,8 @@ func buildCharger(stationID, id string, latitude float64) chargers.Charger {
 	return chargers.Charger{ID: id, Status: api.ChargerStatusAvailable, Station: chargers.Station{ID: stationID, Latitude: latitude, Longitude: 127.0145}}
 }
 
-func setDistricts(complex *testutil.Complex, codes ...string) {
-	complex.NewManager().Put("/charger-districts", api.ChargerDistrictsInput{Codes: append([]string{}, codes...)}).RequireSuccess()
+func setDistricts(tenant *testutil.Complex, codes ...string) {
+	tenant.NewManager().Put("/charger-districts", api.ChargerDistrictsInput{Codes: append([]string{}, codes...)}).RequireSuccess()
 }
 
 func startSynchronizedServer(t *testing.T, options ...testutil.Option) *testutil.Server {
@@ -58,12 +58,12 @@ func pollAfter(server *testutil.Server, delay time.Duration) {
 	server.RunDueTasks()
 }
 
-func listStations(complex *testutil.Complex) api.ChargerStationList {
-	return testutil.Decode[api.ChargerStationList](complex.NewResident("101", "1203").Get("/charger-stations"))
+func listStations(tenant *testutil.Complex) api.ChargerStationList {
+	return testutil.Decode[api.ChargerStationList](tenant.NewResident("101", "1203").Get("/charger-stations"))
 }
 
-func listStationIDs(complex *testutil.Complex) []string {
-	return convert.Slice(listStations(complex).Items, func(station api.ChargerStation) string { return station.ID })
+func listStationIDs(tenant *testutil.Complex) []string {
+	return convert.Slice(listStations(tenant).Items, func(station api.ChargerStation) string { return station.ID })
 }
 
 func TestStationsAreSortedByDistanceWithinRadius(t *testing.T) {

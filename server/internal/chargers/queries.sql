@@ -4,8 +4,7 @@ WITH nearest AS MATERIALIZED (
         station.hours, station.operator, station.operator_phone, station.restriction, station.free_parking,
         project_coordinates(station.latitude, station.longitude) <-> project_coordinates(@latitude::float8, @longitude::float8) AS distance
     FROM charger_stations station
-    WHERE project_coordinates(station.latitude, station.longitude) <@ circle(project_coordinates(@latitude::float8, @longitude::float8), 0.045)
-        AND station.district_id = ANY(@district_ids::uuid[])
+    WHERE station.district_id = ANY(@district_ids::uuid[])
     ORDER BY distance
     LIMIT 100
 )
@@ -19,6 +18,8 @@ CROSS JOIN LATERAL (
     WHERE chargers.district_id = nearest.district_id AND chargers.station_id = nearest.id
     ORDER BY id
 ) charger
+-- 5 km. Inside the CTE, this condition makes the planner sort every station in the radius instead of walking the index.
+WHERE nearest.distance <= 0.045
 ORDER BY nearest.distance, nearest.id, charger.id;
 
 -- name: ListComplexDistricts :many

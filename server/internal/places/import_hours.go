@@ -48,6 +48,7 @@ func (r placeReader) readDailyHours(row spreadsheet.Row) (string, *spreadsheet.P
 
 // formatClock accepts hours up to 30, since the public data writes 02:00 of the next day as 2600.
 func formatClock(text string) (clock string, isValid bool) {
+	text = removeNumberFormat(text)
 	number, _ := strconv.Atoi(strings.Replace(text, ":", "", 1)) // clockPattern decides validity.
 	hour, minute := number/100, number%100
 	return fmt.Sprintf("%02d:%02d", hour, minute), clockPattern.MatchString(text) && hour <= 30 && minute < 60

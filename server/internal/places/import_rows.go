@@ -26,6 +26,8 @@ var (
 	}{{"name", 100, true}, {"address", 200, true}, {"specialty", 60, false}, {"hours", 300, false}}
 
 	phoneSeparatorPattern = regexp.MustCompile(`[\s().\p{Pd}]+`)
+	// formattedIntegerPattern matches digits that a spreadsheet has saved as 1,830 or 1830.0.
+	formattedIntegerPattern = regexp.MustCompile(`^(\d+|\d{1,3}(?:,\d{3})+)(?:\.0)?$`)
 	// strippedPhonePattern matches a number that lost its leading zero in a numeric cell.
 	strippedPhonePattern = regexp.MustCompile(`^([2-9]\d{7}|[1-9]\d{8,10})$`)
 )
@@ -137,9 +139,16 @@ func (r placeReader) newProblem(row spreadsheet.Row, key, code string) *spreadsh
 }
 
 func normalizePhone(text string) string {
-	phone := strings.Trim(phoneSeparatorPattern.ReplaceAllString(norm.NFKC.String(text), "-"), "-")
+	phone := strings.Trim(phoneSeparatorPattern.ReplaceAllString(removeNumberFormat(norm.NFKC.String(text)), "-"), "-")
 	if strippedPhonePattern.MatchString(phone) {
 		return "0" + phone
 	}
 	return phone
+}
+
+func removeNumberFormat(text string) string {
+	if match := formattedIntegerPattern.FindStringSubmatch(text); match != nil {
+		return strings.ReplaceAll(match[1], ",", "")
+	}
+	return text
 }

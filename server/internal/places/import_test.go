@@ -101,6 +101,14 @@ func TestImportNormalisesPhoneSpellings(t *testing.T) {
 		convert.Slice(preview.Samples, func(place api.PlaceInput) string { return place.Phone }))
 }
 
+func TestImportReadsDigitsThatWereFormattedAsNumbers(t *testing.T) {
+	f := startServer(t)
+
+	place := f.previewShops("이름,주소,전화,진료시간(월요일)S,진료시간(월요일)C", `꽃집,한빛로 72,15880000.0,930.0,"1,830"`).Samples[0]
+
+	assert.Equal(t, []string{"15880000", "월 09:30–18:30"}, []string{place.Phone, place.Hours})
+}
+
 func TestImportWithInvalidRowCannotBeConfirmed(t *testing.T) {
 	f := startServer(t)
 
