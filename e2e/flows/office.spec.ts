@@ -80,3 +80,18 @@ test('deleting the account signs out', async ({ page }) => {
   await expect(page).toHaveURL(/introduction|sign-in/);
   await expect(resident.get('/me')).rejects.toThrow('401');
 });
+
+test('a picked photo becomes the profile photo', async ({ page }) => {
+  const resident = await createResident('104', '601');
+  await openApp(page, resident, '/account/profile');
+  await page.getByRole('button', { name: 'Change photo' }).click();
+  const photo = { name: 'photo.png', mimeType: 'image/png', buffer: await page.screenshot() };
+
+  await page.getByRole('button', { name: 'Library' }).click();
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await (await chooser).setFiles(photo);
+
+  await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
+  expect((await resident.get('/me')).photoUrl).toMatch(/^\/media\//);
+});

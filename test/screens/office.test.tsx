@@ -81,6 +81,16 @@ it('keeps the text and id of a support ticket that failed', async () => {
   expect(second.body).toEqual(first.body);
 });
 
+it('shows the setup checklist to the manager of an empty complex', async () => {
+  const api = new FakeApi('manager')
+    .on('GET /complexes/:id/buildings', () => ({ items: [] }))
+    .on('GET /complex-settings', () => ({ officePhone: '' }));
+
+  await renderApp(api, '/');
+
+  expect(await screen.findByRole('button', { name: /Add your units/ })).toBeOnTheScreen();
+});
+
 it.each([
   ['101~103', ['101', '102', '103']],
   ['101동 - 102동, 상가동', ['101', '102', '상가']],
