@@ -44,6 +44,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e/flows', use: { locale: 'en-US' } },
+    { name: 'timing', testDir: 'e2e/timing' },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

@@ -7,16 +7,18 @@ import { Card, IconChip, Text } from '@/components/ui';
 import type { WorkQueue } from '@/lib/api/generated/madang.schemas';
 import type { QueueTile } from '@/lib/features/types';
 import { useFormatter } from '@/lib/hooks/use-formatter';
+import { useLargeText } from '@/lib/hooks/use-large-text';
 
 export function QueueCard({ tile, queue }: { tile: QueueTile; queue?: WorkQueue }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isLargeText = useLargeText();
   const count = queue?.count ?? 0;
   const waitingText = queue?.oldestAt
     ? t('home.oldestItem', { age: formatter.formatAge(queue.oldestAt) })
     : t('home.queueWaiting');
   return (
-    <Card onPress={() => router.push(tile.href)} className="grow basis-[45%]">
+    <Card onPress={() => router.push(tile.href)} className={isLargeText ? 'w-full' : 'grow basis-[45%]'}>
       <View className="flex-row items-center justify-between">
         <IconChip icon={tile.icon} tone={tile.tone} size={36} />
         <Text tabular variant="title" color={count > 0 ? 'text' : 'textSecondary'}>

@@ -95,7 +95,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
                 isSelected && 'bg-primary',
               )}
             >
-              <View>
+              <View className="px-1.5">
                 <Icon name={isSelected ? tab.selectedIcon : tab.icon} color={color} />
                 <CountBadge
                   count={(badgeSections[tab.name] ?? []).reduce(

@@ -1,16 +1,26 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useLargeText } from '@/lib/hooks/use-large-text';
 import { joinClasses } from '@/lib/utils/class-names';
 
 import { Text } from './Text';
 
 /** Figures side by side at the bottom of a flush Card. */
 export function StatStrip({ stats }: { stats: { label: string; value: string }[] }): ReactElement {
+  const isStacked = useLargeText();
   return (
-    <View className="flex-row border-t border-border">
+    <View className={joinClasses('border-t border-border', !isStacked && 'flex-row')}>
       {stats.map(({ label, value }, index) => (
-        <View key={label} accessible className={joinClasses('flex-1 px-4 py-3', index > 0 && 'border-l border-border')}>
+        <View
+          key={label}
+          accessible
+          className={joinClasses(
+            'border-border px-4 py-3',
+            !isStacked && 'flex-1',
+            index > 0 && (isStacked ? 'border-t' : 'border-l'),
+          )}
+        >
           <Text variant="caption">{label}</Text>
           <Text strong tabular>
             {value}

@@ -14,6 +14,9 @@ const variants = {
   micro: { fontSize: 12, lineHeight: 17, fontFamily: fonts.regular },
 };
 
+/** Text grows to 200% with the phone's setting, but not beyond the size at which an amount still fits one line. */
+const MAX_FONT_SIZE = 38;
+
 type Props = TextProps & {
   variant?: keyof typeof variants;
   /** `textSecondary` by default for the secondary, caption and micro variants, and `text` for the others. */
@@ -29,7 +32,7 @@ export function Text({ variant = 'body', color, strong, tabular, className, styl
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(2, MAX_FONT_SIZE / font.fontSize)}
       className={joinClasses('web:break-keep', className)}
       style={[
         font,

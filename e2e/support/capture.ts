@@ -17,15 +17,16 @@ void i18n.init({
 /** Translates a key, so that one script captures both languages. */
 export const t = i18n.t;
 
-/** Imitates the phone's text size setting. Icons keep their size, as they do on the phone. */
+/** Imitates the phone's text size setting. Layouts that switch on `fontScale`, and lower limits of single labels, do not follow it. */
 async function scaleText(page, scale) {
   if (scale === 1) return;
   await page.evaluate((factor) => {
     for (const element of document.querySelectorAll('[style*="Pretendard"]:not([data-scaled])')) {
       if (element.closest('[aria-hidden="true"]')) continue;
       element.dataset.scaled = 'true';
+      const scaleLimit = 38 / parseFloat(element.style.fontSize);
       for (const property of ['fontSize', 'lineHeight'])
-        element.style[property] &&= `${parseFloat(element.style[property]) * factor}px`;
+        element.style[property] &&= `${parseFloat(element.style[property]) * Math.min(factor, scaleLimit)}px`;
     }
   }, scale);
 }

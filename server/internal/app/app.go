@@ -44,10 +44,9 @@ type Adapters struct {
 type App struct {
 	Services backend.Services
 	// Handler serves the API. An entry point may wrap it before Run.
-	Handler http.Handler
-	// Close releases the Redis connections.
-	Close   func() error
-	metrics *metrics.Metrics
+	Handler    http.Handler
+	closeRedis func() error
+	metrics    *metrics.Metrics
 }
 
 // New wires every feature. It fails when an operation of the contract has no access list.
@@ -73,8 +72,11 @@ func New(settings config.Config, adapters Adapters) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
-	return &App{Services: services, Handler: router, Close: redisClient.Close, metrics: collectors}, nil
+	return &App{Services: services, Handler: router, closeRedis: redisClient.Close, metrics: collectors}, nil
 }
+
+// Close releases the Redis connections.
+func (a *App) Close() error { return a.closeRedis() }
 
 // openRedis returns a client that connects on first use and honours context deadlines.
 func openRedis(redisURL string) (*redis.Client, error) {

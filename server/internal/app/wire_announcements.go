@@ -37,11 +37,11 @@ func (h *handlers) wireAnnouncements(services backend.Services, adapters Adapter
 	services.Hooks.AccountDeletion = append(services.Hooks.AccountDeletion, media.DetachProfilePhoto)
 
 	h.noticesHandler = notices.Handler{Services: services}
-	services.Tasks.RegisterRowTask(h.noticesHandler.NewPublicationTask())
+	services.Tasks.RegisterRowTask(h.NewPublicationTask())
 	services.Hooks.CalendarSources = append(services.Hooks.CalendarSources, h.ListNoticeEvents)
 
 	h.broadcastsHandler = broadcasts.Handler{
-		Services: services, Synthesizer: adapters.Media.Synthesizer, Media: h.mediaHandler, Push: h.notificationsHandler.PushNotification,
+		Services: services, Synthesizer: adapters.Media.Synthesizer, Media: h.mediaHandler, Push: h.PushNotification,
 	}
-	services.Tasks.RegisterRowTask(h.broadcastsHandler.NewSendTask())
+	services.Tasks.RegisterRowTask(h.NewSendTask())
 }

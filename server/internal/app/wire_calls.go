@@ -17,8 +17,8 @@ type callHandlers struct {
 }
 
 func (h *handlers) wireCalls(services backend.Services, adapters Adapters) {
-	h.callsHandler = calls.Handler{Services: services, TURN: adapters.Calls.TURN, OpenIntercom: h.doorsHandler.OpenIntercomDoor}
-	services.Tasks.RegisterRowTask(h.callsHandler.NewTimeoutTask())
+	h.callsHandler = calls.Handler{Services: services, TURN: adapters.Calls.TURN, OpenIntercom: h.OpenIntercomDoor}
+	services.Tasks.RegisterRowTask(h.NewTimeoutTask())
 	services.Hooks.MembershipEnd = append(services.Hooks.MembershipEnd, h.EndMemberCalls)
 	services.Hooks.Retention = append(services.Hooks.Retention, calls.DeleteExpired)
 }
