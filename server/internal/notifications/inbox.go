@@ -34,7 +34,7 @@ func (h Handler) ListNotifications(ctx context.Context, request api.ListNotifica
 		return nil, err
 	}
 	rows, err := db.New(h.Pool).ListInbox(ctx, db.ListInboxParams{
-		UserID: caller.UserID, LoginSessionID: caller.LoginSessionID, ComplexID: caller.ComplexID, Now: now,
+		UserID: caller.UserID, LoginSessionID: caller.LoginSessionID, Now: now,
 		AfterTime: page.After.Time, AfterID: page.After.ID, FetchCount: page.FetchCount,
 	})
 	if err != nil {
@@ -56,8 +56,7 @@ func (h Handler) ListNotifications(ctx context.Context, request api.ListNotifica
 
 // LoadUnreadLinks returns the link of each of the caller's latest 100 unread notifications.
 func (h Handler) LoadUnreadLinks(ctx context.Context) ([]string, error) {
-	caller := principal.FromContext(ctx)
-	return db.New(h.Pool).ListUnreadLinks(ctx, db.ListUnreadLinksParams{UserID: caller.UserID, ComplexID: caller.ComplexID, Now: h.Clock.Now()})
+	return db.New(h.Pool).ListUnreadLinks(ctx, db.ListUnreadLinksParams{UserID: principal.FromContext(ctx).UserID, Now: h.Clock.Now()})
 }
 
 // MarkNotificationsRead marks the notifications about one subject, or all of them.

@@ -5,19 +5,21 @@ SELECT notification.id, category, title_ko, title_en, body_ko, body_en, link, it
         SELECT FROM push_tokens JOIN push_receipts receipt USING (token)
         WHERE login_session_id = @login_session_id AND receipt.notification_id = notification.id
     ) AS pushed
-FROM inbox_items item
+FROM (
+    SELECT * FROM inbox_items own
+    WHERE own.user_id = @user_id AND own.delivered_at <= @now
+        AND (own.delivered_at, own.notification_id) < (@after_time::timestamptz, @after_id::uuid)
+    ORDER BY own.delivered_at DESC, own.notification_id DESC
+    LIMIT @fetch_count::int
+) item
 JOIN notifications notification ON notification.id = item.notification_id
 LEFT JOIN notification_settings setting ON setting.user_id = item.user_id
-WHERE item.user_id = @user_id AND notification.complex_id = @complex_id AND item.delivered_at <= @now
-    AND (item.delivered_at, item.notification_id) < (@after_time::timestamptz, @after_id::uuid)
-ORDER BY item.delivered_at DESC, item.notification_id DESC
-LIMIT @fetch_count::int;
+ORDER BY item.delivered_at DESC, item.notification_id DESC;
 
 -- name: ListUnreadLinks :many
-SELECT link
+SELECT (SELECT link FROM notifications WHERE id = item.notification_id)::text AS link
 FROM inbox_items item
-JOIN notifications notification ON notification.id = item.notification_id
-WHERE item.user_id = @user_id AND NOT item.read AND notification.complex_id = @complex_id AND item.delivered_at <= @now
+WHERE item.user_id = @user_id AND NOT item.read AND item.delivered_at <= @now
 ORDER BY item.delivered_at DESC
 LIMIT 100;
 

@@ -54,6 +54,7 @@ FROM (
     FROM visitor_passes pass, LATERAL (
         SELECT candidate.* FROM gate_events candidate
         WHERE candidate.complex_id = pass.complex_id AND candidate.plate = pass.plate AND is_pass_valid(pass, candidate.occurred_at)
+            AND candidate.occurred_at >= pass.starts_at AND candidate.occurred_at < pass.ends_at
             AND (candidate.occurred_at, candidate.id) < (@after_time::timestamptz, @after_id::uuid)
         ORDER BY candidate.occurred_at DESC, candidate.id DESC LIMIT @fetch_count::int) latest
     WHERE pass.household_id = @household_id::uuid AND @plate::text IN ('', pass.plate)
