@@ -72,7 +72,9 @@ func runServer(ctx context.Context, databaseURL string) error {
 	if err != nil {
 		return fmt.Errorf("%w; set PORT to use another port", err)
 	}
-	adapters := app.Adapters{Clock: clockwork.NewRealClock(), Logger: slog.New(slog.NewTextHandler(os.Stdout, nil))}
+	// Request lines would scroll the test logins out of the terminal.
+	logger := slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: slog.LevelWarn}))
+	adapters := app.Adapters{Clock: clockwork.NewRealClock(), Logger: logger}
 	if adapters.Pool, err = postgres.Open(ctx, databaseURL, settings.PoolSize); err != nil {
 		return err
 	}

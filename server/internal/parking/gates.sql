@@ -54,10 +54,10 @@ FROM (
     FROM visitor_passes pass, LATERAL (
         SELECT candidate.* FROM gate_events candidate
         WHERE candidate.complex_id = pass.complex_id AND candidate.plate = pass.plate AND is_pass_valid(pass, candidate.occurred_at)
-            AND candidate.occurred_at >= pass.starts_at AND candidate.occurred_at < pass.ends_at
             AND (candidate.occurred_at, candidate.id) < (@after_time::timestamptz, @after_id::uuid)
         ORDER BY candidate.occurred_at DESC, candidate.id DESC LIMIT @fetch_count::int) latest
     WHERE pass.household_id = @household_id::uuid AND @plate::text IN ('', pass.plate)
+        AND pass.ends_at > @pass_cutoff::timestamptz AND pass.starts_at <= @after_time::timestamptz
 ) event
 LEFT JOIN gate_cameras camera ON camera.id = event.camera_id
 ORDER BY event.occurred_at DESC, event.id DESC

@@ -3,6 +3,7 @@ package parking
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"madang/server/internal/api"
 	"madang/server/internal/parking/db"
@@ -18,7 +19,7 @@ func (h Handler) ListGateEvents(ctx context.Context, request api.ListGateEventsR
 	if err != nil {
 		return nil, err
 	}
-	events, err := queryEvents(ctx, db.New(h.Pool), plates.Normalize(convert.ValueOrZero(request.Params.Plate)), page)
+	events, err := queryEvents(ctx, db.New(h.Pool), plates.Normalize(convert.ValueOrZero(request.Params.Plate)), page, h.Clock.Now())
 	if err != nil {
 		return nil, fmt.Errorf("list gate events: %w", err)
 	}
@@ -29,11 +30,11 @@ func (h Handler) ListGateEvents(ctx context.Context, request api.ListGateEventsR
 }
 
 // queryEvents filters by plate unless it is empty.
-func queryEvents(ctx context.Context, queries *db.Queries, plate string, page pagination.Page) ([]api.GateEvent, error) {
+func queryEvents(ctx context.Context, queries *db.Queries, plate string, page pagination.Page, now time.Time) ([]api.GateEvent, error) {
 	caller, after := principal.FromContext(ctx), page.After
 	switch {
 	case !caller.IsStaff():
-		return toEvents(queries.ListHouseholdEvents(ctx, db.ListHouseholdEventsParams{
+		return toEvents(queryHouseholdEvents(ctx, queries, now, db.ListHouseholdEventsParams{
 			HouseholdID: caller.HouseholdID, Plate: plate, AfterTime: after.Time, AfterID: after.ID, FetchCount: page.FetchCount,
 		}))
 	case plate != "":
@@ -45,6 +46,24 @@ func queryEvents(ctx context.Context, queries *db.Queries, plate string, page pa
 			ComplexID: caller.ComplexID, AfterTime: after.Time, AfterID: after.ID, FetchCount: page.FetchCount,
 		}))
 	}
+}
+
+// queryHouseholdEvents reads old passes only when the recent ones do not fill the page. A pass that ended by the
+// cutoff has no event from the cutoff on, so a full page whose last event is not before the cutoff is complete.
+func queryHouseholdEvents(ctx context.Context, queries *db.Queries, now time.Time, params db.ListHouseholdEventsParams) ([]db.ListHouseholdEventsRow, error) {
+	pageStart := now
+	if params.AfterTime.Before(now) {
+		pageStart = params.AfterTime
+	}
+	for _, dayCount := range []int{30, 180} {
+		params.PassCutoff = pageStart.AddDate(0, 0, -dayCount)
+		rows, err := queries.ListHouseholdEvents(ctx, params)
+		if err != nil || len(rows) == params.FetchCount && !rows[len(rows)-1].OccurredAt.Before(params.PassCutoff) {
+			return rows, err
+		}
+	}
+	params.PassCutoff = time.Time{}
+	return queries.ListHouseholdEvents(ctx, params)
 }
 
 func toEvents[Row db.ListComplexEventsRow | db.ListPlateEventsRow | db.ListHouseholdEventsRow](rows []Row, err error) ([]api.GateEvent, error) {

@@ -89,3 +89,18 @@ func TestOverlappingPassesListEachEventOnceAcrossPages(t *testing.T) {
 	require.Len(t, second.Items, 1)
 	assert.Equal(t, api.GateDirectionEntry, second.Items[0].Direction)
 }
+
+func TestOldPassEventKeepsItsPositionAmongVehicleEvents(t *testing.T) {
+	server, resident := newServer(t)
+	addVehicle(resident, "34나5678")
+	createPass(resident, buildPassInput(plate, 10))
+	server.ExecuteSQL(`
+		INSERT INTO gate_events (complex_id, plate, direction, occurred_at)
+		VALUES ($1, '34나5678', 'entry', $2), ($1, '34나5678', 'exit', $3)`, server.ComplexID, getMarchTime(10, 11), getMarchTime(10, 12))
+	newGate(server).recordEntry(getMarchTime(10, 13))
+	server.Clock.Advance(60 * 24 * time.Hour)
+
+	page := testutil.Decode[api.GateEventPage](resident.Get("/gate-events?limit=1"))
+
+	assert.Equal(t, plate, page.Items[0].Plate)
+}
