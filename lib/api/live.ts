@@ -1,5 +1,5 @@
 import { buildApiUrl, getAccessToken } from './client';
-import { invalidateTopics, queryClient } from './query-client';
+import { invalidateMatchingQueries, invalidateTopics } from './query-client';
 
 const CLOSE_ACCESS_CHANGED = 4001;
 const HEARTBEAT_TIMEOUT_MS = 60_000;
@@ -27,7 +27,6 @@ export function connectLive(): () => void {
   let timer: Timer | undefined;
   let failureCount = 0;
   let isStopped = false;
-  const startTime = Date.now();
 
   function startTimer(callback: () => void, delayMs: number): void {
     clearTimeout(timer);
@@ -56,9 +55,8 @@ export function connectLive(): () => void {
     socket.onopen = () => socket?.send(JSON.stringify({ token }));
     socket.onmessage = (message) => {
       const event: LiveEvent = JSON.parse(message.data);
-      // Events are not replayed, so a connection refetches all but what was fetched while it first opened.
-      if (event.topic === 'ready')
-        refetchOlderThan(failureCount === 0 && Date.now() - startTime < 5000 ? startTime : Infinity);
+      // Events are not replayed, and one can fall between any earlier response and this connection.
+      if (event.topic === 'ready') void invalidateMatchingQueries(() => true);
       failureCount = 0;
       startTimer(scheduleReconnect, HEARTBEAT_TIMEOUT_MS);
       dispatchEvent(event);
@@ -75,13 +73,6 @@ export function connectLive(): () => void {
     clearTimeout(timer);
     closeSocket();
   };
-}
-
-function refetchOlderThan(timestamp: number): void {
-  void queryClient.invalidateQueries(
-    { predicate: ({ state }) => state.dataUpdatedAt < timestamp },
-    { cancelRefetch: false },
-  );
 }
 
 function dispatchEvent(event: LiveEvent): void {

@@ -64,7 +64,17 @@ export const persistOptions: PersistQueryClientProviderProps['persistOptions'] =
 export function invalidateTopics(topics: string[]): Promise<void> {
   const matchesTopic = ({ queryKey, meta }: Query): boolean =>
     topics.some((topic) => topic === queryKey[0] || meta?.topics === 'all' || meta?.topics?.includes(topic));
-  return queryClient.invalidateQueries({ predicate: matchesTopic });
+  return invalidateMatchingQueries(matchesTopic);
+}
+
+/** react-query lets a first fetch finish instead of restarting it. Its response can predate the change, so it is repeated. */
+export async function invalidateMatchingQueries(predicate: (query: Query) => boolean): Promise<void> {
+  const fetchingQueries = queryClient.getQueryCache().findAll({ predicate, fetchStatus: 'fetching' });
+  const firstFetches = fetchingQueries.filter(({ state }) => state.data === undefined);
+  await queryClient.invalidateQueries({ predicate });
+  await queryClient.invalidateQueries({
+    predicate: (query) => firstFetches.includes(query) && query.state.status === 'success',
+  });
 }
 
 export async function clearQueryCache(): Promise<void> {
