@@ -72,7 +72,7 @@ func TestConcurrentDuplicatesAreStoredOnce(t *testing.T) {
 	server, _ := newServer(t)
 	camera := newGate(server).entry
 
-	counts := countStatuses(6, func(int) testutil.Response {
+	counts := testutil.CountConcurrentStatuses(6, func(int) testutil.Response {
 		return camera.Post("/gate-events", api.CameraEventInput{EventID: "1", Plate: plate, OccurredAt: server.Clock.Now()})
 	})
 

@@ -116,7 +116,7 @@ func TestConcurrentPassesStopAtTheMonthlyLimit(t *testing.T) {
 	server, resident := newServer(t)
 	saveSettings(server, api.ParkingSettings{MonthlyPassLimit: new(3)})
 
-	counts := countStatuses(8, func(index int) testutil.Response {
+	counts := testutil.CountConcurrentStatuses(8, func(index int) testutil.Response {
 		return resident.Post("/visitor-passes", buildPassInput(fmt.Sprintf("12가345%d", index), 10))
 	})
 

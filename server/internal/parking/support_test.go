@@ -1,7 +1,6 @@
 package parking_test
 
 import (
-	"sync"
 	"testing"
 	"time"
 
@@ -111,19 +110,4 @@ func (g gate) recordExit(instant time.Time) { g.recordEvent(g.exit, instant) }
 func (g gate) recordEvent(camera *testutil.Client, instant time.Time) {
 	g.server.SetTime(instant)
 	camera.Post("/gate-events", api.CameraEventInput{EventID: uuid.NewString(), Plate: plate, OccurredAt: instant}).RequireSuccess()
-}
-
-// countStatuses sends requestCount requests at once and counts the responses by status.
-func countStatuses(requestCount int, sendRequest func(index int) testutil.Response) map[int]int {
-	statuses := make([]int, requestCount)
-	var group sync.WaitGroup
-	for index := range statuses {
-		group.Go(func() { statuses[index] = sendRequest(index).Status })
-	}
-	group.Wait()
-	counts := map[int]int{}
-	for _, status := range statuses {
-		counts[status]++
-	}
-	return counts
 }

@@ -49,7 +49,7 @@ func TestConcurrentAdditionsOfOnePlateAdmitExactlyOne(t *testing.T) {
 		residents = append(residents, server.NewResident("102", fmt.Sprintf("%d01", floor)))
 	}
 
-	counts := countStatuses(len(residents), func(index int) testutil.Response {
+	counts := testutil.CountConcurrentStatuses(len(residents), func(index int) testutil.Response {
 		return residents[index].Post("/vehicles", api.VehicleInput{Plate: plate})
 	})
 
@@ -60,7 +60,7 @@ func TestConcurrentAdditionsStopAtTheMaximumCount(t *testing.T) {
 	server, resident := newServer(t)
 	saveSettings(server, api.ParkingSettings{MaxVehicleCount: new(2)})
 
-	counts := countStatuses(8, func(index int) testutil.Response {
+	counts := testutil.CountConcurrentStatuses(8, func(index int) testutil.Response {
 		return resident.Post("/vehicles", api.VehicleInput{Plate: fmt.Sprintf("12가345%d", index)})
 	})
 
