@@ -45,6 +45,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e/flows', use: { locale: 'en-US' } },
     { name: 'timing', testDir: 'e2e/timing' },
+    { name: 'routes', testDir: 'e2e/routes', fullyParallel: true, use: { locale: 'ko-KR' } },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

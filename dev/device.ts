@@ -3,7 +3,8 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { Coordinates, PermissionName, PermissionStatus } from '@/lib/adapters/types/core';
-import { invalidateTopics } from '@/lib/api/query-client';
+import { invalidateTopics, queryClient } from '@/lib/api/query-client';
+import { usePreferences } from '@/lib/stores/preferences';
 
 export const positions = {
   inside: { latitude: 37.5466, longitude: 127.0146 },
@@ -30,4 +31,11 @@ export function setPermission(name: PermissionName, status: PermissionStatus): v
   void invalidateTopics(['permissions']);
 }
 
-Object.assign(globalThis, { madangDevice: { setState: useSimulatedDevice.setState, setPermission } });
+Object.assign(globalThis, {
+  madangDevice: {
+    setState: useSimulatedDevice.setState,
+    setPermission,
+    setPreferences: usePreferences.setState,
+    refetchQueries: () => void queryClient.invalidateQueries(),
+  },
+});

@@ -6,10 +6,19 @@ import { usePreferences } from '@/lib/stores/preferences';
 
 export function DisplaySettings(): ReactElement {
   const { t } = useTranslation();
-  const { language, theme, hapticsEnabled } = usePreferences();
+  const { language, theme, textSize, hapticsEnabled } = usePreferences();
   return (
     <Section title={t('my.display')}>
       <Card>
+        <Text strong>{t('common.textSize')}</Text>
+        <SegmentedControl
+          value={textSize}
+          onChange={(next) => usePreferences.setState({ textSize: next })}
+          options={(['system', 'large', 'larger', 'largest'] as const).map((value) => ({
+            value,
+            label: t(`common.textSizes.${value}`),
+          }))}
+        />
         <Text strong>{t('my.language')}</Text>
         <SegmentedControl
           value={language}

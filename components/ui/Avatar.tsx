@@ -18,7 +18,7 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }): Re
   const style = { width: size, height: size, backgroundColor: usePalette()[background] };
   return (
     <View aria-hidden className="items-center justify-center rounded-full" style={style}>
-      <Text strong variant={size >= 56 ? 'title' : 'body'} color={foreground} allowFontScaling={false}>
+      <Text strong variant={size >= 56 ? 'title' : 'body'} color={foreground} maxFontSizeMultiplier={1}>
         {initial}
       </Text>
     </View>

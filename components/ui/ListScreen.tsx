@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Button } from './Button';
 import { RowSlice } from './Card';
+import { EnteringRow, useEntrance } from './EnteringRow';
 import { type QueryLike, QueryState } from './QueryState';
 import { type FrameProps, ScreenFrame, ScreenTitle, useBottomPadding, useRefresh } from './ScreenFrame';
 import type { StateCardProps } from './StateCard';
@@ -31,6 +32,7 @@ export function ListScreen<Item extends { id: string }>(props: Props<Item>): Rea
   const { query, renderItem, layout = 'rows', header, empty, skeleton, ...frame } = props;
   const { t } = useTranslation();
   const items = query.data ?? [];
+  const entrance = useEntrance(items.length > 0);
   const refresh = useRefresh(query.refetch);
   const paddingBottom = useBottomPadding(frame);
   const hasTitle = (frame.kind ?? 'detail') === 'detail';
@@ -45,15 +47,17 @@ export function ListScreen<Item extends { id: string }>(props: Props<Item>): Rea
         {...refresh}
         data={items}
         keyExtractor={(item) => item.id}
-        renderItem={({ item, index }) =>
-          layout === 'cards' ? (
-            <View className="pb-3">{renderItem(item)}</View>
-          ) : (
-            <RowSlice isFirst={index === 0} isLast={index === items.length - 1}>
-              {renderItem(item)}
-            </RowSlice>
-          )
-        }
+        renderItem={({ item, index }) => (
+          <EnteringRow entrance={entrance} index={index}>
+            {layout === 'cards' ? (
+              <View className="pb-3">{renderItem(item)}</View>
+            ) : (
+              <RowSlice isFirst={index === 0} isLast={index === items.length - 1}>
+                {renderItem(item)}
+              </RowSlice>
+            )}
+          </EnteringRow>
+        )}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom }}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

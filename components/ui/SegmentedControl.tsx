@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useLargeText } from '@/lib/hooks/use-large-text';
 import { joinClasses } from '@/lib/utils/class-names';
 import { playHaptic } from '@/lib/utils/haptics';
 
@@ -10,12 +11,13 @@ import { Touchable } from './Touchable';
 type Props<Value> = { options: { value: Value; label: string }[]; value: Value; onChange: (value: Value) => void };
 
 export function SegmentedControl<Value extends string>({ options, value, onChange }: Props<Value>): ReactElement {
+  const isLargeText = useLargeText();
   function selectValue(next: Value): void {
     playHaptic('selection');
     onChange(next);
   }
   return (
-    <View role="tablist" className="flex-row rounded-control bg-surfaceMuted px-0.5">
+    <View role="tablist" className="flex-row flex-wrap rounded-control bg-surfaceMuted px-0.5">
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -24,11 +26,11 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
             role="tab"
             aria-selected={isSelected}
             onPress={() => selectValue(option.value)}
-            className="min-h-12 flex-1 px-0.5 py-1"
+            className={joinClasses('min-h-12 px-0.5 py-1', isLargeText ? 'grow' : 'flex-1')}
           >
             <View
               className={joinClasses(
-                'grow items-center justify-center rounded-[9px] px-2 py-1',
+                'grow items-center justify-center rounded-[9px] px-1.5 py-1',
                 isSelected && 'bg-surface',
               )}
             >

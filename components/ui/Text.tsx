@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import { type ColorName, fonts, usePalette } from '@/lib/theme';
+import { TextScaleContext } from '@/lib/theme/text-scale';
 import { joinClasses } from '@/lib/utils/class-names';
 
 const variants = {
@@ -14,10 +15,10 @@ const variants = {
   micro: { fontSize: 12, lineHeight: 17, fontFamily: fonts.regular },
 };
 
-/** Text grows to 200% with the phone's setting, but not beyond the size at which an amount still fits one line. */
+/** Text grows with the text scale, but not beyond the size at which an amount still fits one line. */
 const MAX_FONT_SIZE = 38;
 
-type Props = TextProps & {
+type Props = Omit<TextProps, 'allowFontScaling'> & {
   variant?: keyof typeof variants;
   /** `textSecondary` by default for the secondary, caption and micro variants, and `text` for the others. */
   color?: ColorName;
@@ -26,22 +27,24 @@ type Props = TextProps & {
   tabular?: boolean;
 };
 
-export function Text({ variant = 'body', color, strong, tabular, className, style, ...props }: Props): ReactElement {
+export function Text(props: Props): ReactElement {
+  const { variant = 'body', color, strong, tabular, maxFontSizeMultiplier, className, style, ...textProps } = props;
   const palette = usePalette();
   const font = variants[variant];
+  const scale = Math.min(use(TextScaleContext), maxFontSizeMultiplier ?? MAX_FONT_SIZE / font.fontSize);
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={Math.min(2, MAX_FONT_SIZE / font.fontSize)}
+      allowFontScaling={false}
       className={joinClasses('web:break-keep', className)}
       style={[
-        font,
+        { fontFamily: font.fontFamily, fontSize: font.fontSize * scale, lineHeight: font.lineHeight * scale },
         { color: palette[color ?? (font.fontSize < 16 ? 'textSecondary' : 'text')] },
         strong && { fontFamily: fonts.semibold },
         tabular && { fontVariant: ['tabular-nums'] },
         style,
       ]}
-      {...props}
+      {...textProps}
     />
   );
 }

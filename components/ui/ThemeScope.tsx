@@ -3,8 +3,9 @@ import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { usePalette } from '@/lib/theme';
+import { TextScaleContext, usePreferredTextScale } from '@/lib/theme/text-scale';
 
-/** Defines the colour variables behind the class names. The root and each native Modal need one. */
+/** Defines the text scale and the colour variables behind the class names. The root and each native Modal need one. */
 export function ThemeScope({ children }: PropsWithChildren): ReactElement {
   const palette = usePalette();
   const variables = useMemo(
@@ -13,7 +14,7 @@ export function ThemeScope({ children }: PropsWithChildren): ReactElement {
   );
   return (
     <View className="flex-1" style={variables}>
-      {children}
+      <TextScaleContext value={usePreferredTextScale()}>{children}</TextScaleContext>
     </View>
   );
 }

@@ -1,8 +1,10 @@
-import { useWindowDimensions } from 'react-native';
+import { use } from 'react';
 
-const LARGE_FONT_SCALE = 1.3;
+import { TextScaleContext } from '@/lib/theme/text-scale';
 
-/** Whether the phone's text size is so large that side-by-side layouts need fewer columns. */
+const LARGE_TEXT_SCALE = 1.3;
+
+/** Whether text is so large that side-by-side layouts need fewer columns. */
 export function useLargeText(): boolean {
-  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  return use(TextScaleContext) > LARGE_TEXT_SCALE;
 }

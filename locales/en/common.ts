@@ -51,6 +51,8 @@ export default {
   unitAddress: '{{building}}-{{number}}',
   noBuildings: 'No buildings have been added yet',
   allBuildingsHint: 'Choose none for the whole complex.',
+  textSize: 'Text size',
+  textSizes: { system: 'Default', large: 'Large', larger: 'Larger', largest: 'Largest' },
   tabs: {
     home: 'Home',
     console: 'Console',
