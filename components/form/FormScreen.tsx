@@ -13,6 +13,7 @@ import { playHaptic } from '@/lib/utils/haptics';
 type Props<Input extends FieldValues, Output> = PropsWithChildren<Omit<FrameProps, 'footer'>> & {
   form: UseFormReturn<Input, unknown, Output>;
   submitLabel: string;
+  submitVariant?: 'primary' | 'danger';
   /** Await `mutateAsync`, then navigate. The server's field errors appear under their fields. */
   onSubmit: (values: Output) => Promise<unknown>;
   /** A sentence above the button that says what submitting does. */
@@ -22,7 +23,7 @@ type Props<Input extends FieldValues, Output> = PropsWithChildren<Omit<FrameProp
 };
 
 export function FormScreen<Input extends FieldValues, Output>(props: Props<Input, Output>): ReactElement {
-  const { form, submitLabel, onSubmit, summary, confirmsDiscard = true, children, ...frame } = props;
+  const { form, submitLabel, submitVariant, onSubmit, summary, confirmsDiscard = true, children, ...frame } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirmAction } = useDialogs();
@@ -68,6 +69,7 @@ export function FormScreen<Input extends FieldValues, Output>(props: Props<Input
       ) : null}
       <Button
         label={submitLabel}
+        variant={submitVariant}
         loading={isSubmitting}
         onPress={form.handleSubmit(submitValues, () => playHaptic('warning'))}
       />

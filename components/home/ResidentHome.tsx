@@ -6,7 +6,8 @@ import { OpenDoorCard } from '@/components/doors/OpenDoorCard';
 import { FeeSummaryCard } from '@/components/fees/FeeSummaryCard';
 import { LatestNotices } from '@/components/notices/LatestNotices';
 import { InboxButton } from '@/components/notifications/InboxButton';
-import { IconButton, Screen } from '@/components/ui';
+import { IconButton, QueryState, Screen, Skeleton } from '@/components/ui';
+import { usePrefetchContacts } from '@/lib/hooks/use-contacts';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useHome } from '@/lib/hooks/use-home';
 import { useUnreadCounts } from '@/lib/hooks/use-notifications';
@@ -14,11 +15,21 @@ import { useProfile } from '@/lib/hooks/use-profile';
 
 import { ShortcutGrid } from './ShortcutGrid';
 
+function HomeSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton className="h-28 rounded-card" />
+      <Skeleton className="h-[88px] rounded-card" />
+    </>
+  );
+}
+
 export function ResidentHome(): ReactElement {
   const { t } = useTranslation();
   const { membership, access } = useProfile();
   const formatter = useFormatter();
   const home = useHome();
+  usePrefetchContacts(home.isSuccess);
   return (
     <Screen
       kind="tab"
@@ -34,10 +45,16 @@ export function ResidentHome(): ReactElement {
       }
       onRefresh={home.refetch}
     >
-      {access === 'resident' && <OpenDoorCard doors={home.data?.doors} />}
-      {home.data?.fee && <FeeSummaryCard summary={home.data.fee} />}
+      <QueryState query={home} skeleton={access === 'resident' && <HomeSkeleton />}>
+        {({ doors, fee }) => (
+          <>
+            {access === 'resident' && <OpenDoorCard doors={doors} />}
+            {fee && <FeeSummaryCard summary={fee} />}
+          </>
+        )}
+      </QueryState>
       <ShortcutGrid unreadCounts={useUnreadCounts()} />
-      <LatestNotices query={{ ...home, data: home.data?.notices }} />
+      {(home.data || home.isFetching) && <LatestNotices query={{ ...home, data: home.data?.notices }} />}
     </Screen>
   );
 }

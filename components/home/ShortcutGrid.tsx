@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { Button, Card, CountBadge } from '@/components/ui';
 import type { Shortcut } from '@/lib/features/types';
-import { usePrefetchContacts } from '@/lib/hooks/use-contacts';
 import { useShortcuts } from '@/lib/hooks/use-shortcuts';
 
 import { ShortcutGroup, ShortcutTile } from './ShortcutTile';
@@ -23,7 +22,6 @@ export function ShortcutGrid({ unreadCounts }: Props): ReactElement {
   const { t } = useTranslation();
   const { pinned, groups } = useShortcuts();
   const [isExpanded, setExpanded] = useState(false);
-  usePrefetchContacts();
 
   const hiddenSegments = new Set(groups.flatMap(({ shortcuts }) => shortcuts.map(getFirstSegment)));
   for (const shortcut of pinned) hiddenSegments.delete(getFirstSegment(shortcut));

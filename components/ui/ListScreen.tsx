@@ -24,18 +24,29 @@ type Props<Item> = FrameProps & {
   /** Scrolls with the list, between the title and the items. */
   header?: ReactNode;
   empty: StateCardProps;
+  /** While it is set, an empty list says that the search found nothing instead of showing `empty`. */
+  search?: string;
+  /** Rows are recycled only among items of one type. */
+  getItemType?: (item: Item) => string;
   skeleton?: ReactNode;
 };
 
 /** A virtualised list with every query state, pull to refresh and infinite scroll. */
 export function ListScreen<Item extends { id: string }>(props: Props<Item>): ReactElement {
-  const { query, renderItem, layout = 'rows', header, empty, skeleton, ...frame } = props;
+  const { query, renderItem, layout = 'rows', header, empty, search, getItemType, skeleton, ...frame } = props;
   const { t } = useTranslation();
   const items = query.data ?? [];
   const entrance = useEntrance(items.length > 0);
   const refresh = useRefresh(query.refetch);
   const paddingBottom = useBottomPadding(frame);
   const hasTitle = (frame.kind ?? 'detail') === 'detail';
+
+  const noResults: StateCardProps = {
+    icon: 'magnify',
+    tone: 'neutral',
+    title: t('common.noResults'),
+    message: t('common.noResultsHint'),
+  };
 
   function loadNextPage(): void {
     if (query.hasNextPage && query.fetchStatus === 'idle') void query.fetchNextPage?.();
@@ -47,6 +58,7 @@ export function ListScreen<Item extends { id: string }>(props: Props<Item>): Rea
         {...refresh}
         data={items}
         keyExtractor={(item) => item.id}
+        getItemType={getItemType}
         renderItem={({ item, index }) => (
           <EnteringRow entrance={entrance} index={index}>
             {layout === 'cards' ? (
@@ -70,7 +82,7 @@ export function ListScreen<Item extends { id: string }>(props: Props<Item>): Rea
           </View>
         }
         ListEmptyComponent={
-          <QueryState query={query} empty={empty} skeleton={skeleton}>
+          <QueryState query={query} empty={search ? noResults : empty} skeleton={skeleton}>
             {() => null}
           </QueryState>
         }

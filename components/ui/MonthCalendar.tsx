@@ -24,7 +24,7 @@ export function MonthSelector({ month, onMonthChange, minMonth = '', maxMonth = 
         disabled={month <= minMonth}
         onPress={() => onMonthChange(shiftMonth(month, -1))}
       />
-      <Text variant="section" className="shrink text-center" aria-live="polite">
+      <Text variant="section" className="shrink text-center" aria-live="polite" maxFontSizeMultiplier={1.3}>
         {useFormatter().formatMonth(month)}
       </Text>
       <IconButton

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useLargeText } from '@/lib/hooks/use-large-text';
 import { joinClasses } from '@/lib/utils/class-names';
 import { playHaptic } from '@/lib/utils/haptics';
 
@@ -23,6 +24,7 @@ export function OptionCard(props: Props): ReactElement {
   const { title, description, icon, badge, isSelected, onPress, role = 'radio', disabled, children } = props;
   const emptyMark = role === 'radio' ? 'circle-outline' : 'checkbox-blank-outline';
   const selectedMark = role === 'radio' ? 'check-circle' : 'checkbox-marked';
+  const isLargeText = useLargeText();
   function selectOption(): void {
     playHaptic('selection');
     onPress();
@@ -39,12 +41,13 @@ export function OptionCard(props: Props): ReactElement {
       )}
     >
       <View className="flex-row items-center gap-3">
-        {icon && <IconChip icon={icon} tone={isSelected ? 'primary' : 'neutral'} />}
+        {icon && !isLargeText && <IconChip icon={icon} tone={isSelected ? 'primary' : 'neutral'} />}
         <View className="flex-1">
           <Text strong>{title}</Text>
           {description ? <Text variant="caption">{description}</Text> : null}
+          {isLargeText && <View className="flex-row">{badge}</View>}
         </View>
-        {badge}
+        {!isLargeText && badge}
         <Icon name={isSelected ? selectedMark : emptyMark} color={isSelected ? 'primary' : 'borderStrong'} />
       </View>
       {children}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useLargeText } from '@/lib/hooks/use-large-text';
 import type { ColorName, Tone } from '@/lib/theme';
 import { joinClasses } from '@/lib/utils/class-names';
 import { playHaptic } from '@/lib/utils/haptics';
@@ -9,7 +10,7 @@ import { Icon, IconChip, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 py-3';
+const ROW_CLASSES = 'min-h-14 flex-row flex-wrap items-center gap-x-3 gap-y-1 py-3';
 
 type ContentProps = {
   title: string;
@@ -20,15 +21,25 @@ type ContentProps = {
   titleColor?: ColorName;
 };
 
-function RowContent({ title, subtitle, icon, tone, leading, titleColor }: ContentProps): ReactElement {
+function RowContent({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  titleColor,
+  detail,
+}: ContentProps & { detail?: string }): ReactElement {
   return (
     <>
       {icon ? <IconChip icon={icon} tone={tone} /> : leading}
-      <View className="flex-1">
+      {/* With large text the titles keep their width, and a wide trailing element wraps below them. */}
+      <View className={useLargeText() ? 'shrink grow basis-[180px]' : 'flex-1'}>
         <Text strong color={titleColor}>
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {detail ? <Text variant="secondary">{detail}</Text> : null}
       </View>
     </>
   );
@@ -43,10 +54,11 @@ type RowProps = ContentProps & {
 
 export function Row({ value, trailing, onPress, ...content }: RowProps): ReactElement {
   const Container = onPress ? Touchable : View;
+  const isLargeText = useLargeText();
   return (
     <Container {...(onPress && { onPress: () => onPress() })} className={ROW_CLASSES}>
-      <RowContent {...content} />
-      {value !== undefined && (
+      <RowContent {...content} detail={isLargeText ? value : undefined} />
+      {value !== undefined && !isLargeText && (
         <Text variant="secondary" className="max-w-[45%] text-right">
           {value}
         </Text>

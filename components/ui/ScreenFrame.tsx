@@ -12,6 +12,8 @@ import { Callout } from './Callout';
 import { Text } from './Text';
 
 const TAB_BAR_CLEARANCE = 104;
+/** A title that does not scroll away must leave room for the content. */
+const FIXED_TITLE_MAX_SCALE = 1.3;
 
 export type FrameProps = {
   title?: string;
@@ -27,14 +29,19 @@ export type FrameProps = {
   onBack?: () => void;
 };
 
-export function ScreenTitle({ title, subtitle }: Pick<FrameProps, 'title' | 'subtitle'>): ReactElement | null {
+export function ScreenTitle({ title, subtitle, kind = 'detail' }: FrameProps): ReactElement | null {
   if (title === undefined) return null;
+  const maxScale = kind === 'detail' ? undefined : FIXED_TITLE_MAX_SCALE;
   return (
     <View className="shrink">
-      <Text role="heading" variant="title">
+      <Text role="heading" variant="title" maxFontSizeMultiplier={maxScale}>
         {title}
       </Text>
-      {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+      {subtitle ? (
+        <Text variant="secondary" maxFontSizeMultiplier={maxScale}>
+          {subtitle}
+        </Text>
+      ) : null}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { joinClasses } from '@/lib/utils/class-names';
 import { RowGroup } from './Card';
 
 export function Skeleton({ className }: { className: string }): ReactElement {
-  return <View className={joinClasses('rounded-lg bg-skeleton', className)} />;
+  return <View className={joinClasses('bg-skeleton', !className.includes('rounded') && 'rounded-lg', className)} />;
 }
 
 export function SkeletonRows({ count = 4 }: { count?: number }): ReactElement {

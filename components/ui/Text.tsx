@@ -32,13 +32,16 @@ export function Text(props: Props): ReactElement {
   const palette = usePalette();
   const font = variants[variant];
   const scale = Math.min(use(TextScaleContext), maxFontSizeMultiplier ?? MAX_FONT_SIZE / font.fontSize);
+  const fontSize = font.fontSize * scale;
+  // The leading stays constant, so that enlarged text does not spread more than it must.
+  const lineHeight = fontSize + font.lineHeight - font.fontSize;
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
       allowFontScaling={false}
       className={joinClasses('web:break-keep', className)}
       style={[
-        { fontFamily: font.fontFamily, fontSize: font.fontSize * scale, lineHeight: font.lineHeight * scale },
+        { fontFamily: font.fontFamily, fontSize, lineHeight },
         { color: palette[color ?? (font.fontSize < 16 ? 'textSecondary' : 'text')] },
         strong && { fontFamily: fonts.semibold },
         tabular && { fontVariant: ['tabular-nums'] },

@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import { buildApiUrl, getAccessToken } from './client';
 import { invalidateMatchingQueries, invalidateTopics } from './query-client';
 
@@ -40,16 +42,22 @@ export function connectLive(): () => void {
     socket.close();
   }
 
-  function scheduleReconnect(): void {
+  function reconnectAfter(delayMs: number): void {
     closeSocket();
+    if (!isStopped) startTimer(() => void openSocket().catch(scheduleReconnect), delayMs);
+  }
+
+  function scheduleReconnect(): void {
     const delayMs = Math.min(MAX_RECONNECT_DELAY_MS, 500 * 2 ** failureCount++);
     // The jitter spreads the reconnections after a server restart.
-    if (!isStopped) startTimer(() => void openSocket().catch(scheduleReconnect), delayMs * (0.5 + Math.random()));
+    reconnectAfter(delayMs * (0.5 + Math.random()));
   }
 
   async function openSocket(): Promise<void> {
     const token = await getAccessToken();
     if (isStopped) return;
+    // Another attempt may have connected while this one waited for the token.
+    closeSocket();
     socket = new WebSocket(buildApiUrl('/live').replace(/^http/, 'ws'));
     startTimer(scheduleReconnect, HEARTBEAT_TIMEOUT_MS);
     socket.onopen = () => socket?.send(JSON.stringify({ token }));
@@ -67,9 +75,20 @@ export function connectLive(): () => void {
     };
   }
 
+  // iOS drops a suspended app's socket without a close event, and Android pauses the reconnection timer.
+  let wasInBackground = false;
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'background') wasInBackground = true;
+    if (state !== 'active' || !wasInBackground) return;
+    wasInBackground = false;
+    failureCount = 0;
+    reconnectAfter(0);
+  });
+
   openSocket().catch(scheduleReconnect);
   return () => {
     isStopped = true;
+    subscription.remove();
     clearTimeout(timer);
     closeSocket();
   };

@@ -21,8 +21,10 @@ export function useContactDirectory(): UseQueryResult<ContactDirectory> {
 }
 
 /** Stores the numbers on the phone, so that they are readable offline before their screen was ever opened. */
-export function usePrefetchContacts(): void {
-  useEffect(() => void queryClient.prefetchQuery({ ...directoryOptions, staleTime: PREFETCH_INTERVAL_MS }), []);
+export function usePrefetchContacts(isEnabled: boolean): void {
+  useEffect(() => {
+    if (isEnabled) void queryClient.prefetchQuery({ ...directoryOptions, staleTime: PREFETCH_INTERVAL_MS });
+  }, [isEnabled]);
 }
 
 /** Creates a contact, or updates the one with `id`. */

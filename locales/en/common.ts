@@ -98,7 +98,7 @@ export default {
     location: {
       name: 'Location',
       purpose:
-        'Used to check that you are near the complex and to sort places by distance. It never leaves your phone.',
+        'Your precise location is used to check that you are near the complex and to sort places by distance. It never leaves your phone.',
     },
     backgroundLocation: {
       name: 'Background location',

@@ -93,7 +93,7 @@ export default {
     },
     location: {
       name: '위치',
-      purpose: '단지 근처인지 확인하고 가까운 곳을 찾을 때만 쓰고, 서버로 보내지 않아요.',
+      purpose: '단지 근처인지 확인하고 가까운 곳을 찾을 때만 쓰고, 서버로 보내지 않아요. 정확한 위치를 허용해 주세요.',
     },
     backgroundLocation: {
       name: '항상 위치',

@@ -1,7 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { buildPage } from '../fake-api/factories';
 import { FakeApi } from '../fake-api/server';
+import { FakeSocket } from '../fake-api/socket';
 import { renderApp } from '../support/render-app';
 
 const notice = { id: 'notice-1', title: '단수 안내', pinned: false, unread: true, publishedAt: '2027-03-09T01:00:00Z' };
@@ -28,4 +30,19 @@ it('shows a change that happened while the first request was running', async () 
   await act(async () => sendFirstResponse(buildPage([])));
 
   expect(await screen.findByText('단수 안내')).toBeOnTheScreen();
+});
+
+it('opens a new connection when the app returns from the background', async () => {
+  await renderApp(
+    new FakeApi().on('GET /notices', () => buildPage([])),
+    '/notices',
+  );
+  await waitFor(() => expect(FakeSocket.latest).toBeDefined());
+  const suspendedSocket = FakeSocket.latest;
+
+  for (const state of ['background', 'active']) {
+    await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+  }
+
+  await waitFor(() => expect(FakeSocket.latest).not.toBe(suspendedSocket));
 });
