@@ -18,6 +18,7 @@ export { SearchBar } from './SearchBar';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { Skeleton, SkeletonRows } from './Skeleton';
+export { SkeletonCards, SkeletonForm, SkeletonGroup, SkeletonText } from './SkeletonShapes';
 export { StateCard } from './StateCard';
 export { StatStrip } from './StatStrip';
 export { Text } from './Text';
