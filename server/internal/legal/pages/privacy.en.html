@@ -18,12 +18,15 @@
 <h2>3. How long we keep it</h2>
 <table>
   <tr><th>Data</th><th>Period</th></tr>
-  <tr><td>Account and verification details</td><td>Until you delete the account</td></tr>
+  <tr><td>Account</td><td>Until you delete it</td></tr>
+  <tr><td>Verification details</td><td>Until you delete the account, and at most 5 years after you move out</td></tr>
+  <tr><td>Posts, comments and chats</td><td>Until deleted. You can delete them with your account.</td></tr>
   <tr><td>Rejected requests</td><td>30 days</td></tr>
-  <tr><td>Door records</td><td>90 days</td></tr>
-  <tr><td>Visitor and gate records</td><td>180 days</td></tr>
-  <tr><td>Staff audit log and support tickets</td><td>3 years</td></tr>
-  <tr><td>Fee and vote records</td><td>5 years</td></tr>
+  <tr><td>Door records, call history and notifications</td><td>90 days</td></tr>
+  <tr><td>Visitor, gate and parcel records</td><td>180 days</td></tr>
+  <tr><td>Facility, move and inspection bookings</td><td>2 years</td></tr>
+  <tr><td>Closed complaints, support tickets and the staff audit log</td><td>3 years</td></tr>
+  <tr><td>Fee, vote, vehicle and fire inspection records</td><td>5 years</td></tr>
 </table>
 <h2>4. Advertising</h2>
 <p>Advertising is sent only if you opt in, is labelled (광고), and is not sent from 21:00 to 08:00. You can withdraw in the notification settings.</p>
