@@ -6842,6 +6842,21 @@ components:
         - bankAccountNumber
         - bankAccountHolder
       type: object
+    ComplexSetup:
+      description: Present for a manager until every step is done.
+      properties:
+        hasInvitedResidents:
+          description: A household has an invitation code or a verified member.
+          type: boolean
+        hasOfficePhone:
+          type: boolean
+        hasUnits:
+          type: boolean
+      required:
+        - hasUnits
+        - hasOfficePhone
+        - hasInvitedResidents
+      type: object
     Contact:
       properties:
         category:
@@ -8134,6 +8149,8 @@ components:
           items:
             $ref: '#/components/schemas/WorkQueue'
           type: array
+        setup:
+          $ref: '#/components/schemas/ComplexSetup'
         unreadLinks:
           description: The link of each of the latest 100 unread notifications.
           items:
@@ -8292,6 +8309,11 @@ components:
         items:
           items:
             $ref: '#/components/schemas/HouseholdInvitation'
+          type: array
+        skippedUnits:
+          description: Units without a code, because their household has no members left but still holds their records.
+          items:
+            $ref: '#/components/schemas/UnitAddress'
           type: array
       required:
         - items
@@ -8532,6 +8554,8 @@ components:
         code:
           maxLength: 40
           type: string
+        moveInMonth:
+          $ref: '#/components/schemas/Month'
         name:
           $ref: '#/components/schemas/PersonName'
         phone:
@@ -8741,11 +8765,19 @@ components:
         endsAt:
           format: date-time
           type: string
+        households:
+          description: The unit's current and incoming household. Lists omit it.
+          items:
+            $ref: '#/components/schemas/UnitHousehold'
+          type: array
         id:
           format: uuid
           type: string
         name:
           type: string
+        needsHouseholdChoice:
+          description: The unit is occupied or the declared move-in is in the future, so bulk approval skips the request.
+          type: boolean
         occupantNames:
           description: The verified members of the unit.
           items:
@@ -8782,6 +8814,7 @@ components:
         - relation
         - relationConfirmed
         - unitOccupied
+        - needsHouseholdChoice
         - occupantNames
         - createdAt
       type: object
@@ -10735,6 +10768,9 @@ components:
       type: object
     UnitHousehold:
       properties:
+        hadMembers:
+          description: A membership of the household has ended.
+          type: boolean
         id:
           format: uuid
           type: string
@@ -10754,6 +10790,7 @@ components:
         - id
         - status
         - members
+        - hadMembers
       type: object
     UnitImport:
       properties:

@@ -27,6 +27,15 @@ components:
         fee: { $ref: '#/components/schemas/FeeSummary' }
         doors: { type: array, items: { $ref: '#/components/schemas/Door' } }
         queues: { type: array, description: Empty for residents., items: { $ref: '#/components/schemas/WorkQueue' } }
+        setup: { $ref: '#/components/schemas/ComplexSetup' }
+    ComplexSetup:
+      type: object
+      description: Present for a manager until every step is done.
+      required: [hasUnits, hasOfficePhone, hasInvitedResidents]
+      properties:
+        hasUnits: { type: boolean }
+        hasOfficePhone: { type: boolean }
+        hasInvitedResidents: { type: boolean, description: A household has an invitation code or a verified member. }
     WorkQueue:
       type: object
       description: Items that wait for staff.

@@ -65,6 +65,7 @@ components:
         name: { $ref: '#/components/schemas/PersonName' }
         phone: { $ref: '#/components/schemas/PhoneNumber' }
         relation: { $ref: '#/components/schemas/MemberRelation' }
+        moveInMonth: { $ref: '#/components/schemas/Month' }
     BuildingInvitationInput:
       type: object
       additionalProperties: false
@@ -83,6 +84,10 @@ components:
       required: [items, expiresAt]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/HouseholdInvitation' } }
+        skippedUnits:
+          type: array
+          description: Units without a code, because their household has no members left but still holds their records.
+          items: { $ref: '#/components/schemas/UnitAddress' }
         expiresAt: { type: string, format: date-time }
     StaffInvitationInput:
       type: object

@@ -152,7 +152,7 @@ components:
         left: { type: integer }
     Member:
       type: object
-      required: [id, status, name, phone, unitId, unit, relation, relationConfirmed, unitOccupied, occupantNames, createdAt]
+      required: [id, status, name, phone, unitId, unit, relation, relationConfirmed, unitOccupied, needsHouseholdChoice, occupantNames, createdAt]
       properties:
         id: { type: string, format: uuid }
         status: { $ref: '#/components/schemas/MembershipStatus' }
@@ -164,6 +164,11 @@ components:
         relationConfirmed: { type: boolean }
         declaredMoveInDate: { type: string, format: date }
         unitOccupied: { type: boolean, description: 'Whether the unit has an incoming household, or a current one that has or had members.' }
+        needsHouseholdChoice: { type: boolean, description: 'The unit is occupied or the declared move-in is in the future, so bulk approval skips the request.' }
+        households:
+          type: array
+          description: The unit's current and incoming household. Lists omit it.
+          items: { $ref: '#/components/schemas/UnitHousehold' }
         occupantNames: { type: array, description: The verified members of the unit., items: { type: string } }
         rejectionReason: { type: string }
         startsAt: { type: string, format: date-time }

@@ -136,8 +136,9 @@ components:
         households: { type: array, items: { $ref: '#/components/schemas/UnitHousehold' } }
     UnitHousehold:
       type: object
-      required: [id, status, members]
+      required: [id, status, members, hadMembers]
       properties:
+        hadMembers: { type: boolean, description: A membership of the household has ended. }
         id: { type: string, format: uuid }
         status: { $ref: '#/components/schemas/HouseholdStatus' }
         moveInDate: { type: string, format: date }

@@ -48,6 +48,7 @@ func NewHandler(fakes *fake.Set, demo *seed.Demo) http.Handler {
 	panel.addParkingControls()
 	panel.addCallControls()
 	panel.addChargerControls()
+	panel.addComplexControls()
 
 	mux := http.NewServeMux()
 	mux.HandleFunc("GET /dev", func(writer http.ResponseWriter, _ *http.Request) { logWriteError(page.Execute(writer, panel)) })

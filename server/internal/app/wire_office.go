@@ -53,6 +53,7 @@ func (h *handlers) wireOffice(services backend.Services, adapters Adapters) {
 	services.Tasks.RegisterRowTask(h.NewTicketMailTask())
 	services.Tasks.RegisterPeriodicTask(retention.NewTask(services))
 	services.Hooks.WorkQueues = append(services.Hooks.WorkQueues, h.CountPendingRequests)
+	services.Hooks.AccountDeletion = append(services.Hooks.AccountDeletion, h.DeleteRequestOfAccount)
 	services.Hooks.Retention = append(services.Hooks.Retention,
 		memberships.DeleteExpired, audit.DeleteExpired, support.DeleteExpired, units.DeleteExpiredImports)
 }

@@ -47,7 +47,7 @@ func Create(ctx context.Context, tx pgx.Tx, now time.Time, definition Definition
 
 // SearchComplexes returns nothing for an empty search.
 func (h Handler) SearchComplexes(ctx context.Context, request api.SearchComplexesRequestObject) (api.SearchComplexesResponseObject, error) {
-	search := strings.Join(strings.Fields(convert.ValueOrZero(request.Params.Search)), "")
+	search := strings.ToLower(strings.Join(strings.Fields(convert.ValueOrZero(request.Params.Search)), ""))
 	rows, err := db.New(h.Pool).SearchComplexes(ctx, convert.ValueOrZero(postgres.BuildSearchPattern(&search)))
 	items := convert.Slice(rows, func(row db.SearchComplexesRow) api.Complex {
 		return api.Complex{ID: row.ID, Name: row.Name, Address: row.Address, Latitude: row.Latitude, Longitude: row.Longitude, Timezone: row.Timezone}

@@ -8,6 +8,7 @@ import (
 
 	"madang/server/internal/api"
 	"madang/server/internal/backend"
+	"madang/server/internal/complexes"
 	"madang/server/internal/doors"
 	"madang/server/internal/fees"
 	"madang/server/internal/notices"
@@ -40,6 +41,9 @@ func (h Handler) GetHome(ctx context.Context, _ api.GetHomeRequestObject) (api.G
 	}
 	if home.Fee, err = h.Fees.LoadLatestSummary(ctx); err != nil {
 		return nil, fmt.Errorf("load fee summary: %w", err)
+	}
+	if home.Setup, err = complexes.LoadSetup(ctx, h.Pool); err != nil {
+		return nil, fmt.Errorf("load setup steps: %w", err)
 	}
 	if caller.Access != principal.Incoming {
 		if home.Doors, err = h.Doors.LoadEntrances(ctx); err != nil {

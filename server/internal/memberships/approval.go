@@ -15,7 +15,6 @@ import (
 	"madang/server/internal/notifications"
 	"madang/server/internal/platform/apperror"
 	"madang/server/internal/platform/convert"
-	"madang/server/internal/platform/dates"
 	"madang/server/internal/platform/postgres"
 	"madang/server/internal/platform/principal"
 	"madang/server/internal/platform/unitname"
@@ -42,8 +41,8 @@ func (h Handler) ApproveMembers(ctx context.Context, request api.ApproveMembersR
 			if err != nil {
 				return err
 			}
-			if isUnitOccupied(member) {
-				return apperror.Conflict("unit_occupied", "unit %s needs a decision about the household", member.UnitID)
+			if needsHouseholdChoice(member, h.getToday(ctx)) {
+				return apperror.Conflict("unit_occupied", "membership %s needs a choice of household", id)
 			}
 			return h.approveRequest(ctx, tx, member, api.MemberApprovalInput{})
 		})
@@ -82,7 +81,7 @@ func (h Handler) approveRequest(ctx context.Context, tx pgx.Tx, member db.ListMe
 	if err != nil {
 		return err
 	}
-	if member.DeclaredMoveInDate != nil && !isUnitOccupied(member) {
+	if member.DeclaredMoveInDate != nil && !needsHouseholdChoice(member, h.getToday(ctx)) {
 		if _, err := units.FillMoveInDate(ctx, tx, household.ID, *member.DeclaredMoveInDate); err != nil {
 			return err
 		}
@@ -114,7 +113,7 @@ func (h Handler) chooseHousehold(ctx context.Context, tx pgx.Tx, unitID uuid.UUI
 			return db.GetUnitHouseholdRow{}, err
 		}
 		choice = api.HouseholdChoiceCurrent
-		if input.MoveInDate.After(dates.GetLocalDate(h.Clock.Now(), principal.FromContext(ctx).Location)) {
+		if input.MoveInDate.After(h.getToday(ctx)) {
 			choice = api.HouseholdChoiceIncoming
 		}
 	}

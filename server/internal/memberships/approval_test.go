@@ -159,3 +159,41 @@ func TestBulkApprovalSkipsOccupiedUnitAndAnotherComplex(t *testing.T) {
 	require.Equal(t, api.BulkApprovalResult{ApprovedCount: 1, SkippedCount: 2}, testutil.Decode[api.BulkApprovalResult](response))
 	assert.Equal(t, api.AccessResident, getProfile(vacant).Access)
 }
+
+func submitFutureRequest(server *testutil.Server) *testutil.Client {
+	request := buildRequest(server, "101", "1203")
+	request.MoveInMonth = new("2027-04")
+	return submitRequest(server, request)
+}
+
+func TestBulkApprovalSkipsFutureMoveIn(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	applicant := submitFutureRequest(server)
+
+	server.NewManager().Post("/member-approvals", api.MemberSelection{Ids: []uuid.UUID{applicant.MembershipID}}).RequireSuccess()
+
+	assert.Equal(t, api.AccessApplicant, getProfile(applicant).Access)
+}
+
+func TestApprovalIntoCurrentHouseholdIgnoresFutureMoveInMonth(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	applicant := submitFutureRequest(server)
+
+	server.NewManager().Post(buildMemberPath(applicant, "/approval"), nil).RequireSuccess()
+
+	assert.Nil(t, getHousehold(applicant).MoveInDate)
+}
+
+func TestRequestShowsHouseholdsToChooseFrom(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	resident := server.NewResident("101", "1203")
+
+	member := testutil.Decode[api.Member](server.NewManager().Get(buildMemberPath(server.NewApplicant("101", "1203"), "")))
+
+	assert.True(t, member.NeedsHouseholdChoice)
+	require.Len(t, *member.Households, 1)
+	assert.Equal(t, resident.HouseholdID, (*member.Households)[0].ID)
+}

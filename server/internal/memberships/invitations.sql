@@ -2,13 +2,12 @@
 INSERT INTO invitations (complex_id, code_hash, role, created_by, expires_at, created_at)
 VALUES (@complex_id, @code_hash, @role, @created_by, @expires_at, @now);
 
--- name: ListInvitableHouseholds :many
-SELECT household.id, unit.building, unit.number
+-- name: ListBuildingHouseholds :many
+SELECT household.id, unit.building, unit.number, household.had_members,
+    EXISTS (SELECT FROM memberships WHERE household_id = household.id AND memberships.status = 'verified') AS has_members
 FROM units unit
 JOIN households household ON household.unit_id = unit.id AND household.status = 'current'
 WHERE unit.complex_id = @complex_id AND unit.building = @building AND unit.active
-    AND (@includes_registered::boolean OR NOT EXISTS (
-        SELECT FROM memberships WHERE household_id = household.id AND memberships.status = 'verified'))
 ORDER BY get_sort_key(unit.number);
 
 -- name: GetInvitableHousehold :one

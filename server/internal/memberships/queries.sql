@@ -15,6 +15,7 @@ WHERE membership.complex_id = @complex_id AND membership.status = @status
     AND (NOT @only_unconfirmed::boolean OR membership.relation IS NULL)
     AND (membership.created_at, membership.id) > (@after_time::timestamptz, @after_id::uuid)
     AND (sqlc.narg(pattern)::text IS NULL OR membership.name ILIKE sqlc.narg(pattern) OR membership.phone LIKE sqlc.narg(pattern)
+        OR translate(membership.phone, '- ', '') LIKE sqlc.narg(pattern)
         OR unit.building || '-' || unit.number ILIKE sqlc.narg(address_pattern)::text)
 ORDER BY membership.created_at, membership.id
 LIMIT @fetch_count::int;
@@ -77,4 +78,5 @@ HAVING count(*) > 0;
 
 -- name: DeleteExpired :exec
 WITH expired AS (DELETE FROM invitations WHERE expires_at <= @now)
-DELETE FROM memberships WHERE status = 'rejected' AND decided_at <= @rejection_cutoff::timestamptz;
+DELETE FROM memberships
+WHERE (status = 'rejected' AND decided_at <= @rejection_cutoff::timestamptz) OR (status = 'left' AND ends_at <= @end_cutoff::timestamptz);

@@ -3,6 +3,7 @@ package memberships
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -41,13 +42,21 @@ func (h Handler) ListMembers(ctx context.Context, request api.ListMembersRequest
 	})
 	ids := convert.Slice(keys, func(key db.ListMemberKeysRow) uuid.UUID { return key.ID })
 	rows, err := queries.ListMembersByID(ctx, db.ListMembersByIDParams{ComplexID: params.ComplexID, Ids: ids})
-	return api.ListMembers200JSONResponse{Items: convert.Slice(rows, toMember), NextCursor: nextCursor}, err
+	today := h.getToday(ctx)
+	items := convert.Slice(rows, func(row db.ListMembersByIDRow) api.Member { return toMember(row, today) })
+	return api.ListMembers200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }
 
-// GetMember returns one resident membership.
+// GetMember returns one resident membership with the households of its unit.
 func (h Handler) GetMember(ctx context.Context, request api.GetMemberRequestObject) (api.GetMemberResponseObject, error) {
-	member, err := findMember(ctx, h.Pool, request.ID)
-	return api.GetMember200JSONResponse(toMember(member)), err
+	row, err := findMember(ctx, h.Pool, request.ID)
+	if err != nil {
+		return nil, err
+	}
+	member := toMember(row, h.getToday(ctx))
+	households, err := units.LoadHouseholds(ctx, h.Pool, row.UnitID)
+	member.Households = &households
+	return api.GetMember200JSONResponse(member), err
 }
 
 // GetMemberCounts returns the size of each filter of ListMembers.
@@ -86,12 +95,22 @@ func isUnitOccupied(member db.ListMembersByIDRow) bool {
 	return len(member.OccupantNames) > 0 || member.HasHouseholdRecords
 }
 
-func toMember(row db.ListMembersByIDRow) api.Member {
+// needsHouseholdChoice reports whether joining the unit's current household today may be wrong for the applicant.
+func needsHouseholdChoice(member db.ListMembersByIDRow, today time.Time) bool {
+	return isUnitOccupied(member) || member.DeclaredMoveInDate != nil && member.DeclaredMoveInDate.After(today)
+}
+
+func (h Handler) getToday(ctx context.Context) time.Time {
+	return dates.GetLocalDate(h.Clock.Now(), principal.FromContext(ctx).Location)
+}
+
+func toMember(row db.ListMembersByIDRow, today time.Time) api.Member {
 	return api.Member{
 		ID: row.ID, Status: api.MembershipStatus(row.Status), Name: row.Name, Phone: row.Phone,
 		UnitID: row.UnitID, Unit: api.UnitAddress{Building: row.Building, Number: row.Number},
 		Relation: api.MemberRelation(row.Relation), RelationConfirmed: row.RelationConfirmed,
 		DeclaredMoveInDate: dates.ToAPI(row.DeclaredMoveInDate), UnitOccupied: isUnitOccupied(row), OccupantNames: row.OccupantNames,
-		RejectionReason: row.RejectionReason, StartsAt: row.StartsAt, EndsAt: row.EndsAt, CreatedAt: row.CreatedAt,
+		NeedsHouseholdChoice: needsHouseholdChoice(row, today),
+		RejectionReason:      row.RejectionReason, StartsAt: row.StartsAt, EndsAt: row.EndsAt, CreatedAt: row.CreatedAt,
 	}
 }

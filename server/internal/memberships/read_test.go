@@ -45,7 +45,7 @@ func TestListMembersSearchesNamePhoneAndAddress(t *testing.T) {
 	manager, applicant := server.NewManager(), submitRequest(server, buildRequest(server, "101", "1203"))
 	server.NewApplicant("102", "501")
 
-	for _, search := range []string{"새봄", "0001", "101-1203", "101동 1203호", "101동", "1203호"} {
+	for _, search := range []string{"새봄", "0001", "01000000001", "101-1203", "101동 1203호", "101동", "1203호"} {
 		items := listMembers(manager, "status=pending&search="+url.QueryEscape(search)).Items
 
 		require.Len(t, items, 1, search)

@@ -9,11 +9,14 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"madang/server/internal/api"
+	"madang/server/internal/audit"
 	"madang/server/internal/memberships/db"
 	"madang/server/internal/platform/apperror"
+	"madang/server/internal/platform/dates"
 	"madang/server/internal/platform/postgres"
 	"madang/server/internal/platform/principal"
 	"madang/server/internal/platform/ratelimit"
+	"madang/server/internal/units"
 )
 
 // The per-address limit is high because mobile carriers put many users behind one address.
@@ -80,12 +83,35 @@ func (h Handler) joinByInvitation(ctx context.Context, tx pgx.Tx, invitation db.
 		params.Status = "pending" // admitMember verifies it together with its household.
 	}
 	id, err := h.createMembership(ctx, tx, []string{"pending", "rejected"}, params)
-	if err != nil || !isResident {
+	if err != nil {
 		return err
+	}
+	if !isResident {
+		// The caller was authenticated before this membership existed.
+		staffContext := principal.NewContext(ctx, principal.Principal{MembershipID: id})
+		return audit.Record(staffContext, tx, params.Now, invitation.Role+"_joined", params.Phone)
 	}
 	household, err := db.New(tx).GetUnitHousehold(ctx, db.GetUnitHouseholdParams{UnitID: *invitation.UnitID, Status: *invitation.HouseholdStatus})
 	if err != nil {
 		return fmt.Errorf("query household of invitation %s: %w", invitation.ID, err)
 	}
+	if input.MoveInMonth != nil && household.MoveInDate == nil {
+		if err := h.fillMoveInMonth(ctx, tx, household, *input.MoveInMonth); err != nil {
+			return err
+		}
+	}
 	return h.admitMember(ctx, tx, joiningMember{membershipID: id, userID: params.UserID, name: params.Name}, household)
+}
+
+func (h Handler) fillMoveInMonth(ctx context.Context, tx pgx.Tx, household db.GetUnitHouseholdRow, month string) error {
+	location, err := dates.LoadLocation(household.Timezone)
+	if err != nil {
+		return err
+	}
+	date, err := units.ParseMoveInMonth("moveInMonth", month, dates.GetLocalDate(h.Clock.Now(), location))
+	if err != nil {
+		return err
+	}
+	_, err = units.FillMoveInDate(ctx, tx, household.ID, date)
+	return err
 }

@@ -22,7 +22,11 @@ import (
 	"madang/server/internal/units"
 )
 
-const rejectionRetentionDays = 30
+const (
+	rejectionRetentionDays = 30
+	// Fee certificates name a household's former members, and fee records are kept this long.
+	endedMembershipRetentionYears = 5
+)
 
 var requestLimit = ratelimit.Rule{Name: "membership_request", Limit: 20, Window: time.Hour}
 
@@ -54,8 +58,7 @@ func (h Handler) RequestMembership(ctx context.Context, request api.RequestMembe
 		Name: strings.TrimSpace(input.Name), Phone: input.Phone, DeclaredRelation: getDeclaredRelation(input.Relation), Now: h.Clock.Now(),
 	}
 	if input.MoveInMonth != nil {
-		// The caller has no complex yet. No time zone is a whole day ahead of UTC.
-		date, err := units.ParseMoveInMonth("moveInMonth", *input.MoveInMonth, params.Now.AddDate(0, 0, 1))
+		date, err := units.ParseMoveInMonth("moveInMonth", *input.MoveInMonth, params.Now.AddDate(1, 0, 0))
 		if err != nil {
 			return nil, err
 		}
@@ -79,9 +82,17 @@ func (h Handler) CancelMembershipRequest(ctx context.Context, _ api.CancelMember
 	})
 }
 
-// DeleteExpired is the retention hook for rejected requests and expired invitations.
+// DeleteRequestOfAccount is the account deletion hook. It takes an open request out of the managers' queue.
+func (h Handler) DeleteRequestOfAccount(ctx context.Context, tx pgx.Tx, account backend.DeletedAccount) error {
+	_, err := h.deleteRequest(ctx, tx, account.UserID, []string{"pending", "rejected"})
+	return err
+}
+
+// DeleteExpired is the retention hook for rejected requests, ended memberships and expired invitations.
 func DeleteExpired(ctx context.Context, tx pgx.Tx, now time.Time) error {
-	return db.New(tx).DeleteExpired(ctx, db.DeleteExpiredParams{Now: now, RejectionCutoff: now.AddDate(0, 0, -rejectionRetentionDays)})
+	return db.New(tx).DeleteExpired(ctx, db.DeleteExpiredParams{
+		Now: now, RejectionCutoff: now.AddDate(0, 0, -rejectionRetentionDays), EndCutoff: now.AddDate(-endedMembershipRetentionYears, 0, 0),
+	})
 }
 
 // createMembership first clears a membership whose end has passed, and a request that has one of replacedStatuses.

@@ -63,11 +63,11 @@ func TestRequestMembershipRejectsSecondMembership(t *testing.T) {
 	response.RequireProblem(http.StatusConflict, "membership_exists")
 }
 
-func TestRequestMembershipRejectsFutureMoveInMonth(t *testing.T) {
+func TestRequestMembershipRejectsMoveInMonthOverOneYearAhead(t *testing.T) {
 	t.Parallel()
 	server := testutil.NewServer(t)
 	request := buildRequest(server, "101", "1203")
-	request.MoveInMonth = new("2027-04")
+	request.MoveInMonth = new("2028-04")
 
 	server.NewUser().Post("/me/membership", request).RequireProblem(http.StatusBadRequest, "invalid_move_in_month")
 }
@@ -126,4 +126,28 @@ func TestRetentionDeletesRejectedRequestAfter30Days(t *testing.T) {
 	server.RunRetention()
 
 	assert.Equal(t, []string{"newer"}, testutil.QueryValue[[]string](server, `SELECT array_agg(rejection_reason) FROM memberships WHERE status = 'rejected'`))
+}
+
+func TestRetentionDeletesMembershipFiveYearsAfterItsEnd(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	older, newer := server.NewResident("101", "101"), server.NewResident("101", "102")
+	server.MoveOut(older)
+	server.Clock.Advance(24 * time.Hour)
+	server.MoveOut(newer)
+	server.SetTime(testutil.StartTime.AddDate(5, 0, 0))
+
+	server.RunRetention()
+
+	assert.Equal(t, newer.UserID.String(), testutil.QueryValue[string](server, `SELECT string_agg(user_id::text, ',') FROM memberships WHERE status = 'left'`))
+}
+
+func TestDeletingApplicantAccountUpdatesManagersQueue(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	applicant, socket := server.NewApplicant("101", "1203"), server.NewManager().OpenSocket()
+
+	applicant.DeleteAccount(false)
+
+	assert.Equal(t, "members", socket.WaitForEvent("members").Topic)
 }

@@ -83,3 +83,13 @@ func TestStaffOperationsHideAnotherComplex(t *testing.T) {
 	assert.Len(t, getStaff(otherManager).Members, 1)
 	assert.Empty(t, getStaff(otherManager).Invitations)
 }
+
+func TestAuditLogNamesWhoUsedStaffCode(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	code := inviteStaff(server.NewManager(), api.StaffRoleGuard)
+
+	redeemCode(server.NewUser(), code).RequireSuccess()
+
+	assert.Equal(t, "김새봄", testutil.QueryValue[string](server, `SELECT actor_name FROM audit_entries WHERE action = 'guard_joined'`))
+}

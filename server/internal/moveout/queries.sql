@@ -73,6 +73,7 @@ SELECT id FROM memberships WHERE unit_id = @unit_id::uuid AND status = 'verified
 -- name: SetMembershipEnd :exec
 UPDATE memberships SET ends_at = @ends_at WHERE id = @id;
 
+-- The codes that a former member issued or may hold are revoked, so that none lets them back in.
 -- name: EndMemberships :many
 WITH ended AS (
     UPDATE memberships SET status = 'left', ends_at = least(ends_at, @now::timestamptz)
@@ -81,7 +82,8 @@ WITH ended AS (
 ), marked AS (
     UPDATE households SET had_members = true WHERE id IN (SELECT household_id FROM ended)
 ), revoked AS (
-    DELETE FROM invitations WHERE role <> 'resident' AND created_by IN (SELECT user_id FROM ended)
+    DELETE FROM invitations
+    WHERE created_by = ANY (ARRAY(SELECT user_id FROM ended)) OR invitations.household_id = ANY (ARRAY(SELECT household_id FROM ended))
 )
 SELECT complex_id, household_id, user_id FROM ended;
 

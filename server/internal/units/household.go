@@ -11,6 +11,7 @@ import (
 
 	"madang/server/internal/api"
 	"madang/server/internal/platform/apperror"
+	"madang/server/internal/platform/convert"
 	"madang/server/internal/platform/dates"
 	"madang/server/internal/platform/postgres"
 	"madang/server/internal/platform/principal"
@@ -61,11 +62,11 @@ func (h Handler) DeclareMoveInMonth(ctx context.Context, request api.DeclareMove
 	})
 }
 
-// ParseMoveInMonth returns the first day of a YYYY-MM month that has begun by today. A refusal names field.
-func ParseMoveInMonth(field, month string, today time.Time) (time.Time, error) {
+// ParseMoveInMonth returns the first day of a YYYY-MM month that begins by latestDate. A refusal names field.
+func ParseMoveInMonth(field, month string, latestDate time.Time) (time.Time, error) {
 	date, err := dates.ParseMonth(month)
-	if err != nil || date.Before(EarliestMoveInDate) || date.After(today) {
-		return date, apperror.Invalid(field, "invalid_move_in_month", "%s %q must be from 1950-01 to the current month", field, month)
+	if err != nil || date.Before(EarliestMoveInDate) || date.After(latestDate) {
+		return date, apperror.Invalid(field, "invalid_move_in_month", "%s %q must be from 1950-01 to %s", field, month, latestDate.Format("2006-01"))
 	}
 	return date, nil
 }
@@ -79,31 +80,34 @@ func FillMoveInDate(ctx context.Context, tx pgx.Tx, householdID uuid.UUID, date 
 	return rowCount > 0, nil
 }
 
+// LoadHouseholds returns the current and the incoming household of a unit, with their members.
+func LoadHouseholds(ctx context.Context, querier postgres.Querier, unitID uuid.UUID) ([]api.UnitHousehold, error) {
+	queries := db.New(querier)
+	households, err := queries.ListUnitHouseholds(ctx, unitID)
+	if err != nil {
+		return nil, fmt.Errorf("list households of unit %s: %w", unitID, err)
+	}
+	members, err := queries.ListUnitMembers(ctx, unitID)
+	if err != nil {
+		return nil, fmt.Errorf("list members of unit %s: %w", unitID, err)
+	}
+	return convert.Slice(households, func(row db.ListUnitHouseholdsRow) api.UnitHousehold { return toHousehold(row, members) }), nil
+}
+
 func (h Handler) loadUnit(ctx context.Context, id uuid.UUID) (api.UnitDetail, error) {
-	queries := db.New(h.Pool)
-	row, err := queries.GetUnit(ctx, db.GetUnitParams{ComplexID: principal.FromContext(ctx).ComplexID, ID: id})
+	row, err := db.New(h.Pool).GetUnit(ctx, db.GetUnitParams{ComplexID: principal.FromContext(ctx).ComplexID, ID: id})
 	if err != nil {
 		return api.UnitDetail{}, postgres.WrapLookupError(err, "unit", id)
 	}
-	households, err := queries.ListUnitHouseholds(ctx, id)
-	if err != nil {
-		return api.UnitDetail{}, fmt.Errorf("list households of unit %s: %w", id, err)
-	}
-	members, err := queries.ListUnitMembers(ctx, id)
-	if err != nil {
-		return api.UnitDetail{}, fmt.Errorf("list members of unit %s: %w", id, err)
-	}
 	unit := api.UnitDetail{ID: id, Building: row.Building, Number: row.Number, Floor: row.Floor, LineNumber: row.LineNumber, Area: row.Area, Active: row.Active}
-	for _, household := range households {
-		unit.Households = append(unit.Households, toHousehold(household, members))
-	}
-	return unit, nil
+	unit.Households, err = LoadHouseholds(ctx, h.Pool, id)
+	return unit, err
 }
 
 func toHousehold(row db.ListUnitHouseholdsRow, unitMembers []db.ListUnitMembersRow) api.UnitHousehold {
 	household := api.UnitHousehold{
 		ID: row.ID, Status: api.HouseholdStatus(row.Status), MoveInDate: dates.ToAPI(row.MoveInDate), MoveOutDate: dates.ToAPI(row.MoveOutDate),
-		Members: []api.HouseholdMember{},
+		HadMembers: row.HadMembers, Members: []api.HouseholdMember{},
 	}
 	for _, member := range unitMembers {
 		if *member.HouseholdID == row.ID {

@@ -25,7 +25,7 @@ WHERE units.complex_id = @complex_id;
 SELECT id, building, number, floor, line_number, area, active FROM units WHERE complex_id = @complex_id AND id = @id;
 
 -- name: ListUnitHouseholds :many
-SELECT id, status, move_in_date, move_out_date FROM households WHERE unit_id = @unit_id AND status <> 'ended' ORDER BY status;
+SELECT id, status, move_in_date, move_out_date, had_members FROM households WHERE unit_id = @unit_id AND status <> 'ended' ORDER BY status;
 
 -- name: ListUnitMembers :many
 SELECT membership.id, membership.user_id, membership.household_id, membership.name, membership.phone, membership.ends_at, users.photo_url,
