@@ -471,6 +471,11 @@ paths:
           required: true
           schema:
             $ref: '#/components/schemas/Month'
+        - description: Adds the kinds after feeDue, and any future ones. The caller must accept a kind that it does not know.
+          in: query
+          name: allKinds
+          schema:
+            type: boolean
       responses:
         "200":
           content:
@@ -5944,6 +5949,10 @@ components:
             - elevator
             - ladderTruck
             - feeDue
+            - voteDeadline
+            - fireInspectionDue
+            - repairVisit
+            - visitor
           type: string
         link:
           description: App route of the subject.
@@ -9280,6 +9289,9 @@ components:
       type: object
     Parcel:
       properties:
+        hasMembers:
+          description: Somebody in the household uses the app. Otherwise no notification reached it.
+          type: boolean
         id:
           format: uuid
           type: string
@@ -9307,6 +9319,7 @@ components:
         - storageLocation
         - memo
         - movedOut
+        - hasMembers
         - receivedAt
       type: object
     ParcelInput:

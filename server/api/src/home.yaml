@@ -11,7 +11,12 @@ paths:
     get:
       operationId: getCalendar
       x-access: [applicant, incoming, resident, guard, manager]
-      parameters: [{ name: month, in: query, required: true, schema: { $ref: '#/components/schemas/Month' } }]
+      parameters:
+        - { name: month, in: query, required: true, schema: { $ref: '#/components/schemas/Month' } }
+        - name: allKinds
+          in: query
+          description: Adds the kinds after feeDue, and any future ones. The caller must accept a kind that it does not know.
+          schema: { type: boolean }
       responses:
         '200':
           description: The month's entries in date order.
@@ -49,7 +54,7 @@ components:
       required: [id, kind, date, title]
       properties:
         id: { type: string, format: uuid }
-        kind: { type: string, enum: [notice, booking, move, inspection, elevator, ladderTruck, feeDue] }
+        kind: { type: string, enum: [notice, booking, move, inspection, elevator, ladderTruck, feeDue, voteDeadline, fireInspectionDue, repairVisit, visitor] }
         date: { type: string, format: date }
         title: { type: string, description: Empty when the kind says everything. }
         startAt: { type: string, format: date-time }

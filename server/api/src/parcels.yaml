@@ -48,7 +48,7 @@ components:
         memo: { type: string, maxLength: 100 }
     Parcel:
       type: object
-      required: [id, unit, kind, storageLocation, memo, movedOut, receivedAt]
+      required: [id, unit, kind, storageLocation, memo, movedOut, hasMembers, receivedAt]
       properties:
         id: { type: string, format: uuid }
         unit: { $ref: '#/components/schemas/UnitAddress' }
@@ -56,6 +56,7 @@ components:
         storageLocation: { type: string }
         memo: { type: string }
         movedOut: { type: boolean, description: The household has left the unit. }
+        hasMembers: { type: boolean, description: Somebody in the household uses the app. Otherwise no notification reached it. }
         receivedAt: { type: string, format: date-time }
         pickedUpAt: { type: string, format: date-time }
     ParcelPage:

@@ -44,4 +44,5 @@ func (h *handlers) wireAnnouncements(services backend.Services, adapters Adapter
 		Services: services, Synthesizer: adapters.Media.Synthesizer, Media: h.mediaHandler, Push: h.PushNotification,
 	}
 	services.Tasks.RegisterRowTask(h.NewSendTask())
+	services.Hooks.Retention = append(services.Hooks.Retention, broadcasts.DeleteOldBroadcasts)
 }

@@ -29,6 +29,7 @@ func (h *handlers) wireCommunity(services backend.Services, _ Adapters) {
 	h.complaintsHandler = complaints.Handler{Services: services}
 
 	hooks := services.Hooks
+	hooks.CalendarSources = append(hooks.CalendarSources, h.ListRepairVisits)
 	hooks.WorkQueues = append(hooks.WorkQueues, h.CountOpenComplaints, h.CountOpenReportCases)
 	hooks.MembershipEnd = append(hooks.MembershipEnd, h.WithdrawListingsOfMember, complaints.UnassignMember)
 	hooks.HouseholdEnd = append(hooks.HouseholdEnd, complaints.TransferToSuccessor)

@@ -48,8 +48,10 @@ func (h *handlers) wireNeighbourhood(services backend.Services, adapters Adapter
 		services.Tasks.RegisterRowTask(h.NewChargerPollTask())
 	}
 	hooks := services.Hooks
+	hooks.CalendarSources = append(hooks.CalendarSources, h.ListFireInspectionDueDates)
 	hooks.WorkQueues = append(hooks.WorkQueues, h.CountHeldParcels)
 	hooks.HouseholdEnd = append(hooks.HouseholdEnd, parcels.TransferParcels)
 	hooks.Retention = append(hooks.Retention,
-		chargers.DeleteUnusedDistricts, fireinspections.DeleteOldInspections, parcels.DeleteOldParcels, places.DeleteOldImports)
+		chargers.DeleteUnusedDistricts, deals.DeleteOldDeals, fireinspections.DeleteOldInspections, parcels.DeleteOldParcels,
+		places.DeleteOldCoupons, places.DeleteOldImports)
 }

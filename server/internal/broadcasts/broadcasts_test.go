@@ -153,3 +153,17 @@ func TestBroadcastOfAnotherComplexIsNotFound(t *testing.T) {
 	otherManager.Delete(path).RequireNotFound()
 	otherManager.Post("/broadcasts", input).RequireNotFound()
 }
+
+func TestRetentionDeletesBroadcastAndAudioAfterOneYear(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	audioURL := *getBroadcast(server.NewManager(), sendBroadcast(server, buildInput())).AudioURL
+	server.SetTime(testutil.StartTime.AddDate(1, 0, 1))
+	sendBroadcast(server, buildInput())
+
+	server.RunRetention()
+
+	resident := server.NewResident("101", "101")
+	assert.Len(t, listBroadcasts(resident), 1)
+	resident.Get(audioURL).RequireNotFound()
+}

@@ -16,7 +16,7 @@ type synthesizerFunc func() ([]byte, error)
 
 func (f synthesizerFunc) Synthesize(context.Context, string) ([]byte, error) { return f() }
 
-func TestFailedSynthesisNotifiesNobody(t *testing.T) {
+func TestFailedSynthesisNotifiesNoResident(t *testing.T) {
 	t.Parallel()
 	server := testutil.NewServer(t)
 	resident := server.NewResident("101", "101")
@@ -98,4 +98,29 @@ func TestPreviewReportsUnavailableVoice(t *testing.T) {
 	response := server.NewManager().Post("/broadcast-previews", api.BroadcastPreviewInput{Text: "미리 듣기"})
 
 	response.RequireProblem(http.StatusServiceUnavailable, "speech_unavailable")
+}
+
+func TestFailureNotifiesManagers(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	manager := server.NewManager()
+	server.Fakes.Media.Speech.Fail.Store(true)
+
+	path := sendBroadcast(server, buildInput())
+
+	assert.Equal(t, []string{path}, manager.ListNotificationLinks())
+}
+
+func TestSuccessfulRetryWithdrawsFailureNotification(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	manager := server.NewManager()
+	server.Fakes.Media.Speech.Fail.Store(true)
+	path := sendBroadcast(server, buildInput())
+	server.Fakes.Media.Speech.Fail.Store(false)
+
+	manager.Post(path+"/retry", nil).RequireSuccess()
+	server.RunDueTasks()
+
+	assert.Empty(t, manager.ListNotificationLinks())
 }

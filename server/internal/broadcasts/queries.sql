@@ -33,5 +33,8 @@ UPDATE broadcasts SET audio_url = @audio_url::text, notification_id = @notificat
 WHERE id = @id
 RETURNING *;
 
--- name: SetStatus :exec
+-- name: SetStatus :execrows
 UPDATE broadcasts SET status = @status WHERE id = @id AND status <> 'sent';
+
+-- name: DeleteOldBroadcasts :many
+DELETE FROM broadcasts WHERE send_at < @cutoff AND status IN ('sent', 'failed') RETURNING id;

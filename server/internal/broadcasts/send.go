@@ -92,6 +92,7 @@ func (h Handler) deliverToInboxes(ctx context.Context, started db.Broadcast, aud
 }
 
 // finishBroadcast stores the status sent, or failed when failure is not nil.
+// The managers are notified of a failure, because nobody watches a scheduled broadcast. A later success withdraws that.
 func (h Handler) finishBroadcast(ctx context.Context, broadcast db.Broadcast, failure error) error {
 	status := api.BroadcastStatusSent
 	if failure != nil {
@@ -99,9 +100,22 @@ func (h Handler) finishBroadcast(ctx context.Context, broadcast db.Broadcast, fa
 		status = api.BroadcastStatusFailed
 	}
 	// After a shutdown ctx is cancelled and this write fails too, so the interruption is not stored as a failure.
-	if err := db.New(h.Pool).SetStatus(ctx, db.SetStatusParams{ID: broadcast.ID, Status: string(status)}); err != nil {
-		return fmt.Errorf("set status of broadcast %s to %s: %w", broadcast.ID, status, err)
-	}
-	h.Live.Publish(getManagers(broadcast), live.Event{Topic: liveTopic})
-	return nil
+	return h.RunTransaction(ctx, func(tx pgx.Tx) error {
+		rowCount, err := db.New(tx).SetStatus(ctx, db.SetStatusParams{ID: broadcast.ID, Status: string(status)})
+		if err != nil {
+			return fmt.Errorf("set status of broadcast %s to %s: %w", broadcast.ID, status, err)
+		}
+		if rowCount == 0 {
+			return nil
+		}
+		managers, failureKey := getManagers(broadcast), "broadcast-failure:"+broadcast.ID.String()
+		h.PublishAfterCommit(tx, managers, liveTopic)
+		if err := notifications.WithdrawByKey(ctx, tx, h.Services, managers, failureKey); err != nil || failure == nil {
+			return err
+		}
+		return notifications.Send(ctx, tx, h.Services, managers, notifications.Message{
+			Category: notifications.Notices, Title: notifications.Text{Korean: "안내 방송을 보내지 못했어요", English: "A broadcast could not be sent"},
+			Body: notifications.NewVerbatimText(broadcast.Text), Link: buildLink(broadcast.ID), DeduplicationKey: &failureKey,
+		})
+	})
 }

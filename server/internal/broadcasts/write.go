@@ -21,6 +21,8 @@ import (
 	"madang/server/internal/targeting"
 )
 
+const retentionYears = 1
+
 var (
 	previewRule      = ratelimit.Rule{Name: "broadcast_preview", Limit: 120, Window: time.Hour}
 	errNothingToRead = apperror.Invalid("text", "broadcast_not_speakable", "text has no letter or digit to read aloud")
@@ -86,7 +88,7 @@ func (h Handler) RetryBroadcast(ctx context.Context, request api.RetryBroadcastR
 			return apperror.Conflict("broadcast_not_failed", "broadcast %s has status %s, expected failed", broadcast.ID, broadcast.Status)
 		}
 		broadcast.Status = string(api.BroadcastStatusSynthesising)
-		if err := db.New(tx).SetStatus(ctx, db.SetStatusParams{ID: broadcast.ID, Status: broadcast.Status}); err != nil {
+		if _, err := db.New(tx).SetStatus(ctx, db.SetStatusParams{ID: broadcast.ID, Status: broadcast.Status}); err != nil {
 			return fmt.Errorf("restart broadcast %s: %w", broadcast.ID, err)
 		}
 		h.PublishAfterCommit(tx, getManagers(broadcast), liveTopic)
@@ -112,13 +114,26 @@ func (h Handler) DeleteBroadcast(ctx context.Context, request api.DeleteBroadcas
 		if err := media.Detach(ctx, tx, getMediaOwner(broadcast.ID)); err != nil {
 			return err
 		}
-		if err := notifications.DeleteByLink(ctx, tx, broadcast.ComplexID, buildLink(broadcast.ID)); err != nil {
-			return fmt.Errorf("delete notifications of broadcast %s: %w", broadcast.ID, err)
+		if err := notifications.WithdrawByLink(ctx, tx, h.Services, getReaders(broadcast), buildLink(broadcast.ID)); err != nil {
+			return err
 		}
 		h.PublishAfterCommit(tx, getReaders(broadcast), liveTopic)
-		h.PublishAfterCommit(tx, getReaders(broadcast), "notifications")
 		return audit.Record(ctx, tx, h.Clock.Now(), "broadcast_deleted", broadcast.Text)
 	})
+}
+
+// DeleteOldBroadcasts is the retention step. It deletes broadcasts with their audio a year after their time.
+func DeleteOldBroadcasts(ctx context.Context, tx pgx.Tx, now time.Time) error {
+	ids, err := db.New(tx).DeleteOldBroadcasts(ctx, now.AddDate(-retentionYears, 0, 0))
+	if err != nil {
+		return fmt.Errorf("delete old broadcasts: %w", err)
+	}
+	for _, id := range ids {
+		if err := media.Detach(ctx, tx, getMediaOwner(id)); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 func lockBroadcast(ctx context.Context, tx pgx.Tx, complexID, id uuid.UUID) (db.Broadcast, error) {

@@ -129,3 +129,14 @@ func TestDealIsInvisibleToOtherComplex(t *testing.T) {
 	otherManager.Put(path, buildDeal("fruit", 20)).RequireNotFound()
 	otherManager.Delete(path).RequireNotFound()
 }
+
+func TestRetentionDeletesDealYearAfterLastDay(t *testing.T) {
+	server, manager, _ := startServer(t)
+	createDeal(manager, buildDeal("old", 12))
+	createDeal(manager, buildDeal("recent", 20))
+
+	server.SetTime(testutil.StartTime.AddDate(1, 0, 5))
+	server.RunRetention()
+
+	assert.Equal(t, []string{"recent"}, listTitles(server.NewManager(), "?ended=true"))
+}

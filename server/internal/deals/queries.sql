@@ -28,3 +28,6 @@ RETURNING *;
 
 -- name: DeleteDeal :one
 DELETE FROM deals WHERE complex_id = @complex_id AND id = @id RETURNING title;
+
+-- name: DeleteOldDeals :many
+DELETE FROM deals WHERE end_date < @cutoff RETURNING id;

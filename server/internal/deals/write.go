@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"regexp"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -18,6 +19,8 @@ import (
 	"madang/server/internal/platform/postgres"
 	"madang/server/internal/platform/principal"
 )
+
+const retentionYears = 1
 
 // checkoutURLPattern excludes credentials and backslashes from the authority, where they disguise the host.
 var checkoutURLPattern = regexp.MustCompile(`(?i)^https://[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+(:\d{1,5})?([/?#]\S*)?$`)
@@ -40,8 +43,7 @@ func (h Handler) CreateDeal(ctx context.Context, request api.CreateDealRequestOb
 		if err != nil {
 			return fmt.Errorf("create deal: %w", err)
 		}
-		audience := principal.Audience{ComplexID: complexID, Access: []principal.Access{principal.Incoming, principal.Resident}}
-		err = notifications.Send(ctx, tx, h.Services, audience, notifications.Message{
+		err = notifications.Send(ctx, tx, h.Services, notifications.SelectBenefitRecipients(complexID), notifications.Message{
 			Category: notifications.Benefits, Title: notifications.Text{Korean: "새 입주민 특가", English: "New resident deal"},
 			Body: notifications.NewVerbatimText(deal.Title), Link: buildLink(deal.ID),
 		})
@@ -82,11 +84,25 @@ func (h Handler) DeleteDeal(ctx context.Context, request api.DeleteDealRequestOb
 		if err != nil {
 			return postgres.WrapLookupError(err, "deal", request.ID)
 		}
-		if err := notifications.DeleteByLink(ctx, tx, complexID, buildLink(request.ID)); err != nil {
+		if err := notifications.WithdrawByLink(ctx, tx, h.Services, notifications.SelectBenefitRecipients(complexID), buildLink(request.ID)); err != nil {
 			return err
 		}
 		return h.recordChange(ctx, tx, "deal_deleted", db.Deal{ComplexID: complexID, ID: request.ID, Title: title})
 	})
+}
+
+// DeleteOldDeals is the retention step. It deletes deals with their photos a year after their last day.
+func DeleteOldDeals(ctx context.Context, tx pgx.Tx, now time.Time) error {
+	ids, err := db.New(tx).DeleteOldDeals(ctx, now.AddDate(-retentionYears, 0, 0))
+	if err != nil {
+		return fmt.Errorf("delete old deals: %w", err)
+	}
+	for _, id := range ids {
+		if err := media.Detach(ctx, tx, getMediaOwner(id)); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 // recordChange attaches deal.PhotoURL, or detaches the photo when that is nil.
@@ -96,7 +112,7 @@ func (h Handler) recordChange(ctx context.Context, tx pgx.Tx, action string, dea
 	if deal.PhotoURL != nil {
 		photoURLs = []string{*deal.PhotoURL}
 	}
-	if err := media.Attach(ctx, tx, media.Owner{Kind: "deal", ID: deal.ID}, photoURLs, audience); err != nil {
+	if err := media.Attach(ctx, tx, getMediaOwner(deal.ID), photoURLs, audience); err != nil {
 		return err
 	}
 	h.PublishAfterCommit(tx, audience, "deals")
@@ -114,3 +130,5 @@ func validateDeal(input api.DealInput) error {
 }
 
 func buildLink(id uuid.UUID) string { return "/shop/" + id.String() }
+
+func getMediaOwner(id uuid.UUID) media.Owner { return media.Owner{Kind: "deal", ID: id} }

@@ -67,9 +67,8 @@ func (h Handler) OpenFireInspection(ctx context.Context, request api.OpenFireIns
 		if err != nil {
 			return fmt.Errorf("create fire inspection: %w", err)
 		}
-		audience := principal.Audience{ComplexID: complexID, Access: []principal.Access{principal.Resident}}
 		title := notifications.Text{Korean: "소방시설 세대점검이 시작됐어요", English: "The fire self-inspection is open"}
-		if err := notifications.Send(ctx, tx, h.Services, audience, buildMessage(title, inspection)); err != nil {
+		if err := notifications.Send(ctx, tx, h.Services, getResidents(complexID), buildMessage(title, inspection)); err != nil {
 			return err
 		}
 		return h.recordChange(ctx, tx, "fire_inspection_opened", inspection.Title)
@@ -102,17 +101,23 @@ func (h Handler) UpdateFireInspection(ctx context.Context, request api.UpdateFir
 	return api.UpdateFireInspection200JSONResponse(toInspection(inspection)), err
 }
 
-// DeleteFireInspection deletes a period that has no reports.
+// DeleteFireInspection deletes a period that has no reports, and withdraws its notifications.
 func (h Handler) DeleteFireInspection(ctx context.Context, request api.DeleteFireInspectionRequestObject) (api.DeleteFireInspectionResponseObject, error) {
 	return api.DeleteFireInspection204Response{}, h.RunTransaction(ctx, func(tx pgx.Tx) error {
-		title, err := db.New(tx).DeleteInspection(ctx, db.DeleteInspectionParams{ComplexID: principal.FromContext(ctx).ComplexID, ID: request.ID})
+		inspection, err := db.New(tx).DeleteInspection(ctx, db.DeleteInspectionParams{ComplexID: principal.FromContext(ctx).ComplexID, ID: request.ID})
 		if postgres.IsViolation(err, "fire_answers_inspection") {
 			return apperror.Conflict("fire_inspection_has_reports", "period %s has reports", request.ID)
 		}
 		if err != nil {
 			return postgres.WrapLookupError(err, "fire inspection", request.ID)
 		}
-		return h.recordChange(ctx, tx, "fire_inspection_deleted", title)
+		// Every period has the same link, so an ended one leaves the notifications of the open one alone.
+		if !inspection.DueDate.Before(h.getToday(ctx)) {
+			if err := notifications.WithdrawByLink(ctx, tx, h.Services, getResidents(inspection.ComplexID), residentLink); err != nil {
+				return err
+			}
+		}
+		return h.recordChange(ctx, tx, "fire_inspection_deleted", inspection.Title)
 	})
 }
 
@@ -141,9 +146,13 @@ func (h Handler) getToday(ctx context.Context) time.Time {
 	return dates.GetLocalDate(h.Clock.Now(), principal.FromContext(ctx).Location)
 }
 
+func getResidents(complexID uuid.UUID) principal.Audience {
+	return principal.Audience{ComplexID: complexID, Access: []principal.Access{principal.Resident}}
+}
+
 func buildMessage(title notifications.Text, inspection db.FireInspection) notifications.Message {
 	return notifications.Message{
-		Category: notifications.Household, Title: title, Link: residentLink,
+		Category: notifications.Events, Title: title, Link: residentLink,
 		Body: notifications.Text{
 			Korean:  inspection.DueDate.Format("1월 2일") + "까지 우리 집 소방시설을 점검해 주세요.",
 			English: "Please check the fire equipment in your home by " + inspection.DueDate.Format("Jan 2") + ".",

@@ -138,3 +138,30 @@ func TestRetentionDeletesPeriodAfterFiveYears(t *testing.T) {
 
 	assert.Zero(t, testutil.QueryValue[int](f.Server, `SELECT count(*) FROM fire_inspections`))
 }
+
+func TestDeletingOpenPeriodWithdrawsItsNotification(t *testing.T) {
+	f := openPeriod(t)
+
+	f.manager.Delete(f.path).RequireSuccess()
+
+	assert.Empty(t, f.resident.ListNotificationLinks())
+}
+
+func TestDeletingEndedPeriodKeepsNotificationOfOpenOne(t *testing.T) {
+	f := openPeriod(t)
+	f.SetTime(testutil.StartTime.AddDate(0, 0, 11))
+	newcomer := f.NewResident("102", "501")
+	f.manager.Post("/fire-inspections", buildPeriod(30)).RequireSuccess()
+
+	f.manager.Delete(f.path).RequireSuccess()
+
+	assert.Len(t, newcomer.ListNotificationLinks(), 1)
+}
+
+func TestCalendarLinksDueDateToScreenOfEachRole(t *testing.T) {
+	f := openPeriod(t)
+
+	assert.Equal(t, []string{"2027-03-20 /fire-inspection"}, f.resident.ListCalendarLinks())
+	assert.Equal(t, []string{"2027-03-20 /manager" + f.path}, f.manager.ListCalendarLinks())
+	assert.Empty(t, f.NewGuard().ListCalendarLinks())
+}

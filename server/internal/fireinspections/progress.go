@@ -13,7 +13,6 @@ import (
 	"madang/server/internal/notifications"
 	"madang/server/internal/platform/convert"
 	"madang/server/internal/platform/pagination"
-	"madang/server/internal/platform/principal"
 	"madang/server/internal/platform/spreadsheet"
 )
 
@@ -83,7 +82,7 @@ func (h Handler) RemindUninspectedUnits(ctx context.Context, request api.RemindU
 		if len(rows) == 0 {
 			return nil
 		}
-		audience := principal.Audience{ComplexID: inspection.ComplexID}
+		audience := getResidents(inspection.ComplexID)
 		for _, row := range rows {
 			audience.HouseholdIDs = append(audience.HouseholdIDs, row.HouseholdID)
 		}

@@ -23,7 +23,7 @@ RETURNING *;
 UPDATE fire_inspections SET title = @title, due_date = @due_date WHERE complex_id = @complex_id AND id = @id RETURNING *;
 
 -- name: DeleteInspection :one
-DELETE FROM fire_inspections WHERE complex_id = @complex_id AND id = @id RETURNING title;
+DELETE FROM fire_inspections WHERE complex_id = @complex_id AND id = @id RETURNING *;
 
 -- name: CountProgress :one
 SELECT count(*)::int AS unit_count,
@@ -81,3 +81,6 @@ RETURNING fire_answers.id, cardinality(photo_urls) > 0 AS has_photos;
 
 -- name: DeleteOldInspections :exec
 DELETE FROM fire_inspections WHERE due_date < @cutoff;
+
+-- name: ListDueDates :many
+SELECT * FROM fire_inspections WHERE complex_id = @complex_id AND due_date >= @first_day AND due_date < @end_day;

@@ -4,7 +4,6 @@ package home
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"madang/server/internal/api"
 	"madang/server/internal/backend"
@@ -13,7 +12,6 @@ import (
 	"madang/server/internal/fees"
 	"madang/server/internal/notices"
 	"madang/server/internal/notifications"
-	"madang/server/internal/platform/dates"
 	"madang/server/internal/platform/principal"
 )
 
@@ -60,22 +58,4 @@ func (h Handler) GetHome(ctx context.Context, _ api.GetHomeRequestObject) (api.G
 		}
 	}
 	return api.GetHome200JSONResponse(home), nil
-}
-
-// GetCalendar merges the month's entries from every calendar source.
-func (h Handler) GetCalendar(ctx context.Context, request api.GetCalendarRequestObject) (api.GetCalendarResponseObject, error) {
-	firstDay, err := dates.ParseMonth(request.Params.Month)
-	if err != nil {
-		return nil, err
-	}
-	items := []api.CalendarEntry{}
-	for _, listEntries := range h.Hooks.CalendarSources {
-		entries, err := listEntries(ctx, firstDay, firstDay.AddDate(0, 1, 0))
-		if err != nil {
-			return nil, fmt.Errorf("list calendar entries: %w", err)
-		}
-		items = append(items, entries...)
-	}
-	slices.SortStableFunc(items, func(left, right api.CalendarEntry) int { return left.Date.Compare(right.Date.Time) })
-	return api.GetCalendar200JSONResponse{Items: items}, nil
 }

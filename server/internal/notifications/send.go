@@ -51,10 +51,15 @@ type Message struct {
 	// Link is the app route of the subject. Its first segment selects the shortcut that shows the badge.
 	Link     string
 	AudioURL *string
-	// DeduplicationKey makes Send idempotent within the complex.
+	// DeduplicationKey makes Send idempotent within the complex, and identifies the message for WithdrawByKey.
 	DeduplicationKey *string
 	// ManualPush leaves the push to the sender, who calls Handler.PushNotification and sees its error.
 	ManualPush bool
+}
+
+// SelectBenefitRecipients returns the audience of advertising. Send narrows it to those who opted in.
+func SelectBenefitRecipients(complexID uuid.UUID) principal.Audience {
+	return principal.Audience{ComplexID: complexID, Access: []principal.Access{principal.Incoming, principal.Resident}}
 }
 
 // Send writes the inbox rows of audience in tx. The live event and the push follow the commit.
@@ -94,11 +99,6 @@ func SendAndGetID(ctx context.Context, tx pgx.Tx, services backend.Services, aud
 		services.EnqueueAfterCommit(ctx, tx, pushTaskName, id)
 	}
 	return id, nil
-}
-
-// DeleteByLink withdraws the notifications about a subject that no longer exists.
-func DeleteByLink(ctx context.Context, tx pgx.Tx, complexID uuid.UUID, link string) error {
-	return db.New(tx).DeleteNotificationsByLink(ctx, db.DeleteNotificationsByLinkParams{ComplexID: complexID, Link: link})
 }
 
 func buildNotification(audience principal.Audience, message Message, now time.Time) db.CreateNotificationParams {

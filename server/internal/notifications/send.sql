@@ -28,3 +28,6 @@ WHERE membership.complex_id = @complex_id AND membership.status <> 'left' AND me
 
 -- name: DeleteNotificationsByLink :exec
 DELETE FROM notifications WHERE complex_id = @complex_id AND link = @link;
+
+-- name: DeleteNotificationByKey :exec
+DELETE FROM notifications WHERE complex_id = @complex_id AND deduplication_key = @deduplication_key::text;

@@ -139,7 +139,7 @@ func TestParcelFollowsTransferredHousehold(t *testing.T) {
 	assert.Equal(t, api.UnitAddress{Building: "102", Number: "501"}, listParcels(f.resident, "held")[0].Unit)
 }
 
-func TestRetentionDeletesOnlyPickedUpParcels(t *testing.T) {
+func TestRetentionKeepsHeldParcelOfCurrentHousehold(t *testing.T) {
 	f := holdParcel(t)
 	f.guard.Put(f.path+"/pickup", nil).RequireSuccess()
 	f.guard.Post("/parcels", buildParcel("102", "501")).RequireSuccess()
@@ -148,4 +148,32 @@ func TestRetentionDeletesOnlyPickedUpParcels(t *testing.T) {
 	f.RunRetention()
 
 	assert.Equal(t, []string{"held"}, testutil.QueryValue[[]string](f.Server, `SELECT array_agg(status) FROM parcels`))
+}
+
+func TestDeletingParcelWithdrawsOnlyItsNotification(t *testing.T) {
+	f := holdParcel(t)
+	f.guard.Post("/parcels", buildParcel("101", "1203")).RequireSuccess()
+
+	f.guard.Delete(f.path).RequireSuccess()
+
+	assert.Len(t, f.resident.ListNotificationLinks(), 1)
+}
+
+func TestStaffListTellsWhetherHouseholdUsesApp(t *testing.T) {
+	f := holdParcel(t)
+
+	f.guard.Post("/parcels", buildParcel("102", "501")).RequireSuccess()
+
+	assert.True(t, listParcels(f.guard, "held&search=1203")[0].HasMembers)
+	assert.False(t, listParcels(f.guard, "held&search=501")[0].HasMembers)
+}
+
+func TestRetentionDeletesHeldParcelAfterMoveOut(t *testing.T) {
+	f := holdParcel(t)
+	f.MoveOut(f.resident)
+
+	f.Clock.Advance(181 * 24 * time.Hour)
+	f.RunRetention()
+
+	assert.Empty(t, listParcels(f.NewGuard(), "held"))
 }

@@ -1,5 +1,6 @@
 -- name: ListComplexParcels :many
-SELECT sqlc.embed(parcels), unit.building, unit.number, household.status = 'ended' AS moved_out
+SELECT sqlc.embed(parcels), unit.building, unit.number, household.status = 'ended' AS moved_out,
+    EXISTS (SELECT FROM memberships member WHERE member.household_id = household.id AND member.status = 'verified') AS has_members
 FROM parcels
 JOIN households household ON household.id = parcels.household_id
 JOIN units unit ON unit.id = household.unit_id
@@ -10,7 +11,7 @@ ORDER BY parcels.received_at DESC, parcels.id DESC
 LIMIT @fetch_count::int;
 
 -- name: ListHouseholdParcels :many
-SELECT sqlc.embed(parcels), unit.building, unit.number, household.status = 'ended' AS moved_out
+SELECT sqlc.embed(parcels), unit.building, unit.number, household.status = 'ended' AS moved_out, true AS has_members
 FROM parcels
 JOIN households household ON household.id = parcels.household_id
 JOIN units unit ON unit.id = household.unit_id
@@ -47,4 +48,5 @@ HAVING count(*) > 0;
 UPDATE parcels SET household_id = @successor_id WHERE household_id = @household_id;
 
 -- name: DeleteOldParcels :exec
-DELETE FROM parcels WHERE picked_up_at < @cutoff::timestamptz;
+DELETE FROM parcels WHERE picked_up_at < @cutoff::timestamptz OR parcels.status = 'held' AND EXISTS (
+    SELECT FROM households WHERE households.id = parcels.household_id AND households.status = 'ended' AND move_out_date < @cutoff::timestamptz);

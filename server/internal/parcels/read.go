@@ -73,7 +73,7 @@ func toParcel(row db.ListComplexParcelsRow) api.Parcel {
 	parcel := row.Parcel
 	return api.Parcel{
 		ID: parcel.ID, Unit: api.UnitAddress{Building: row.Building, Number: row.Number}, Kind: api.ParcelKind(parcel.Kind),
-		StorageLocation: parcel.StorageLocation, Memo: parcel.Memo, MovedOut: row.MovedOut,
+		StorageLocation: parcel.StorageLocation, Memo: parcel.Memo, MovedOut: row.MovedOut, HasMembers: row.HasMembers,
 		ReceivedAt: parcel.ReceivedAt, PickedUpAt: parcel.PickedUpAt,
 	}
 }

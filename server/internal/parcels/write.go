@@ -49,9 +49,8 @@ func (h Handler) CreateParcel(ctx context.Context, request api.CreateParcelReque
 		if createdCount == 0 {
 			return checkRepeatedRequest(ctx, tx, input.ID, unit.HouseholdID)
 		}
-		audience := principal.Audience{ComplexID: complexID, HouseholdIDs: []uuid.UUID{unit.HouseholdID}}
-		err = notifications.Send(ctx, tx, h.Services, audience, notifications.Message{
-			Category: notifications.Household, Title: arrivalTitles[input.Kind], Link: "/parcels",
+		err = notifications.Send(ctx, tx, h.Services, selectHousehold(complexID, unit.HouseholdID), notifications.Message{
+			Category: notifications.Household, Title: arrivalTitles[input.Kind], Link: "/parcels", DeduplicationKey: new(buildArrivalKey(input.ID)),
 			Body: notifications.Text{Korean: input.StorageLocation + "에서 찾아가세요.", English: "Pick it up at " + input.StorageLocation + "."},
 		})
 		if err != nil {
@@ -75,7 +74,7 @@ func (h Handler) RecordParcelPickup(ctx context.Context, request api.RecordParce
 	})
 }
 
-// DeleteParcel removes a record that was entered by mistake.
+// DeleteParcel removes a record that was entered by mistake, and withdraws its notification.
 func (h Handler) DeleteParcel(ctx context.Context, request api.DeleteParcelRequestObject) (api.DeleteParcelResponseObject, error) {
 	return api.DeleteParcel204Response{}, h.RunTransaction(ctx, func(tx pgx.Tx) error {
 		parcel, err := lockParcel(ctx, tx, request.ID)
@@ -84,6 +83,10 @@ func (h Handler) DeleteParcel(ctx context.Context, request api.DeleteParcelReque
 		}
 		if err := db.New(tx).DeleteParcel(ctx, request.ID); err != nil {
 			return fmt.Errorf("delete parcel %s: %w", request.ID, err)
+		}
+		household := selectHousehold(principal.FromContext(ctx).ComplexID, parcel.HouseholdID)
+		if err := notifications.WithdrawByKey(ctx, tx, h.Services, household, buildArrivalKey(request.ID)); err != nil {
+			return err
 		}
 		return h.recordChange(ctx, tx, "parcel_deleted", parcel)
 	})
@@ -97,7 +100,7 @@ func TransferParcels(ctx context.Context, tx pgx.Tx, household backend.EndedHous
 	return db.New(tx).TransferParcels(ctx, db.TransferParcelsParams{HouseholdID: household.HouseholdID, SuccessorID: *household.SuccessorID})
 }
 
-// DeleteOldParcels is the retention step. A held parcel is never deleted.
+// DeleteOldParcels is the retention step. The period starts at the pickup, or for a held parcel at the move-out of its household.
 func DeleteOldParcels(ctx context.Context, tx pgx.Tx, now time.Time) error {
 	return db.New(tx).DeleteOldParcels(ctx, now.AddDate(0, 0, -retentionDays))
 }
@@ -125,10 +128,16 @@ func lockParcel(ctx context.Context, tx pgx.Tx, id uuid.UUID) (db.LockParcelRow,
 
 func (h Handler) recordChange(ctx context.Context, tx pgx.Tx, action string, parcel db.LockParcelRow) error {
 	caller := principal.FromContext(ctx)
-	h.PublishAfterCommit(tx, principal.Audience{ComplexID: caller.ComplexID, HouseholdIDs: []uuid.UUID{parcel.HouseholdID}}, liveTopic)
+	h.PublishAfterCommit(tx, selectHousehold(caller.ComplexID, parcel.HouseholdID), liveTopic)
 	h.PublishAfterCommit(tx, principal.Audience{ComplexID: caller.ComplexID, Access: []principal.Access{principal.Guard, principal.Manager}}, liveTopic)
 	if !caller.IsStaff() {
 		return nil
 	}
 	return audit.Record(ctx, tx, h.Clock.Now(), action, unitname.FormatAddress(parcel.Building, parcel.Number))
 }
+
+func selectHousehold(complexID, householdID uuid.UUID) principal.Audience {
+	return principal.Audience{ComplexID: complexID, HouseholdIDs: []uuid.UUID{householdID}}
+}
+
+func buildArrivalKey(id uuid.UUID) string { return "parcel:" + id.String() }

@@ -3,7 +3,9 @@ package places
 import (
 	"context"
 	"fmt"
+	"time"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"madang/server/internal/api"
@@ -14,7 +16,10 @@ import (
 	"madang/server/internal/platform/principal"
 )
 
-const maxCouponsPerPlace = 30
+const (
+	maxCouponsPerPlace   = 30
+	couponRetentionYears = 1
+)
 
 // CreateCoupon adds a coupon to a place and notifies the residents who opted in to benefits.
 func (h Handler) CreateCoupon(ctx context.Context, request api.CreateCouponRequestObject) (api.CreateCouponResponseObject, error) {
@@ -37,10 +42,9 @@ func (h Handler) CreateCoupon(ctx context.Context, request api.CreateCouponReque
 		if err != nil {
 			return fmt.Errorf("create coupon: %w", err)
 		}
-		audience := principal.Audience{ComplexID: caller.ComplexID, Access: []principal.Access{principal.Incoming, principal.Resident}}
-		err = notifications.Send(ctx, tx, h.Services, audience, notifications.Message{
+		err = notifications.Send(ctx, tx, h.Services, notifications.SelectBenefitRecipients(caller.ComplexID), notifications.Message{
 			Category: notifications.Benefits, Title: notifications.Text{Korean: row.PlaceName + " 새 쿠폰", English: "New coupon from " + row.PlaceName},
-			Body: notifications.NewVerbatimText(input.Title), Link: buildLink(request.ID),
+			Body: notifications.NewVerbatimText(input.Title), Link: buildLink(request.ID), DeduplicationKey: new(buildCouponKey(row.Coupon.ID)),
 		})
 		if err != nil {
 			return err
@@ -70,13 +74,24 @@ func (h Handler) UpdateCoupon(ctx context.Context, request api.UpdateCouponReque
 	return api.UpdateCoupon200JSONResponse(coupon), err
 }
 
-// DeleteCoupon deletes a coupon with its claims.
+// DeleteCoupon deletes a coupon with its claims and its notification.
 func (h Handler) DeleteCoupon(ctx context.Context, request api.DeleteCouponRequestObject) (api.DeleteCouponResponseObject, error) {
+	complexID := principal.FromContext(ctx).ComplexID
 	return api.DeleteCoupon204Response{}, h.RunTransaction(ctx, func(tx pgx.Tx) error {
-		title, err := db.New(tx).DeleteCoupon(ctx, db.DeleteCouponParams{ComplexID: principal.FromContext(ctx).ComplexID, ID: request.ID})
+		title, err := db.New(tx).DeleteCoupon(ctx, db.DeleteCouponParams{ComplexID: complexID, ID: request.ID})
 		if err != nil {
 			return postgres.WrapLookupError(err, "coupon", request.ID)
+		}
+		if err := notifications.WithdrawByKey(ctx, tx, h.Services, notifications.SelectBenefitRecipients(complexID), buildCouponKey(request.ID)); err != nil {
+			return err
 		}
 		return h.recordChange(ctx, tx, "coupon_deleted", title)
 	})
 }
+
+// DeleteOldCoupons is the retention step. It deletes coupons with their claims a year after their expiry.
+func DeleteOldCoupons(ctx context.Context, tx pgx.Tx, now time.Time) error {
+	return db.New(tx).DeleteOldCoupons(ctx, now.AddDate(-couponRetentionYears, 0, 0))
+}
+
+func buildCouponKey(id uuid.UUID) string { return "coupon:" + id.String() }

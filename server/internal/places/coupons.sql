@@ -48,3 +48,6 @@ RETURNING title;
 
 -- name: DeleteCoupon :one
 DELETE FROM coupons WHERE complex_id = @complex_id AND id = @id RETURNING title;
+
+-- name: DeleteOldCoupons :exec
+DELETE FROM coupons WHERE expiry_date < @cutoff;

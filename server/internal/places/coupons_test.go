@@ -127,3 +127,25 @@ func TestCouponIsInvisibleToOtherComplex(t *testing.T) {
 	otherManager.Delete(path).RequireNotFound()
 	otherManager.Post(f.placePath+"/coupons", buildCoupon(20)).RequireNotFound()
 }
+
+func TestDeletingCouponWithdrawsOnlyItsNotification(t *testing.T) {
+	f := startServer(t)
+	f.resident.OptInToBenefits()
+	path := f.createCoupon(20)
+	f.createCoupon(21)
+
+	f.manager.Delete(path).RequireSuccess()
+
+	assert.Len(t, f.resident.ListNotificationLinks(), 1)
+}
+
+func TestRetentionDeletesCouponYearAfterExpiry(t *testing.T) {
+	f := startServer(t)
+	oldPath, recentPath := f.createCoupon(12), f.createCoupon(20)
+	f.resident.Put(oldPath+"/claim", nil).RequireSuccess()
+
+	f.SetTime(testutil.StartTime.AddDate(1, 0, 5))
+	f.RunRetention()
+
+	assert.Equal(t, []string{recentPath}, testutil.QueryValue[[]string](f.Server, `SELECT array_agg('/coupons/' || id) FROM coupons`))
+}

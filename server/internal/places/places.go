@@ -81,7 +81,7 @@ func (h Handler) DeletePlace(ctx context.Context, request api.DeletePlaceRequest
 		if err != nil {
 			return postgres.WrapLookupError(err, "place", request.ID)
 		}
-		if err := notifications.DeleteByLink(ctx, tx, complexID, buildLink(request.ID)); err != nil {
+		if err := notifications.WithdrawByLink(ctx, tx, h.Services, notifications.SelectBenefitRecipients(complexID), buildLink(request.ID)); err != nil {
 			return err
 		}
 		return h.recordChange(ctx, tx, "place_deleted", name)

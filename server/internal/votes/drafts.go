@@ -16,12 +16,13 @@ import (
 	"madang/server/internal/platform/apperror"
 	"madang/server/internal/platform/convert"
 	"madang/server/internal/platform/principal"
+	"madang/server/internal/targeting"
 	"madang/server/internal/votes/db"
 )
 
 // CreateVote stores a draft, which only managers see.
 func (h Handler) CreateVote(ctx context.Context, request api.CreateVoteRequestObject) (api.CreateVoteResponseObject, error) {
-	input, err := h.normaliseInput(ctx, *request.Body)
+	input, err := h.normalizeInput(ctx, *request.Body)
 	if err != nil {
 		return nil, err
 	}
@@ -42,7 +43,7 @@ func (h Handler) CreateVote(ctx context.Context, request api.CreateVoteRequestOb
 
 // UpdateVote replaces a vote that has not opened.
 func (h Handler) UpdateVote(ctx context.Context, request api.UpdateVoteRequestObject) (api.UpdateVoteResponseObject, error) {
-	input, err := h.normaliseInput(ctx, *request.Body)
+	input, err := h.normalizeInput(ctx, *request.Body)
 	if err != nil {
 		return nil, err
 	}
@@ -124,8 +125,8 @@ func (h Handler) recordChange(ctx context.Context, tx pgx.Tx, vote db.Vote, audi
 	return audit.Record(ctx, tx, h.Clock.Now(), auditAction, vote.Title)
 }
 
-// normaliseInput trims the texts and checks the rules that the contract cannot express.
-func (h Handler) normaliseInput(ctx context.Context, input api.VoteInput) (api.VoteInput, error) {
+// normalizeInput trims the texts and checks the rules that the contract cannot express.
+func (h Handler) normalizeInput(ctx context.Context, input api.VoteInput) (api.VoteInput, error) {
 	now := h.Clock.Now()
 	input.Title, input.Options = strings.TrimSpace(input.Title), convert.Slice(input.Options, strings.TrimSpace)
 	switch {
@@ -138,16 +139,7 @@ func (h Handler) normaliseInput(ctx context.Context, input api.VoteInput) (api.V
 	case input.OpensAt.Before(now.AddDate(-1, 0, 0)):
 		return input, apperror.Invalid("opensAt", "vote_period_out_of_range", "opensAt is more than a year ago")
 	}
-	knownBuildings, err := db.New(h.Pool).ListBuildings(ctx, db.ListBuildingsParams{ComplexID: principal.FromContext(ctx).ComplexID, Buildings: input.Buildings})
-	if err != nil {
-		return input, fmt.Errorf("list buildings: %w", err)
-	}
-	for _, building := range input.Buildings {
-		if !slices.Contains(knownBuildings, building) {
-			return input, apperror.Invalid("buildings", "vote_unknown_building", "the complex has no active unit in building %q", building)
-		}
-	}
-	input.Buildings = knownBuildings
-	slices.Sort(input.Buildings)
-	return input, nil
+	var err error
+	input.Buildings, err = targeting.ResolveBuildings(ctx, h.Pool, principal.FromContext(ctx).ComplexID, input.Buildings)
+	return input, err
 }

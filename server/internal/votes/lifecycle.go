@@ -9,7 +9,6 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"madang/server/internal/api"
-	"madang/server/internal/backend"
 	"madang/server/internal/media"
 	"madang/server/internal/notifications"
 	"madang/server/internal/platform/apperror"
@@ -18,8 +17,6 @@ import (
 	"madang/server/internal/platform/tasks"
 	"madang/server/internal/votes/db"
 )
-
-const retentionYears = 5
 
 // BuildVoteScheduleTask returns the task that opens votes, sends their reminders and closes them.
 func (h Handler) BuildVoteScheduleTask() tasks.RowTask {
@@ -42,28 +39,6 @@ func (h Handler) CloseVote(ctx context.Context, request api.CloseVoteRequestObje
 		}
 		return h.recordChange(ctx, tx, vote, "vote_closed")
 	})
-}
-
-// TransferVoters lets a family that moves within the complex keep its voter entries. A move-out changes nothing.
-func TransferVoters(ctx context.Context, tx pgx.Tx, household backend.EndedHousehold) error {
-	if household.SuccessorID == nil {
-		return nil
-	}
-	return db.New(tx).TransferVoters(ctx, db.TransferVotersParams{HouseholdID: household.HouseholdID, SuccessorID: *household.SuccessorID})
-}
-
-// DeleteExpired deletes votes five years after their result.
-func DeleteExpired(ctx context.Context, tx pgx.Tx, now time.Time) error {
-	ids, err := db.New(tx).DeleteOldVotes(ctx, now.AddDate(-retentionYears, 0, 0))
-	if err != nil {
-		return fmt.Errorf("delete expired votes: %w", err)
-	}
-	for _, id := range ids {
-		if err := media.Detach(ctx, tx, getMediaOwner(id)); err != nil {
-			return err
-		}
-	}
-	return nil
 }
 
 // changeVote runs change with the exclusive lock on a vote of the caller's complex, after every ballot in progress.

@@ -27,10 +27,10 @@ func TestInvalidDraftIsRefusedWithItsField(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	for code, changeInput := range map[string]func(*api.VoteInput){
-		"vote_options_repeat":      func(input *api.VoteInput) { input.Options = []string{"찬성", " 찬성 "} },
-		"vote_closes_too_early":    func(input *api.VoteInput) { input.ClosesAt = input.OpensAt },
-		"vote_period_out_of_range": func(input *api.VoteInput) { input.ClosesAt = closingTime.AddDate(2, 0, 0) },
-		"vote_unknown_building":    func(input *api.VoteInput) { input.Buildings = []string{"999"} },
+		"vote_options_repeat":        func(input *api.VoteInput) { input.Options = []string{"찬성", " 찬성 "} },
+		"vote_closes_too_early":      func(input *api.VoteInput) { input.ClosesAt = input.OpensAt },
+		"vote_period_out_of_range":   func(input *api.VoteInput) { input.ClosesAt = closingTime.AddDate(2, 0, 0) },
+		"unknown_addressed_building": func(input *api.VoteInput) { input.Buildings = []string{"999"} },
 	} {
 		input := buildInput("household")
 		changeInput(&input)

@@ -27,9 +27,11 @@ var (
 
 func buildMessage(voteID uuid.UUID, voteTitle string, title notifications.Text) notifications.Message {
 	return notifications.Message{
-		Category: notifications.Notices, Title: title, Body: notifications.NewVerbatimText(voteTitle), Link: "/votes/" + voteID.String(),
+		Category: notifications.Events, Title: title, Body: notifications.NewVerbatimText(voteTitle), Link: buildLink(voteID),
 	}
 }
+
+func buildLink(voteID uuid.UUID) string { return "/votes/" + voteID.String() }
 
 // notifyVoters sends message to the members of the entry selection.VoterID, or without one to all who have not voted.
 func (h Handler) notifyVoters(ctx context.Context, tx pgx.Tx, complexID uuid.UUID, selection db.ListVoterUsersParams, message notifications.Message) error {

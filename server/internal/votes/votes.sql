@@ -38,9 +38,6 @@ DELETE FROM votes WHERE id = @id;
 -- name: SetStatus :exec
 UPDATE votes SET status = @status WHERE id = @id;
 
--- name: ListBuildings :many
-SELECT DISTINCT building FROM units WHERE complex_id = @complex_id AND active AND building = ANY(@buildings::text[]);
-
 -- name: ListDueVotes :many
 SELECT id FROM votes
 WHERE status IN ('scheduled', 'open')
@@ -77,3 +74,16 @@ SELECT EXISTS (
 
 -- name: DeleteOldVotes :many
 DELETE FROM votes WHERE released_at < @cutoff::timestamptz RETURNING id;
+
+-- name: ListDeadlines :many
+-- A vote that was closed early has no deadline any more.
+SELECT id, title, closes_at FROM votes
+WHERE complex_id = @complex_id AND closes_at >= @start_time AND closes_at < @end_time
+    AND status <> 'draft' AND coalesce(closed_at, closes_at) = closes_at
+    AND (@is_manager::boolean OR status <> 'scheduled' AND (buildings = '{}' OR @building::text = ANY(buildings)))
+ORDER BY closes_at;
+
+-- name: ListCountingQueue :many
+SELECT count(*)::int AS item_count, min(closed_at)::timestamptz AS oldest_at
+FROM votes WHERE complex_id = @complex_id AND status = 'counting'
+HAVING count(*) > 0;
