@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AudioPlayer } from '@/components/broadcasts/AudioPlayer';
 import { DeliveryCard } from '@/components/broadcasts/DeliveryCard';
-import { Card, IconButton, QueryState, Screen, Text, useDialogs } from '@/components/ui';
+import { Card, IconButton, QueryState, Screen, SkeletonText, Text } from '@/components/ui';
+import { RemovalButton } from '@/components/ui/RemovalButton';
 import type { Broadcast } from '@/lib/api/generated/madang.schemas';
 import { useAudienceLabel } from '@/lib/hooks/use-audience-label';
 import { useBroadcast, useDeleteBroadcast } from '@/lib/hooks/use-broadcasts';
@@ -14,22 +15,7 @@ import { navigateBack } from '@/lib/utils/navigation';
 
 function ManagerActions({ broadcast }: { broadcast: Broadcast }): ReactElement {
   const { t } = useTranslation();
-  const { confirmAction } = useDialogs();
   const deletion = useDeleteBroadcast();
-
-  async function confirmDeletion(): Promise<void> {
-    const message = t(broadcast.audioUrl ? 'broadcasts.deleteSentMessage' : 'broadcasts.deleteUnsentMessage');
-    if (
-      await confirmAction({
-        title: t('broadcasts.deleteTitle'),
-        message,
-        confirmLabel: t('common.delete'),
-        destructive: true,
-      })
-    ) {
-      deletion.mutate(broadcast.id, { onSuccess: navigateBack });
-    }
-  }
 
   return (
     <>
@@ -38,11 +24,11 @@ function ManagerActions({ broadcast }: { broadcast: Broadcast }): ReactElement {
         label={t('broadcasts.reuse')}
         onPress={() => router.push({ pathname: '/manager/broadcasts/new', params: { text: broadcast.text } })}
       />
-      <IconButton
-        icon="trash-can-outline"
-        label={t('common.delete')}
+      <RemovalButton
+        title={t('broadcasts.deleteTitle')}
+        message={t(broadcast.audioUrl ? 'broadcasts.deleteSentMessage' : 'broadcasts.deleteUnsentMessage')}
         disabled={broadcast.status === 'synthesising'}
-        onPress={confirmDeletion}
+        onConfirm={() => deletion.mutate(broadcast.id, { onSuccess: navigateBack })}
       />
     </>
   );
@@ -64,7 +50,7 @@ export default function BroadcastRoute(): ReactElement {
       actions={isManager && query.data && <ManagerActions broadcast={query.data} />}
       onRefresh={query.refetch}
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<SkeletonText />}>
         {(broadcast) => (
           <>
             {isManager && <DeliveryCard broadcast={broadcast} />}

@@ -1,28 +1,44 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CalendarEntryRow, entryStyles } from '@/components/calendar/CalendarEntryRow';
-import { Card, MonthCalendar, QueryState, RowGroup, Screen, Section } from '@/components/ui';
+import { Agenda, DayEntries } from '@/components/calendar/Agenda';
+import { entryStyles } from '@/components/calendar/entry-styles';
+import { Card, MonthCalendar, QueryState, Screen, Section } from '@/components/ui';
+import { useCalendar } from '@/lib/hooks/use-calendar';
 import { useFormatter } from '@/lib/hooks/use-formatter';
-import { useCalendar } from '@/lib/hooks/use-home';
 import { getMonthOf } from '@/lib/utils/dates';
 
 export default function CalendarRoute(): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const [month, setMonth] = useState(getMonthOf(formatter.getToday()));
-  const [chosenDate, setChosenDate] = useState<string>();
+  const today = formatter.getToday();
+  const [month, setMonth] = useState(getMonthOf(today));
+  // The list starts at today in the current month, until a day or the whole month is chosen.
+  const [range, setRange] = useState<'upcoming' | 'month' | { date: string }>('upcoming');
   const query = useCalendar(month);
-  const selectedDate = chosenDate?.startsWith(month) ? chosenDate : undefined;
-  const visibleEntries = query.data?.filter((entry) => !selectedDate || entry.date === selectedDate);
+  const selectedDate = typeof range === 'object' ? range.date : undefined;
+  const isUpcoming = range === 'upcoming' && month === getMonthOf(today);
+  const listedEntries = query.data?.filter(({ date }) =>
+    selectedDate ? date === selectedDate : !isUpcoming || date >= today,
+  );
+  const monthTitle = t(isUpcoming ? 'calendar.upcoming' : 'calendar.monthEntries', {
+    month: formatter.formatMonth(month, 'monthName'),
+  });
+  const showMonth = { label: t('calendar.wholeMonth'), onPress: () => setRange('month') };
+
+  function changeMonth(next: string): void {
+    setMonth(next);
+    setRange('upcoming');
+  }
+
   return (
     <Screen title={t('calendar.title')} subtitle={t('calendar.subtitle')} onRefresh={query.refetch}>
       <Card flush className="p-2">
         <MonthCalendar
           month={month}
-          onMonthChange={setMonth}
+          onMonthChange={changeMonth}
           selectedDate={selectedDate}
-          onSelect={setChosenDate}
+          onSelect={(date) => setRange({ date })}
           getMark={(date) => {
             const entry = query.data?.find((candidate) => candidate.date === date);
             return entry && { tone: entryStyles[entry.kind].tone, label: t('calendar.hasEntries') };
@@ -30,24 +46,19 @@ export default function CalendarRoute(): ReactElement {
         />
       </Card>
       <Section
-        title={
-          selectedDate
-            ? formatter.formatDate(selectedDate)
-            : t('calendar.monthEntries', { month: formatter.formatMonth(month, 'monthName') })
-        }
-        action={selectedDate ? { label: t('calendar.wholeMonth'), onPress: () => setChosenDate(undefined) } : undefined}
+        title={selectedDate ? formatter.formatDate(selectedDate) : monthTitle}
+        action={selectedDate || isUpcoming ? showMonth : undefined}
       >
         <QueryState
-          query={{ ...query, data: visibleEntries }}
-          empty={{ icon: 'calendar-blank-outline', tone: 'neutral', title: t('calendar.empty') }}
+          query={{ ...query, data: listedEntries }}
+          empty={{
+            icon: 'calendar-blank-outline',
+            tone: 'neutral',
+            title: t('calendar.empty'),
+            message: t('calendar.emptyMessage'),
+          }}
         >
-          {(entries) => (
-            <RowGroup>
-              {entries.map((entry) => (
-                <CalendarEntryRow key={entry.kind + entry.id} entry={entry} />
-              ))}
-            </RowGroup>
-          )}
+          {(entries) => (selectedDate ? <DayEntries entries={entries} /> : <Agenda entries={entries} />)}
         </QueryState>
       </Section>
     </Screen>

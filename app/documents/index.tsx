@@ -74,16 +74,13 @@ export default function DocumentsRoute(): ReactElement {
             {...categoryStyles[document.category]}
           />
         )}
-        empty={
-          search
-            ? { icon: 'magnify', tone: 'neutral', title: t('common.noResults'), message: t('common.noResultsHint') }
-            : {
-                icon: 'folder-text-outline',
-                title: t('documents.emptyTitle'),
-                message: t('documents.emptyMessage'),
-                action: isManager ? create : undefined,
-              }
-        }
+        search={search}
+        empty={{
+          icon: 'folder-text-outline',
+          title: t('documents.emptyTitle'),
+          message: t('documents.emptyMessage'),
+          action: isManager ? create : undefined,
+        }}
       />
       {openDocument && (
         <Sheet title={openDocument.title} onClose={() => setOpenDocument(undefined)}>

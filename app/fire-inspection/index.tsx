@@ -16,6 +16,7 @@ function HouseholdReport({ inspection, answers, isOpen }: Props): ReactElement {
   const formatter = useFormatter();
   const submittedAt = answers[0]?.submittedAt;
   const defects = answers.filter(({ result }) => result === 'defect');
+  const pendingState = isOpen ? 'due' : 'closed';
   const tone = submittedAt ? 'success' : 'warning';
   return (
     <>
@@ -27,11 +28,9 @@ function HouseholdReport({ inspection, answers, isOpen }: Props): ReactElement {
           subtitle={
             submittedAt
               ? t('fireInspection.submittedAt', { time: formatter.formatDateTime(submittedAt) })
-              : t('shop.until', { date: formatter.formatDate(inspection.dueDate) })
+              : t('fireInspection.dueOn', { date: formatter.formatDate(inspection.dueDate) })
           }
-          trailing={
-            <Badge tone={tone} label={t(submittedAt ? 'fireInspection.states.done' : 'fireInspection.states.due')} />
-          }
+          trailing={<Badge tone={tone} label={t(`fireInspection.states.${submittedAt ? 'done' : pendingState}`)} />}
         />
       </RowGroup>
       {!isOpen && !submittedAt && <Callout tone="warning" message={t('fireInspection.missed')} />}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen, TextField, useSchemaForm } from '@/components/form';
-import { Card, QueryGate, Row, RowGroup } from '@/components/ui';
+import { Card, QueryGate, Row, RowGroup, SkeletonForm } from '@/components/ui';
 import type { ChargerDistrict } from '@/lib/api/generated/madang.schemas';
 import { useChargerDistricts, useSaveChargerDistricts } from '@/lib/hooks/use-chargers';
 import { useFormatter } from '@/lib/hooks/use-formatter';
@@ -55,5 +55,14 @@ function DistrictsForm({ districts }: { districts: ChargerDistrict[] }): ReactEl
 }
 
 export default function ChargerDistrictsRoute(): ReactElement {
-  return <QueryGate query={useChargerDistricts()}>{({ items }) => <DistrictsForm districts={items} />}</QueryGate>;
+  const { t } = useTranslation();
+  return (
+    <QueryGate
+      query={useChargerDistricts()}
+      title={t('chargers.districts.title')}
+      skeleton={<SkeletonForm fieldCount={1} />}
+    >
+      {({ items }) => <DistrictsForm districts={items} />}
+    </QueryGate>
+  );
 }

@@ -13,11 +13,13 @@ import {
   QueryGate,
   Screen,
   Section,
+  SkeletonCards,
   StateCard,
   Text,
 } from '@/components/ui';
 import { RemovalButton } from '@/components/ui/RemovalButton';
 import type { PlaceDetail } from '@/lib/api/generated/madang.schemas';
+import { useClaimedCoupons } from '@/lib/hooks/use-coupons';
 import { useDistanceOrigin } from '@/lib/hooks/use-distance-origin';
 import { useDeletePlace, usePlace } from '@/lib/hooks/use-places';
 import { useProfile } from '@/lib/hooks/use-profile';
@@ -38,7 +40,7 @@ function DetailLine({ icon, text, hint }: { icon: IconName; text: string; hint?:
   );
 }
 
-function PlaceScreen({ place, coupons }: PlaceDetail): ReactElement {
+function PlaceScreen({ place, coupons, onRefresh }: PlaceDetail & { onRefresh: () => Promise<unknown> }): ReactElement {
   const { t } = useTranslation();
   const isManager = useProfile().access === 'manager';
   const { distanceMeters } = addDistance(place, useDistanceOrigin().coordinates);
@@ -62,6 +64,7 @@ function PlaceScreen({ place, coupons }: PlaceDetail): ReactElement {
               onPress={() => router.push(`/manager/places/${place.id}`)}
             />
             <RemovalButton
+              title={t('nearby.deleteTitle')}
               message={t('nearby.deleteMessage')}
               onConfirm={() => deletion.mutate(place.id, { onSuccess: navigateBack })}
             />
@@ -73,6 +76,7 @@ function PlaceScreen({ place, coupons }: PlaceDetail): ReactElement {
           <Button icon="phone-outline" label={t('nearby.call')} onPress={() => dialNumber(place.phone)} />
         )
       }
+      onRefresh={onRefresh}
     >
       <Card>
         <DetailLine icon="map-marker-outline" text={place.address} />
@@ -92,6 +96,14 @@ function PlaceScreen({ place, coupons }: PlaceDetail): ReactElement {
 }
 
 export default function PlaceRoute(): ReactElement {
+  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <QueryGate query={usePlace(id)}>{(detail) => <PlaceScreen {...detail} />}</QueryGate>;
+  const query = usePlace(id);
+  // Keeps the stored list current, so that a coupon claimed here can be shown offline.
+  useClaimedCoupons(useProfile().access !== 'manager');
+  return (
+    <QueryGate query={query} title={t('nearby.title')} skeleton={<SkeletonCards count={2} />}>
+      {(detail) => <PlaceScreen {...detail} onRefresh={query.refetch} />}
+    </QueryGate>
+  );
 }

@@ -85,16 +85,13 @@ export default function NearbyRoute(): ReactElement {
       }
       query={{ ...query, data: matches && sortByDistance(matches, origin.coordinates) }}
       renderItem={(place) => <PlaceRow place={place} category={category} />}
-      empty={
-        search
-          ? { icon: 'magnify', tone: 'neutral', title: t('common.noResults'), message: t('common.noResultsHint') }
-          : {
-              ...categoryStyles[category],
-              title: t('nearby.emptyTitle'),
-              message: t('nearby.emptyMessage'),
-              action: isManager ? importPlaces : undefined,
-            }
-      }
+      search={search}
+      empty={{
+        ...categoryStyles[category],
+        title: t('nearby.emptyTitle'),
+        message: t('nearby.emptyMessage'),
+        action: isManager ? importPlaces : undefined,
+      }}
     />
   );
 }

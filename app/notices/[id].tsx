@@ -4,27 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { AttachmentGallery } from '@/components/media';
 import { ReadCountsCard } from '@/components/notices/ReadCountsCard';
-import { Callout, Card, IconButton, QueryState, Screen, Text, useDialogs } from '@/components/ui';
+import { Callout, Card, IconButton, QueryState, Screen, SkeletonText, Text } from '@/components/ui';
+import { RemovalButton } from '@/components/ui/RemovalButton';
 import { useAudienceLabel } from '@/lib/hooks/use-audience-label';
 import { useFormatter } from '@/lib/hooks/use-formatter';
-import { useDeleteNotice, useMarkNoticeRead, useNotice } from '@/lib/hooks/use-notices';
+import { useDeleteNotice, useMarkNoticeRead, useNotice, useNoticeReadCounts } from '@/lib/hooks/use-notices';
 import { useProfile } from '@/lib/hooks/use-profile';
 import { navigateBack } from '@/lib/utils/navigation';
 
 function ManagerActions({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
-  const { confirmAction } = useDialogs();
   const deletion = useDeleteNotice();
-
-  async function confirmDeletion(): Promise<void> {
-    const options = {
-      title: t('notices.deleteTitle'),
-      message: t('notices.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    };
-    if (await confirmAction(options)) deletion.mutate(id, { onSuccess: navigateBack });
-  }
 
   return (
     <>
@@ -33,7 +23,11 @@ function ManagerActions({ id }: { id: string }): ReactElement {
         label={t('common.edit')}
         onPress={() => router.push(`/manager/notices/${id}`)}
       />
-      <IconButton icon="trash-can-outline" label={t('common.delete')} onPress={confirmDeletion} />
+      <RemovalButton
+        title={t('notices.deleteTitle')}
+        message={t('notices.deleteMessage')}
+        onConfirm={() => deletion.mutate(id, { onSuccess: navigateBack })}
+      />
     </>
   );
 }
@@ -45,15 +39,16 @@ export default function NoticeRoute(): ReactElement {
   const getAudienceLabel = useAudienceLabel();
   const isManager = useProfile().access === 'manager';
   const query = useNotice(id);
+  const readCounts = useNoticeReadCounts(id, isManager);
   useMarkNoticeRead(id);
   return (
     <Screen
-      title={query.data?.title}
+      title={query.data?.title ?? t('notices.title')}
       subtitle={query.data && t('notices.byline', { time: formatter.formatDateTime(query.data.publishedAt) })}
       actions={isManager && query.data && <ManagerActions id={id} />}
-      onRefresh={query.refetch}
+      onRefresh={() => Promise.all([query.refetch(), isManager && readCounts.refetch()])}
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<SkeletonText />}>
         {(notice) => (
           <>
             {notice.scheduled && <Callout icon="clock-outline" message={t('notices.scheduledHint')} />}
@@ -75,7 +70,7 @@ export default function NoticeRoute(): ReactElement {
               <Text selectable>{notice.body}</Text>
             </Card>
             <AttachmentGallery urls={notice.attachmentUrls} />
-            {isManager && !notice.scheduled && <ReadCountsCard noticeId={id} />}
+            {isManager && !notice.scheduled && <ReadCountsCard noticeId={id} query={readCounts} />}
           </>
         )}
       </QueryState>

@@ -28,16 +28,13 @@ export default function NoticesRoute(): ReactElement {
       header={<SearchBar placeholder={t('notices.searchPlaceholder')} onSearch={setSearch} />}
       query={useNotices(search)}
       renderItem={(notice) => <NoticeRow notice={notice} />}
-      empty={
-        search
-          ? { icon: 'magnify', tone: 'neutral', title: t('common.noResults'), message: t('common.noResultsHint') }
-          : {
-              icon: 'bullhorn-outline',
-              title: t('notices.emptyTitle'),
-              message: t('notices.emptyMessage'),
-              action: isManager ? create : undefined,
-            }
-      }
+      search={search}
+      empty={{
+        icon: 'bullhorn-outline',
+        title: t('notices.emptyTitle'),
+        message: t('notices.emptyMessage'),
+        action: isManager ? create : undefined,
+      }}
     />
   );
 }

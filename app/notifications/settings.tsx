@@ -31,10 +31,15 @@ function CategorySwitches({ saved }: { saved: NotificationCategory[] }): ReactEl
 
 export default function NotificationSettingsRoute(): ReactElement {
   const { t } = useTranslation();
+  const query = useEnabledCategories();
   return (
-    <Screen title={t('notifications.settings')} subtitle={t('notifications.settingsSubtitle')}>
+    <Screen
+      title={t('notifications.settings')}
+      subtitle={t('notifications.settingsSubtitle')}
+      onRefresh={query.refetch}
+    >
       <PermissionPrompt />
-      <QueryState query={useEnabledCategories()} skeleton={<SkeletonRows count={5} />}>
+      <QueryState query={query} skeleton={<SkeletonRows count={5} />}>
         {(saved) => <CategorySwitches saved={saved} />}
       </QueryState>
       <Text variant="caption">{t('notifications.advertisingNote')}</Text>

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ParcelCard } from '@/components/parcels/ParcelCard';
-import { Button, ListScreen, SearchBar, SegmentedControl } from '@/components/ui';
+import { Button, ListScreen, SearchBar, SegmentedControl, SkeletonCards } from '@/components/ui';
 import { ParcelStatus } from '@/lib/api/generated/madang.schemas';
 import { useParcels } from '@/lib/hooks/use-parcels';
 import { useProfile } from '@/lib/hooks/use-profile';
@@ -17,6 +17,7 @@ export default function ParcelsRoute(): ReactElement {
   return (
     <ListScreen
       layout="cards"
+      skeleton={<SkeletonCards />}
       title={t('parcels.title')}
       subtitle={t(isStaff ? 'parcels.staffSubtitle' : 'parcels.subtitle')}
       header={
@@ -28,15 +29,12 @@ export default function ParcelsRoute(): ReactElement {
       footer={isStaff && <Button icon="plus" label={t('parcels.create')} onPress={() => router.push('/parcels/new')} />}
       query={useParcels(status, search)}
       renderItem={(parcel) => <ParcelCard key={parcel.id} parcel={parcel} isStaff={isStaff} />}
-      empty={
-        search
-          ? { icon: 'magnify', tone: 'neutral', title: t('common.noResults'), message: t('common.noResultsHint') }
-          : {
-              icon: 'package-variant',
-              title: t(`parcels.empty.${status}`),
-              message: isStaff ? undefined : t('parcels.emptyMessage'),
-            }
-      }
+      search={search}
+      empty={{
+        icon: 'package-variant',
+        title: t(`parcels.empty.${status}`),
+        message: isStaff ? undefined : t('parcels.emptyMessage'),
+      }}
     />
   );
 }

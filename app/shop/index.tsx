@@ -13,6 +13,7 @@ export default function ShopRoute(): ReactElement {
   const isManager = useProfile().access === 'manager';
   const [filter, setFilter] = useState<DealFilter>('all');
   const create = { label: t('shop.create'), onPress: () => router.push('/manager/deals/new') };
+  const openSettings = { label: t('notifications.settings'), onPress: () => router.push('/notifications/settings') };
   const filters: { value: DealFilter; label: string }[] = [
     { value: 'all', label: t('common.all') },
     ...Object.values(DealKind).map((value) => ({ value, label: t(`shop.kinds.${value}`) })),
@@ -31,7 +32,7 @@ export default function ShopRoute(): ReactElement {
       empty={{
         icon: 'shopping-outline',
         title: t(filter === 'ended' ? 'shop.emptyEnded' : 'shop.emptyTitle'),
-        ...(isManager ? { action: create } : { message: t('shop.emptyMessage') }),
+        ...(isManager ? { action: create } : { message: t('shop.emptyMessage'), action: openSettings }),
       }}
     />
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Card, Icon, IconChip, Text } from '@/components/ui';
+import { Badge, Card, Icon, Row, Text } from '@/components/ui';
 import type { Broadcast } from '@/lib/api/generated/madang.schemas';
 import { useAudienceLabel } from '@/lib/hooks/use-audience-label';
 import { useFormatter } from '@/lib/hooks/use-formatter';
@@ -24,17 +24,19 @@ export function BroadcastCard({
   const { icon, tone } = broadcastStates[state];
   return (
     <Card onPress={() => router.push(`/broadcasts/${broadcast.id}`)}>
-      <View className="flex-row items-center gap-3">
-        {showsStatus && state !== 'sent' ? <IconChip icon={icon} tone={tone} /> : <IconChip icon="volume-high" />}
-        <View className="flex-1">
-          <Text strong>{formatter.formatDateTime(broadcast.sendAt)}</Text>
-          <Text variant="caption">{getAudienceLabel(broadcast.buildings)}</Text>
-        </View>
-        {showsStatus ? (
-          <Badge tone={tone} label={t(`broadcasts.states.${state}.label`)} />
-        ) : (
-          <Icon name="chevron-right" color="textSecondary" />
-        )}
+      <View className="-my-3">
+        <Row
+          {...(showsStatus && state !== 'sent' ? { icon, tone } : { icon: 'volume-high' })}
+          title={formatter.formatDateTime(broadcast.sendAt)}
+          subtitle={getAudienceLabel(broadcast.buildings)}
+          trailing={
+            showsStatus ? (
+              <Badge tone={tone} label={t(`broadcasts.states.${state}.label`)} />
+            ) : (
+              <Icon name="chevron-right" color="textSecondary" />
+            )
+          }
+        />
       </View>
       <Text numberOfLines={3}>{broadcast.text}</Text>
     </Card>

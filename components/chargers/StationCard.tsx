@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Card, IconChip, Text } from '@/components/ui';
+import { Badge, Card, Row } from '@/components/ui';
 import type { ChargerStation } from '@/lib/api/generated/madang.schemas';
 import { formatDistance, type WithDistance } from '@/lib/utils/proximity';
 
@@ -18,17 +18,14 @@ export function StationCard({ station, onPress }: Props): ReactElement {
   const connectorNames = listConnectors([station]).map((connector) => t(`chargers.connectors.${connector}`));
   return (
     <Card onPress={onPress}>
-      <View className="flex-row items-center gap-3">
-        <IconChip icon="ev-station" tone={tone} />
-        <View className="flex-1">
-          <Text strong>{station.name}</Text>
-          <Text variant="caption">{connectorNames.join(' · ') || t('chargers.unknownConnector')}</Text>
-        </View>
-        {distanceMeters !== undefined && (
-          <Text strong tabular variant="secondary">
-            {formatDistance(distanceMeters)}
-          </Text>
-        )}
+      <View className="-my-3">
+        <Row
+          icon="ev-station"
+          tone={tone}
+          title={station.name}
+          subtitle={connectorNames.join(' · ') || t('chargers.unknownConnector')}
+          value={distanceMeters === undefined ? undefined : formatDistance(distanceMeters)}
+        />
       </View>
       <View className="flex-row flex-wrap gap-1.5">
         <Badge

@@ -26,6 +26,7 @@ export function ContactForm({ contact }: { contact?: Contact }): ReactElement {
       actions={
         contact && (
           <RemovalButton
+            title={t('contacts.deleteTitle')}
             message={t('contacts.deleteMessage')}
             onConfirm={() => deletion.mutate(contact.id, { onSuccess: navigateBack })}
           />

@@ -81,6 +81,7 @@ export function DocumentForm({ document }: { document?: ComplexDocument }): Reac
       actions={
         document && (
           <RemovalButton
+            title={t('documents.deleteTitle')}
             message={t('documents.deleteMessage')}
             onConfirm={() => deletion.mutate(document.id, { onSuccess: navigateBack })}
           />

@@ -14,6 +14,7 @@ import {
   type FireInspection,
 } from '@/lib/api/generated/madang.schemas';
 import { useSubmitFireReport } from '@/lib/hooks/use-fire-inspections';
+import { useLargeText } from '@/lib/hooks/use-large-text';
 import { navigateBack } from '@/lib/utils/navigation';
 import { fireReportSchema, type FireReportValues } from '@/lib/validations/fire-inspection';
 
@@ -21,6 +22,7 @@ import { checklistItems, itemIcons, resultTones } from './checklist';
 
 function ItemCard({ item, result }: { item: FireChecklistItem; result?: FireCheckResult }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useLargeText();
   const name = t(`fireInspection.items.${item}.name`);
   const results = Object.values(FireCheckResult).map((value) => ({
     value,
@@ -29,7 +31,7 @@ function ItemCard({ item, result }: { item: FireChecklistItem; result?: FireChec
   return (
     <Card>
       <View className="flex-row gap-3">
-        <IconChip icon={itemIcons[item]} tone={result ? resultTones[result] : 'neutral'} />
+        {!isLargeText && <IconChip icon={itemIcons[item]} tone={result ? resultTones[result] : 'neutral'} />}
         <View className="flex-1">
           <ChipsField
             name={`${item}.result`}

@@ -30,6 +30,7 @@ export function PeriodForm({ inspection }: { inspection?: FireInspection }): Rea
       actions={
         inspection && (
           <RemovalButton
+            title={t('fireInspection.manager.deleteTitle')}
             message={t('fireInspection.manager.deleteMessage')}
             onConfirm={() => deletion.mutate(inspection.id, { onSuccess: returnToList })}
           />

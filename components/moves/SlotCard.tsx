@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { entryStyles } from '@/components/calendar/CalendarEntryRow';
+import { entryStyles } from '@/components/calendar/entry-styles';
 import { Badge, Callout, Card, IconChip, Text } from '@/components/ui';
 import type { SlotBooking, SlotBookingStatus } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';

@@ -19,10 +19,17 @@ function ResidentAction({ coupon }: { coupon: Coupon }): ReactElement {
   return (
     <>
       {coupon.claimedAt ? (
-        <Button variant="soft" icon="qrcode" label={t('coupons.show')} onPress={() => setOpenCoupon(coupon)} />
+        <Button
+          variant="soft"
+          className="grow"
+          icon="qrcode"
+          label={t('coupons.show')}
+          onPress={() => setOpenCoupon(coupon)}
+        />
       ) : (
         <Button
           variant="soft"
+          className="grow"
           icon="tray-arrow-down"
           label={t('coupons.claim')}
           loading={claim.isPending}
@@ -41,12 +48,12 @@ export function CouponCard({ coupon, showsPlace }: { coupon: Coupon; showsPlace?
   const isManager = useProfile().access === 'manager';
   const isExpired = coupon.expiryDate < formatter.getToday();
   const details = [
-    t('shop.until', { date: formatter.formatDate(coupon.expiryDate) }),
+    t('coupons.validUntil', { date: formatter.formatDate(coupon.expiryDate) }),
     coupon.claimCount !== undefined && t('coupons.claimCount', { count: coupon.claimCount }),
   ];
   return (
     <View className={joinClasses('rounded-card border border-border', isExpired ? 'bg-surfaceMuted' : 'bg-surface')}>
-      <View className="flex-row items-center gap-3 p-4">
+      <View className="flex-row items-start gap-3 p-4">
         <IconChip icon="ticket-percent-outline" tone={isExpired ? 'neutral' : 'danger'} />
         <View className="flex-1">
           {showsPlace && <Text variant="caption">{coupon.placeName}</Text>}
@@ -55,14 +62,27 @@ export function CouponCard({ coupon, showsPlace }: { coupon: Coupon; showsPlace?
           </Text>
           {coupon.terms !== '' && <Text variant="secondary">{coupon.terms}</Text>}
           <Text variant="caption">{details.filter(Boolean).join(' · ')}</Text>
+          {isExpired && (
+            <View className="flex-row pt-1">
+              <Badge tone="neutral" label={t('coupons.expired')} />
+            </View>
+          )}
         </View>
-        {isExpired && <Badge tone="neutral" label={t('coupons.expired')} />}
       </View>
       {(isManager || !isExpired) && (
-        <View className="border-t border-dashed border-border p-3">
+        <View className="flex-row flex-wrap gap-2 border-t border-dashed border-border p-3">
+          {showsPlace && (
+            <Button
+              variant="neutral"
+              label={t('coupons.openPlace')}
+              onPress={() => router.push(`/nearby/${coupon.placeId}`)}
+              className="grow"
+            />
+          )}
           {isManager ? (
             <Button
               variant="link"
+              className="grow"
               label={t('coupons.edit')}
               onPress={() => router.push(`/manager/coupons/${coupon.id}`)}
             />

@@ -27,6 +27,7 @@ export function CouponForm({ placeId, placeName, coupon }: Props): ReactElement 
       actions={
         coupon && (
           <RemovalButton
+            title={t('coupons.deleteTitle')}
             message={t('coupons.deleteMessage')}
             onConfirm={() => deletion.mutate(coupon.id, { onSuccess: navigateBack })}
           />

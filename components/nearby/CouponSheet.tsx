@@ -5,10 +5,12 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { Sheet, Text } from '@/components/ui';
 import type { Coupon } from '@/lib/api/generated/madang.schemas';
+import { useFormatter } from '@/lib/hooks/use-formatter';
 
 /** The QR code stays black on white in both themes, since scanners expect that. */
 export function CouponSheet({ coupon, onClose }: { coupon: Coupon; onClose: () => void }): ReactElement | null {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const { code } = coupon;
   if (code === undefined) return null;
   return (
@@ -33,7 +35,10 @@ export function CouponSheet({ coupon, onClose }: { coupon: Coupon; onClose: () =
         <Text selectable tabular variant="title" color="primary" className="text-center">
           {code}
         </Text>
-        <Text variant="secondary">{t('coupons.codeHint')}</Text>
+        <Text
+          variant="secondary"
+          className="text-center"
+        >{`${t('coupons.validUntil', { date: formatter.formatDate(coupon.expiryDate) })}\n${t('coupons.codeHint')}`}</Text>
       </View>
     </Sheet>
   );

@@ -4,15 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Card, ProgressBar, QueryState, Section, Skeleton, StatStrip, Text } from '@/components/ui';
+import type { QueryLike } from '@/components/ui/QueryState';
+import type { NoticeReadCounts } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
-import { useNoticeReadCounts } from '@/lib/hooks/use-notices';
 
-export function ReadCountsCard({ noticeId }: { noticeId: string }): ReactElement {
+type Props = { noticeId: string; query: QueryLike<NoticeReadCounts> };
+
+export function ReadCountsCard({ noticeId, query }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   return (
     <Section title={t('notices.reads.title')}>
-      <QueryState query={useNoticeReadCounts(noticeId)} skeleton={<Skeleton className="h-52" />}>
+      <QueryState query={query} skeleton={<Skeleton className="h-52" />}>
         {({ householdCount, joinedCount, readCount }) => (
           <Card flush>
             <View className="gap-3 p-4">

@@ -10,7 +10,7 @@ function renderUnits(label: string, numbers: string[]): Markup[] {
   );
   return [
     html`<tr>
-      <th style="width: 80pt">${label}</th>
+      <th style="width: 84pt">${label} (${numbers.length})</th>
       <td>${checkboxes}</td>
     </tr>`,
   ];
@@ -18,9 +18,10 @@ function renderUnits(label: string, numbers: string[]): Markup[] {
 
 /** A checklist per building, for delivering the notice on paper. */
 export function buildUnreadDocument(
+  formatter: Formatter,
+  complexName: string,
   noticeTitle: string,
   buildings: NoticeUnreadBuilding[],
-  formatter: Formatter,
 ): string {
   const title = i18n.t('notices.reads.unreadTitle');
   const printTime = `${formatter.formatDate(formatter.getToday(), 'full')} ${formatter.formatTime(new Date().toISOString())}`;
@@ -36,9 +37,8 @@ export function buildUnreadDocument(
   );
   return buildPrintDocument(
     title,
-    html`<h1>${title}</h1>
-      <p>${noticeTitle}</p>
-      <p class="note">${printTime}</p>
+    html`<p class="note">${complexName} · ${title} · ${printTime}</p>
+      <h1>${noticeTitle}</h1>
       ${sections}`,
   );
 }

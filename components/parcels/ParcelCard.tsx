@@ -48,8 +48,12 @@ export function ParcelCard({ parcel, isStaff }: { parcel: Parcel; isStaff: boole
             {[isStaff && kindName, parcel.storageLocation, parcel.memo].filter(Boolean).join(' · ')}
           </Text>
           <Text variant="caption">{times.filter(Boolean).join('\n')}</Text>
+          {!parcel.hasMembers && !parcel.pickedUpAt && (
+            <View className="flex-row pt-1.5">
+              <Badge tone="warning" label={t(parcel.movedOut ? 'parcels.movedOut' : 'parcels.notNotified')} />
+            </View>
+          )}
         </View>
-        {parcel.movedOut && <Badge tone="warning" label={t('parcels.movedOut')} />}
       </View>
       {!parcel.pickedUpAt && (
         <View className="flex-row gap-2">
@@ -61,7 +65,11 @@ export function ParcelCard({ parcel, isStaff }: { parcel: Parcel; isStaff: boole
             onPress={confirmPickup}
           />
           {isStaff && (
-            <RemovalButton message={t('parcels.deleteMessage')} onConfirm={() => deletion.mutate(parcel.id)} />
+            <RemovalButton
+              title={t('parcels.deleteTitle', { name: title })}
+              message={t('parcels.deleteMessage')}
+              onConfirm={() => deletion.mutate(parcel.id)}
+            />
           )}
         </View>
       )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MediaImage } from '@/components/media';
-import { Badge, Card, Icon, Skeleton, Text } from '@/components/ui';
+import { Badge, Card, Icon, Skeleton, SkeletonGroup, Text } from '@/components/ui';
 import type { Deal } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 
@@ -17,45 +17,53 @@ function EndBadge({ endDate }: { endDate: string }): ReactElement {
   return <Badge tone="neutral" label={t('shop.until', { date: formatter.formatDate(endDate, 'short') })} />;
 }
 
-export function DealCard({ deal, onPress }: { deal: Deal; onPress?: () => void }): ReactElement {
+export function DealPhoto({ deal: { photoUrl, kind } }: { deal: Deal }): ReactElement {
+  if (photoUrl) return <MediaImage url={photoUrl} className={PHOTO_CLASSES} />;
+  return (
+    <View className="h-24 items-center justify-center bg-primarySoft">
+      <Icon name={kind === 'travel' ? 'bag-suitcase-outline' : 'shopping-outline'} size={36} color="primary" />
+    </View>
+  );
+}
+
+export function DealPrice({ deal, variant }: { deal: Deal; variant: 'section' | 'title' }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   return (
-    <Card flush onPress={onPress}>
-      {deal.photoUrl ? (
-        <MediaImage url={deal.photoUrl} className={PHOTO_CLASSES} />
-      ) : (
-        <View className="h-24 items-center justify-center bg-primarySoft">
-          <Icon name={deal.kind === 'travel' ? 'bag-suitcase-outline' : 'shopping-outline'} size={36} color="primary" />
-        </View>
+    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      {deal.discountPercent > 0 && (
+        <Text tabular variant={variant} color="danger">
+          {t('shop.discount', { percent: deal.discountPercent })}
+        </Text>
       )}
+      <Text tabular variant={variant} className="grow">
+        {formatter.formatAmount(deal.price)}
+      </Text>
+      <EndBadge endDate={deal.endDate} />
+    </View>
+  );
+}
+
+export function DealCard({ deal, onPress }: { deal: Deal; onPress: () => void }): ReactElement {
+  return (
+    <Card flush onPress={onPress}>
+      <DealPhoto deal={deal} />
       <View className="gap-1 p-4">
         <Text strong>{deal.title}</Text>
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          {deal.discountPercent > 0 && (
-            <Text tabular variant="section" color="danger">
-              {t('shop.discount', { percent: deal.discountPercent })}
-            </Text>
-          )}
-          <Text tabular variant="section" className="grow">
-            {formatter.formatAmount(deal.price)}
-          </Text>
-          <EndBadge endDate={deal.endDate} />
-        </View>
+        <DealPrice deal={deal} variant="section" />
       </View>
     </Card>
   );
 }
 
 export function DealSkeleton(): ReactElement {
-  const { t } = useTranslation();
   return (
-    <View role="progressbar" aria-label={t('common.loading')}>
+    <SkeletonGroup>
       <Card>
         <Skeleton className={PHOTO_CLASSES} />
         <Skeleton className="h-4 w-3/5" />
         <Skeleton className="h-5 w-2/5" />
       </Card>
-    </View>
+    </SkeletonGroup>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton, useDialogs } from '@/components/ui';
+import { RemovalButton } from '@/components/ui/RemovalButton';
 import type { Vote } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useCloseVote, useDeleteVote, usePublishVote, useUnpublishVote } from '@/lib/hooks/use-votes';
@@ -12,18 +13,7 @@ type Props = { vote: Vote };
 
 export function DraftActions({ vote }: Props): ReactElement {
   const { t } = useTranslation();
-  const { confirmAction } = useDialogs();
   const deletion = useDeleteVote();
-
-  async function confirmDeletion(): Promise<void> {
-    const options = {
-      title: t('votes.deleteTitle'),
-      message: t('votes.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    };
-    if (await confirmAction(options)) deletion.mutate(vote.id, { onSuccess: navigateBack });
-  }
 
   return (
     <>
@@ -32,7 +22,11 @@ export function DraftActions({ vote }: Props): ReactElement {
         label={t('common.edit')}
         onPress={() => router.push(`/manager/votes/${vote.id}/edit`)}
       />
-      <IconButton icon="trash-can-outline" label={t('common.delete')} onPress={confirmDeletion} />
+      <RemovalButton
+        title={t('votes.deleteTitle')}
+        message={t('votes.deleteMessage')}
+        onConfirm={() => deletion.mutate(vote.id, { onSuccess: navigateBack })}
+      />
     </>
   );
 }

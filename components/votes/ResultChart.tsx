@@ -22,14 +22,14 @@ function ResultBar({ label, count, total, outcome }: BarProps): ReactElement {
   const shape = { height: BAR_HEIGHT, rx: BAR_HEIGHT / 2 };
   return (
     <View accessible className="gap-2">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="shrink flex-row flex-wrap items-center gap-x-2">
           <Text strong={outcome !== undefined} className="shrink">
             {label}
           </Text>
           {outcome && <Badge tone={outcomeTones[outcome]} label={t(`votes.${outcome}`)} />}
         </View>
-        <Text tabular variant="secondary" className="max-w-[50%] text-right">
+        <Text tabular variant="secondary">
           <Text strong tabular variant="secondary" color="text">
             {percent}
           </Text>

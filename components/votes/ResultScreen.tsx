@@ -8,15 +8,17 @@ import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useProfile } from '@/lib/hooks/use-profile';
 
 import { formatByline } from './labels';
-import { useShareRecord } from './record';
 import { ResultChart } from './ResultChart';
 import { TurnoutCard } from './TurnoutCard';
+import { useShareRecord } from './use-share-record';
 import { ParticipationRow, VoteDescription, VoterListRow } from './VoteParts';
 
-export function ResultScreen({ vote, result }: { vote: Vote; result: VoteResult }): ReactElement {
+type Props = { vote: Vote; result: VoteResult; onRefresh: () => Promise<unknown> };
+
+export function ResultScreen({ vote, result, onRefresh }: Props): ReactElement {
   const { t } = useTranslation();
   const isManager = useProfile().access === 'manager';
-  const share = useShareRecord(vote);
+  const share = useShareRecord();
   return (
     <Screen
       title={vote.title}
@@ -26,9 +28,10 @@ export function ResultScreen({ vote, result }: { vote: Vote; result: VoteResult 
           icon="share-variant-outline"
           label={t('votes.record.share')}
           disabled={share.isPending}
-          onPress={share.mutate}
+          onPress={() => share.mutate(vote)}
         />
       }
+      onRefresh={onRefresh}
     >
       <TurnoutCard vote={vote} />
       <ResultChart vote={vote} result={result} />

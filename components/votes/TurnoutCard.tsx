@@ -6,7 +6,9 @@ import Svg, { Circle } from 'react-native-svg';
 import { Badge, Card, Text } from '@/components/ui';
 import type { Vote } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
+import { useLargeText } from '@/lib/hooks/use-large-text';
 import { usePalette } from '@/lib/theme';
+import { joinClasses } from '@/lib/utils/class-names';
 
 import { countBallots, formatPercent, formatThreshold, formatTurnout } from './labels';
 
@@ -43,12 +45,13 @@ function TurnoutRing({ ballotCount, eligibleCount }: { ballotCount: number; elig
 export function TurnoutCard({ vote }: { vote: Vote }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isLargeText = useLargeText();
   const threshold = formatThreshold(vote);
   const resultTone = vote.result?.thresholdMet ? 'success' : 'danger';
   return (
-    <Card flush className="flex-row items-center gap-5 p-4">
+    <Card flush className={joinClasses('p-4', isLargeText ? 'gap-3' : 'flex-row items-center gap-5')}>
       <TurnoutRing ballotCount={countBallots(vote)} eligibleCount={vote.eligibleCount} />
-      <View className="flex-1 items-start gap-1">
+      <View className={joinClasses('items-start gap-1', !isLargeText && 'flex-1')}>
         <Text variant="caption">{t('votes.turnout')}</Text>
         <Text tabular variant="section">
           {formatTurnout(formatter, vote.scope, countBallots(vote), vote.eligibleCount)}

@@ -33,13 +33,11 @@ export function VoteCard({ vote }: { vote: VoteSummary }): ReactElement {
   const { status, ballotCount, eligibleCount } = vote;
   return (
     <Card onPress={() => router.push(`/votes/${vote.id}`)}>
-      <View className="gap-0.5">
-        <View className="flex-row items-start gap-3">
-          <Text variant="section" className="flex-1">
-            {vote.title}
-          </Text>
-          <VoteBadge vote={vote} />
-        </View>
+      <View className="items-start gap-0.5">
+        <VoteBadge vote={vote} />
+        <Text variant="section" className="pt-1">
+          {vote.title}
+        </Text>
         <Text variant="caption">{formatByline(formatter, vote)}</Text>
       </View>
       {status !== 'draft' && status !== 'scheduled' && (

@@ -19,7 +19,9 @@ import { AttachmentsField, useAttachmentUpload } from '@/components/media';
 import { Card } from '@/components/ui';
 import { type Vote, VoteScope, VoteThreshold } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
+import { useLargeText } from '@/lib/hooks/use-large-text';
 import { useSaveVote } from '@/lib/hooks/use-votes';
+import { joinClasses } from '@/lib/utils/class-names';
 import { shiftDate } from '@/lib/utils/dates';
 import type { Formatter } from '@/lib/utils/format';
 import { navigateBack } from '@/lib/utils/navigation';
@@ -52,9 +54,10 @@ function buildDefaults(formatter: Formatter, vote?: Vote): Values {
 function InstantFields({ prefix }: { prefix: 'opens' | 'closes' }): ReactElement {
   const { t } = useTranslation();
   const today = useFormatter().getToday();
+  const isLargeText = useLargeText();
   return (
-    <View className="flex-row gap-3">
-      <View className="flex-[3]">
+    <View className={joinClasses('gap-3', !isLargeText && 'flex-row')}>
+      <View className={joinClasses(!isLargeText && 'flex-[3]')}>
         <DateField
           name={`${prefix}At`}
           label={t(`votes.fields.${prefix}Date`)}
@@ -62,7 +65,7 @@ function InstantFields({ prefix }: { prefix: 'opens' | 'closes' }): ReactElement
           maxDate={shiftDate(today, 364)}
         />
       </View>
-      <View className="flex-[2]">
+      <View className={joinClasses(!isLargeText && 'flex-[2]')}>
         <TimeField name={`${prefix}Time`} label={t(`votes.fields.${prefix}Time`)} />
       </View>
     </View>

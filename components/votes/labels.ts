@@ -27,7 +27,7 @@ export function formatTurnout(
 }
 
 export function formatBuildings(formatter: Formatter, buildings: string[]): string {
-  return buildings.map((building) => formatter.formatBuilding(building)).join(', ') || i18n.t('votes.wholeComplex');
+  return buildings.map((building) => formatter.formatBuilding(building)).join(', ') || i18n.t('notices.wholeComplex');
 }
 
 /** The date that matters in the vote's status, and who votes. */

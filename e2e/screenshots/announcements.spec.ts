@@ -5,16 +5,20 @@ import { expect, test } from '@playwright/test';
 import { logIn, setDevSwitch } from '../support/api';
 import { getVisibleText, openApp } from '../support/app';
 import { captureRoutes, captureScreen, t } from '../support/capture';
+import { capturePrintout } from '../support/print';
 
-test('resident notices and broadcasts', async ({ page }) => {
+test('resident notices and calendar', async ({ page }) => {
   await openApp(page, 'resident', '/notices');
   await page.getByRole('button', { name: /중앙 놀이터 보수/ }).click();
   await captureScreen(page, 'notice-photo');
   await page.getByRole('button', { name: t('media.openPhoto', { number: 1 }) }).click();
   await captureScreen(page, 'photo-viewer');
-  await captureRoutes(page, { broadcasts: '/broadcasts' });
-  await page.getByRole('button', { name: /수도 계량기/ }).click();
-  await captureScreen(page, 'broadcast');
+  await page.goto('/calendar');
+  await page
+    .getByRole('radio', { name: t('calendar.hasEntries') })
+    .last()
+    .click();
+  await captureScreen(page, 'calendar-day');
 });
 
 test('manager notices', async ({ page }) => {
@@ -24,6 +28,7 @@ test('manager notices', async ({ page }) => {
   await page.getByRole('button', { name: t('notices.reads.unreadTitle') }).click();
   await page.getByRole('button', { name: t('common.buildingName', { building: '102' }) }).click();
   await captureScreen(page, 'notice-unread');
+  await capturePrintout(page, page.getByRole('button', { name: t('notices.reads.print') }), 'notice-unread');
   await page.goto('/manager/notices/new');
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: t('media.library') }).click();

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { test } from '@playwright/test';
 
 import { logIn } from '../support/api';
@@ -6,20 +8,6 @@ import { captureRoutes, captureScreen, t } from '../support/capture';
 import { chooseFile } from '../support/file-chooser';
 import { API_URL } from '../support/ports';
 
-async function findIds() {
-  const manager = await logIn('manager');
-  const findFirstId = async (path) => (await manager.get(path)).items[0].id;
-  const place = (await manager.get('/places?category=shop')).items.find(({ name }) => name === '밀밭 베이커리').id;
-  return {
-    place,
-    coupon: (await manager.get(`/places/${place}`)).coupons[0].id,
-    deal: await findFirstId('/deals'),
-    contact: await findFirstId('/contacts'),
-    document: await findFirstId('/documents'),
-    inspection: await findFirstId('/fire-inspections'),
-  };
-}
-
 test('shortcut, charger and office screens', async ({ page }) => {
   await openApp(page, 'resident');
   await page.getByRole('button', { name: new RegExp(`^(\\d+ )?${t('common.all')}$`) }).click();
@@ -27,15 +15,10 @@ test('shortcut, charger and office screens', async ({ page }) => {
     .getByRole('button', { name: t('shortcuts.collapse') })
     .evaluate((tile) => tile.parentElement.scrollIntoView());
   await captureScreen(page, 'shortcuts-expanded');
-  await captureRoutes(page, {
-    shortcuts: '/shortcuts',
-    contacts: '/contacts',
-    parcels: '/parcels',
-    documents: '/documents',
-  });
+  await page.goto('/documents');
   await getVisibleText(page, '공동주택 관리규약').click();
   await captureScreen(page, 'document-sheet');
-  await captureRoutes(page, { chargers: '/chargers' });
+  await page.goto('/chargers');
   await getVisibleText(page, '한빛동 주민센터').click();
   await captureScreen(page, 'charger-sheet');
   await page.route(`${API_URL}/charger-stations`, async (route) => {
@@ -50,20 +33,12 @@ test('shortcut, charger and office screens', async ({ page }) => {
   await captureRoutes(page, { 'chargers-outdated': '/chargers' });
 });
 
-test('shop, nearby and fire checklist screens', async ({ page }) => {
-  const ids = await findIds();
-  await openApp(page, 'resident');
-  await captureRoutes(page, {
-    shop: '/shop',
-    deal: `/shop/${ids.deal}`,
-    checkout: `/shop/${ids.deal}/checkout`,
-    nearby: '/nearby',
-    place: `/nearby/${ids.place}`,
-    coupons: '/coupons',
-  });
+test('coupon sheet and fire checklist', async ({ page }) => {
+  await openApp(page, 'resident', '/coupons');
   await page.getByRole('button', { name: t('coupons.show') }).click();
   await captureScreen(page, 'coupon-sheet');
-  await captureRoutes(page, { 'fire-inspection': '/fire-inspection' });
+  await captureRoutes(page, { 'deal-ended': `/shop/${randomUUID()}` });
+  await page.goto('/fire-inspection');
   await page.getByRole('button', { name: t('fireInspection.start') }).click();
   await page
     .getByRole('radio', { name: t('fireInspection.results.ok') })
@@ -73,7 +48,8 @@ test('shop, nearby and fire checklist screens', async ({ page }) => {
     .getByRole('radio', { name: t('fireInspection.results.defect') })
     .nth(1)
     .click();
-  await captureScreen(page, 'fire-checklist');
+  await page.getByRole('button', { name: t('fireInspection.submit') }).click();
+  await captureScreen(page, 'fire-checklist-errors');
 });
 
 test('submitted fire checklist', async ({ page }) => {
@@ -81,45 +57,25 @@ test('submitted fire checklist', async ({ page }) => {
   await captureScreen(page, 'fire-inspection-submitted');
 });
 
-test('empty neighbourhood screens', async ({ page }) => {
-  await openApp(page, 'other-resident');
-  await captureRoutes(page, {
-    'chargers-empty': '/chargers',
-    'coupons-empty': '/coupons',
-    'fire-inspection-empty': '/fire-inspection',
-  });
-});
-
-test('guard parcel screens', async ({ page }) => {
-  await openApp(page, 'guard');
-  await captureRoutes(page, { 'parcels-staff': '/parcels', 'parcel-new': '/parcels/new' });
+test('parcel pickup', async ({ page }) => {
+  await openApp(page, 'guard', '/parcels');
+  await page
+    .getByRole('button', { name: t('parcels.handOver') })
+    .first()
+    .click();
+  await captureScreen(page, 'parcel-pickup');
 });
 
 test('manager neighbourhood screens', async ({ page }) => {
-  const ids = await findIds();
-  await openApp(page, 'manager');
-  await captureRoutes(page, {
-    'charger-districts': '/manager/charger-districts',
-    'contacts-manager': '/contacts',
-    'contact-new': '/manager/contacts/new',
-    'contact-edit': `/manager/contacts/${ids.contact}`,
-    'deal-new': '/manager/deals/new',
-    'deal-edit': `/manager/deals/${ids.deal}`,
-    'document-new': '/manager/documents/new',
-    'document-edit': `/manager/documents/${ids.document}`,
-    'place-manager': `/nearby/${ids.place}`,
-    'place-new': '/manager/places/new',
-    'place-edit': `/manager/places/${ids.place}`,
-    'coupon-new': `/manager/coupons/new?placeId=${ids.place}`,
-    'coupon-edit': `/manager/coupons/${ids.coupon}`,
-    'fire-periods': '/manager/fire-inspections',
-    'fire-period-new': '/manager/fire-inspections/new',
-    'fire-period-edit': `/manager/fire-inspections/${ids.inspection}/edit`,
-    'fire-period': `/manager/fire-inspections/${ids.inspection}`,
-  });
+  const manager = await logIn('manager');
+  const { items: places } = await manager.get('/places?category=shop');
+  const { items: inspections } = await manager.get('/fire-inspections');
+  await openApp(page, manager, `/nearby/${places.find(({ hasCoupon }) => hasCoupon).id}`);
+  await captureScreen(page, 'place-manager');
+  await page.goto(`/manager/fire-inspections/${inspections[0].id}`);
   await page.getByRole('tab', { name: t('fireInspection.manager.defects') }).click();
   await captureScreen(page, 'fire-defects');
-  await captureRoutes(page, { 'place-import': '/manager/places/import' });
+  await page.goto('/manager/places/import');
   const content =
     '기관명,주소,위도,경도\n맑은눈 안과,한빛로 9,37.54,127.01\n맑은눈 안과,한빛로 9,37.54,127.01\n고운 피부과,한빛로 11,127.01,37.54\n';
   await chooseFile(

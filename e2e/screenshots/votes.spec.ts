@@ -3,6 +3,7 @@ import { test } from '@playwright/test';
 import { logIn } from '../support/api';
 import { getVisibleText, openApp } from '../support/app';
 import { captureRoutes, captureScreen, t } from '../support/capture';
+import { capturePrintout } from '../support/print';
 
 /** The paths of the seeded votes. */
 async function findDemoVotes() {
@@ -22,10 +23,10 @@ async function findDemoVotes() {
 test('vote screens of a resident', async ({ page }) => {
   const paths = await findDemoVotes();
   await openApp(page, 'resident');
+  await page.goto(`${paths.closed}/record`);
+  await capturePrintout(page, page.getByRole('button', { name: t('votes.record.share') }), 'vote-record');
   await captureRoutes(page, {
-    votes: '/votes',
     'vote-result': paths.closed,
-    'vote-record': `${paths.closed}/record`,
     'vote-counting': paths.counting,
     'vote-voted': paths.owner,
     'vote-open': paths.open,
@@ -44,14 +45,20 @@ test('vote screens of a manager', async ({ page }) => {
   const paths = await findDemoVotes();
   await openApp(page, 'manager');
   await captureRoutes(page, {
-    'vote-new': '/manager/votes/new',
     'vote-draft': paths.draft,
     'vote-manager-open': paths.open,
-    'vote-voters': `/manager${paths.open}/voters`,
     'vote-manager-counting': paths.counting,
-    'vote-paper-count': `/manager${paths.counting}/count`,
-    'vote-edit': `/manager${paths.draft}/edit`,
+    'votes-closed': '/votes?phase=closed',
   });
-  await getVisibleText(page, t('votes.fields.closesTime')).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'vote-edit-rules');
+  await page.goto(`/manager${paths.open}/voters`);
+  await page
+    .getByRole('button', { name: t('votes.channels.none') })
+    .first()
+    .click();
+  await captureScreen(page, 'vote-paper-dialog');
+  await page.goto('/manager/votes/new');
+  await page.getByRole('button', { name: t('votes.saveDraft') }).click();
+  await captureScreen(page, 'vote-form-errors');
+  await page.getByRole('button', { name: t('votes.fields.threshold') }).click();
+  await captureScreen(page, 'vote-threshold-sheet');
 });

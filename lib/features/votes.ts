@@ -11,6 +11,16 @@ export const votes: Feature = {
       access: ['resident'],
     },
   ],
+  queueTiles: [
+    {
+      name: 'countingVotes',
+      href: '/votes?phase=closed',
+      label: 'votes.queue',
+      icon: 'vote-outline',
+      tone: 'primary',
+      access: ['manager'],
+    },
+  ],
   consoleRows: [
     {
       href: '/votes',

@@ -17,11 +17,12 @@ import { type PagedQuery, usePagedQuery } from './use-paged-query';
 // Coupons share the live topic of their places.
 
 /** Persisted, so that a code can be shown in a shop without reception. */
-export function useClaimedCoupons(): PagedQuery<Coupon> {
+export function useClaimedCoupons(enabled = true): PagedQuery<Coupon> {
   return usePagedQuery({
     queryKey: ['places', 'claimedCoupons'],
     fetchPage: (cursor) => listClaimedCoupons({ cursor }),
     persist: true,
+    enabled,
   });
 }
 

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { getCalendar, getHome } from '@/lib/api/generated/home';
-import type { CalendarEntry, Home } from '@/lib/api/generated/madang.schemas';
+import { getHome } from '@/lib/api/generated/home';
+import type { Home } from '@/lib/api/generated/madang.schemas';
 import { persistedQueryOptions } from '@/lib/api/query-client';
 
 import { useProfile } from './use-profile';
@@ -15,14 +15,5 @@ export function useHome(): UseQueryResult<Home> {
     queryFn: () => getHome(),
     ...persistedQueryOptions,
     meta: { persist: true, topics },
-  });
-}
-
-export function useCalendar(month: string): UseQueryResult<CalendarEntry[]> {
-  return useQuery({
-    queryKey: ['calendar', month],
-    queryFn: async () => (await getCalendar({ month })).items,
-    ...persistedQueryOptions,
-    meta: { persist: true, topics: ['notices', 'bookings', 'fees'] },
   });
 }

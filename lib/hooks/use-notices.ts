@@ -36,8 +36,13 @@ export function useNotice(id: string): UseQueryResult<Notice> {
   return useQuery({ queryKey: ['notice', id], queryFn: () => getNotice(id), ...persistedQueryOptions });
 }
 
-export function useNoticeReadCounts(id: string): UseQueryResult<NoticeReadCounts> {
-  return useQuery({ queryKey: ['notice', id, 'read-counts'], queryFn: () => getNoticeReadCounts(id), staleTime: 0 });
+export function useNoticeReadCounts(id: string, enabled: boolean): UseQueryResult<NoticeReadCounts> {
+  return useQuery({
+    queryKey: ['notice', id, 'read-counts'],
+    queryFn: () => getNoticeReadCounts(id),
+    staleTime: 0,
+    enabled,
+  });
 }
 
 export function useNoticeUnreadBuildings(id: string): UseQueryResult<NoticeUnreadBuilding[]> {

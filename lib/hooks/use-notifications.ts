@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { InboxItem, NotificationCategory } from '@/lib/api/generated/madang.schemas';
 import {
@@ -38,11 +38,11 @@ export function useEnabledCategories(): UseQueryResult<NotificationCategory[]> {
   return useQuery({ queryKey: SETTINGS_KEY, queryFn: async () => (await getNotificationSettings()).enabledCategories });
 }
 
+/** Saves run one after another, so that the server keeps the last of several quick changes. */
 export function useSaveEnabledCategories(): ApiMutation<void, NotificationCategory[]> {
-  return useApiMutation({
-    mutationFn: async (enabledCategories: NotificationCategory[]) => {
-      await updateNotificationSettings({ enabledCategories });
-      queryClient.setQueryData(SETTINGS_KEY, enabledCategories);
-    },
+  return useMutation({
+    scope: { id: 'notification-settings' },
+    mutationFn: (enabledCategories: NotificationCategory[]) => updateNotificationSettings({ enabledCategories }),
+    onSuccess: (_, enabledCategories) => queryClient.setQueryData(SETTINGS_KEY, enabledCategories),
   });
 }

@@ -44,8 +44,14 @@ export function useVote(id: string): UseQueryResult<Vote> {
   return useQuery({ queryKey: ['votes', 'detail', id], queryFn: () => getVote(id) });
 }
 
-export function useVoteRecord(id: string): UseQueryResult<VoteRecord> {
-  return useQuery({ queryKey: ['voteRecord', id], queryFn: () => getVoteRecord(id) });
+export function useVoteRecord(id: string): UseQueryResult<{ vote: Vote; record: VoteRecord }> {
+  return useQuery({
+    queryKey: ['voteRecord', id],
+    queryFn: async () => {
+      const [vote, record] = await Promise.all([getVote(id), getVoteRecord(id)]);
+      return { vote, record };
+    },
+  });
 }
 
 export function useVoters(id: string, filter: ListVoteVotersParams): PagedQuery<VoteVoter> {

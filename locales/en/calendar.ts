@@ -3,11 +3,13 @@ import type { Translation } from '../translation';
 
 export default {
   title: 'Calendar',
-  subtitle: 'Complex schedules and your bookings',
+  subtitle: 'Complex events and your own dates',
   monthEntries: 'In {{month}}',
+  upcoming: 'Coming up',
   wholeMonth: 'Whole month',
   hasEntries: 'has entries',
   empty: 'Nothing is scheduled',
+  emptyMessage: 'Events, your bookings and deadlines appear here.',
   blocks: {
     am: 'Morning',
     pm: 'Afternoon',
@@ -19,6 +21,10 @@ export default {
     inspection: 'Your inspection',
     elevator: 'Elevator reserved for a move',
     ladderTruck: 'Ladder truck for a move',
+    voteDeadline: 'Vote closes',
+    fireInspectionDue: 'Fire self-inspection due',
+    repairVisit: 'Repair visit',
+    visitor: 'Visitor',
     feeDue: 'Maintenance fee due',
   },
 } satisfies Translation<typeof ko>;

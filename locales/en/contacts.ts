@@ -12,6 +12,7 @@ export default {
   emergencySection: 'Emergency',
   emptyTitle: 'No numbers for the complex yet',
   emptyMessage: 'They appear here once the office adds them.',
+  deleteTitle: 'Delete this contact?',
   deleteMessage: 'Residents will no longer see this number.',
   callFailed: 'This device cannot call {{phone}}',
   national: {

@@ -11,6 +11,8 @@ export default {
   claim: 'Claim',
   show: 'Show code',
   expired: 'Expired',
+  validUntil: 'Valid until {{date}}',
+  openPlace: 'View place',
   claimCount: 'Claimed by {{count}}',
   codeHint: 'Show this screen to the staff',
   qrLabel: 'QR code of the coupon code {{code}}',
@@ -18,6 +20,7 @@ export default {
   emptyTitle: 'No coupons yet',
   emptyMessage: 'Look for places with a coupon in Nearby.',
   browse: 'Browse Nearby',
+  deleteTitle: 'Delete this coupon?',
   deleteMessage: 'Residents who have claimed it will lose it.',
   fields: {
     title: 'Benefit',

@@ -9,6 +9,7 @@ export default {
   searchPlaceholder: 'Search titles',
   emptyTitle: 'No documents yet',
   emptyMessage: 'They appear here once the office adds them.',
+  deleteTitle: 'Delete this document?',
   deleteMessage: 'Residents will no longer be able to download this file.',
   summary: 'Every verified resident can read it',
   categories: {

@@ -12,6 +12,7 @@ export default {
   revise: 'Change the answers',
   submit: 'Submit the checklist',
   submitted: 'Checklist submitted',
+  dueOn: 'Due {{date}}',
   submittedAt: 'Submitted: {{time}}',
   answeredCount: '{{answered}} of {{total}} checked',
   missed: 'The period has ended. Ask the office how to complete the inspection.',
@@ -92,6 +93,7 @@ export default {
     noMembers: 'Not in the app',
     allDone: 'Every household has finished',
     noDefects: 'No defects have been reported',
+    deleteTitle: 'Delete this period?',
     deleteMessage: 'A period can be deleted only while nobody has submitted a checklist.',
   },
   errors: {

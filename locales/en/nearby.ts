@@ -15,6 +15,7 @@ export default {
   hoursHint: 'Call ahead to confirm the hours.',
   emptyTitle: 'No places yet',
   emptyMessage: 'They appear here once the office adds them.',
+  deleteTitle: 'Delete this place?',
   deleteMessage: 'Its coupons are deleted too, including those that residents have claimed.',
   categories: {
     hospital: 'Hospitals',

@@ -9,6 +9,8 @@ export default {
   edit: 'Edit deal',
   notifySummary: 'Only residents who opted in to benefits are notified',
   ended: 'Ended',
+  endedTitle: 'This deal has ended',
+  browse: 'See other deals',
   lastDay: 'Ends today',
   until: 'Until {{date}}',
   discount: '{{percent}}% off',
@@ -19,6 +21,7 @@ export default {
   emptyTitle: 'No deals right now',
   emptyMessage: 'Turn on benefit notifications to hear about new ones.',
   emptyEnded: 'No ended deals',
+  deleteTitle: 'Delete this deal?',
   deleteMessage: 'The deal and its notification will be removed.',
   checkout: {
     openInBrowser: 'Open in the browser',

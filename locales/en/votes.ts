@@ -5,6 +5,7 @@ export default {
   title: 'Votes',
   subtitle: 'Decide on the complex together',
   consoleDescription: 'Open votes, record paper ballots and count',
+  queue: 'Votes to count',
   phases: {
     preparing: 'Preparing',
     open: 'Open',
@@ -118,7 +119,6 @@ export default {
   edit: 'Edit vote',
   saveDraft: 'Save draft',
   draftSummary: 'You review it and publish it next',
-  wholeComplex: 'Whole complex',
   fields: {
     title: 'Title',
     description: 'Description',
@@ -181,7 +181,6 @@ export default {
     vote_not_eligible: 'You are not eligible in this vote',
     vote_already_opened: 'A vote cannot change once it has opened',
     vote_unknown_option: 'That option does not exist',
-    vote_unknown_building: 'That building is not in the complex',
     vote_options_repeat: 'This option is already listed',
     vote_closes_too_early: 'It must close after it opens, and in the future',
     vote_period_out_of_range: 'Choose a date within a year',

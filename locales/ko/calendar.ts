@@ -1,10 +1,12 @@
 export default {
   title: '단지 일정',
-  subtitle: '단지 일정과 내 예약을 한눈에 봐요',
+  subtitle: '단지 일정과 우리 집 일정을 한눈에 봐요',
   monthEntries: '{{month}} 일정',
+  upcoming: '다가오는 일정',
   wholeMonth: '한 달 전체',
   hasEntries: '일정 있음',
   empty: '일정이 없어요',
+  emptyMessage: '단지 행사, 내 예약, 납부와 투표 마감일이 여기에 모여요.',
   blocks: {
     am: '오전',
     pm: '오후',
@@ -16,6 +18,10 @@ export default {
     inspection: '사전 점검',
     elevator: '이사로 엘리베이터 사용',
     ladderTruck: '이사 사다리차',
+    voteDeadline: '투표 마감',
+    fireInspectionDue: '소방시설 세대점검 마감',
+    repairVisit: '민원·수리 방문',
+    visitor: '방문 차량',
     feeDue: '관리비 납부 마감',
   },
 };

@@ -9,6 +9,7 @@ export default {
   emergencySection: '긴급 신고',
   emptyTitle: '등록된 단지 연락처가 없어요',
   emptyMessage: '관리사무소가 등록하면 여기에 나와요.',
+  deleteTitle: '이 연락처를 삭제할까요?',
   deleteMessage: '입주민의 연락처 목록에서 사라져요.',
   callFailed: '이 기기에서는 전화를 걸 수 없어요: {{phone}}',
   national: {

@@ -8,6 +8,8 @@ export default {
   claim: '쿠폰 받기',
   show: '쿠폰 보기',
   expired: '기간 만료',
+  validUntil: '{{date}}까지',
+  openPlace: '장소 보기',
   claimCount: '{{count}}명 받음',
   codeHint: '직원에게 이 화면을 보여 주세요',
   qrLabel: '쿠폰 코드 {{code}}의 QR 코드',
@@ -15,6 +17,7 @@ export default {
   emptyTitle: '받은 쿠폰이 없어요',
   emptyMessage: '우리 동네에서 쿠폰이 있는 곳을 찾아보세요.',
   browse: '우리 동네 보기',
+  deleteTitle: '이 쿠폰을 삭제할까요?',
   deleteMessage: '입주민이 이미 받은 쿠폰도 사라져요.',
   fields: {
     title: '혜택',

@@ -6,6 +6,7 @@ export default {
   searchPlaceholder: '제목 검색',
   emptyTitle: '올라온 자료가 없어요',
   emptyMessage: '관리사무소가 올리면 여기에서 볼 수 있어요.',
+  deleteTitle: '이 자료를 삭제할까요?',
   deleteMessage: '입주민이 더는 이 파일을 받을 수 없어요.',
   summary: '인증된 입주민 모두가 볼 수 있어요',
   categories: {

@@ -9,6 +9,7 @@ export default {
   revise: '점검 내용 고치기',
   submit: '점검표 제출하기',
   submitted: '점검표를 제출했어요',
+  dueOn: '{{date}}까지',
   submittedAt: '{{time}} 제출',
   answeredCount: '{{total}}개 중 {{answered}}개 확인',
   missed: '기간이 끝났어요. 점검 방법은 관리사무소에 문의해 주세요.',
@@ -89,6 +90,7 @@ export default {
     noMembers: '미가입',
     allDone: '모든 세대가 점검을 마쳤어요',
     noDefects: '접수된 불량이 없어요',
+    deleteTitle: '이 점검을 삭제할까요?',
     deleteMessage: '점검표를 낸 세대가 없을 때만 지울 수 있어요.',
   },
   errors: {

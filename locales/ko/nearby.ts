@@ -12,6 +12,7 @@ export default {
   hoursHint: '방문 전에 전화로 확인해 주세요.',
   emptyTitle: '등록된 곳이 없어요',
   emptyMessage: '관리사무소가 등록하면 여기에 나와요.',
+  deleteTitle: '이 장소를 삭제할까요?',
   deleteMessage: '이곳의 쿠폰도 함께 지워져요. 입주민이 받은 쿠폰도 사라져요.',
   categories: {
     hospital: '병원',

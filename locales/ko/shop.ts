@@ -6,6 +6,8 @@ export default {
   edit: '상품 수정',
   notifySummary: '혜택 알림에 동의한 입주민에게만 알려요',
   ended: '종료',
+  endedTitle: '판매가 끝난 상품이에요',
+  browse: '다른 상품 보기',
   lastDay: '오늘 마감',
   until: '{{date}}까지',
   discount: '{{percent}}%',
@@ -16,6 +18,7 @@ export default {
   emptyTitle: '진행 중인 특가가 없어요',
   emptyMessage: '알림 설정에서 혜택 알림을 켜면 새 소식을 알려 드려요.',
   emptyEnded: '종료된 상품이 없어요',
+  deleteTitle: '이 상품을 삭제할까요?',
   deleteMessage: '상품과 보낸 알림이 함께 지워져요.',
   checkout: {
     openInBrowser: '브라우저에서 열기',

@@ -2,6 +2,7 @@ export default {
   title: '전자투표',
   subtitle: '단지의 일을 함께 정해요',
   consoleDescription: '투표를 열고 종이 투표와 개표를 기록해요',
+  queue: '개표 대기',
   phases: {
     preparing: '준비 중',
     open: '진행 중',
@@ -113,7 +114,6 @@ export default {
   edit: '투표 수정',
   saveDraft: '초안 저장',
   draftSummary: '저장한 뒤 내용을 확인하고 게시해요',
-  wholeComplex: '단지 전체',
   fields: {
     title: '제목',
     description: '설명',
@@ -176,7 +176,6 @@ export default {
     vote_not_eligible: '이 투표의 대상이 아니에요',
     vote_already_opened: '시작한 투표는 바꿀 수 없어요',
     vote_unknown_option: '없는 선택지예요',
-    vote_unknown_building: '단지에 없는 동이에요',
     vote_options_repeat: '같은 선택지가 있어요',
     vote_closes_too_early: '마감은 시작 시각과 지금보다 뒤여야 해요',
     vote_period_out_of_range: '1년 안의 날짜를 골라 주세요',

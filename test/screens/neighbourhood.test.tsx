@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { useSimulatedDevice } from '@/dev/device';
 
 import { buildHome, buildPage } from '../fake-api/factories';
-import { FakeApi } from '../fake-api/server';
+import { FakeApi, Refusal } from '../fake-api/server';
 import { renderApp, setOnline, START_TIME } from '../support/render-app';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn(async () => true) }));
@@ -103,7 +103,62 @@ describe('contacts', () => {
   });
 });
 
+describe('shop', () => {
+  it('says that the deal of an old link has ended', async () => {
+    const api = new FakeApi().on('GET /deals/:id', () => {
+      throw new Refusal(404, 'not_found');
+    });
+
+    await renderApp(api, '/shop/deal-1');
+
+    expect(await screen.findByText('This deal has ended')).toBeOnTheScreen();
+  });
+});
+
+describe('parcels', () => {
+  it('tells the guard that a household without the app was not notified', async () => {
+    const parcel = {
+      id: 'parcel-1',
+      unit: { building: '101', number: '1203' },
+      kind: 'box',
+      storageLocation: '경비실',
+      memo: '',
+      movedOut: false,
+      hasMembers: false,
+      receivedAt: START_TIME,
+    };
+
+    await renderApp(
+      new FakeApi('guard').on('GET /parcels', () => buildPage([parcel])),
+      '/parcels',
+    );
+
+    expect(await screen.findByText('Not in the app: contact them')).toBeOnTheScreen();
+  });
+});
+
 describe('coupons', () => {
+  it('lists a coupon offline that was just claimed at its place', async () => {
+    const place = { id: 'place-1', name: '빵집', specialty: '', address: '', phone: '', hours: '' };
+    const coupon = { id: 'coupon-1', placeName: '빵집', title: '10% 할인', terms: '', expiryDate: '2027-03-20' };
+    const claimedCoupons = [];
+    const api = new FakeApi()
+      .on('GET /places/:id', () => ({ place, coupons: [coupon] }))
+      .on('GET /me/coupons', () => buildPage(claimedCoupons))
+      .on('PUT /coupons/:id/claim', () => {
+        claimedCoupons.push({ ...coupon, claimedAt: START_TIME, code: 'ABC' });
+        return claimedCoupons[0];
+      });
+    await renderApp(api, '/nearby/place-1');
+    fireEvent.press(await screen.findByRole('button', { name: 'Claim' }));
+    await waitFor(() => expect(api.getRequests('GET /me/coupons')).toHaveLength(2));
+
+    await setOnline(false);
+    await act(async () => router.replace('/coupons'));
+
+    expect(await screen.findByRole('button', { name: 'Show code' })).toBeOnTheScreen();
+  });
+
   it('offers no code for an expired coupon', async () => {
     const coupon = {
       id: 'coupon-1',

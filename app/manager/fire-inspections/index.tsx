@@ -16,7 +16,7 @@ function PeriodRow({ inspection }: { inspection: FireInspection }): ReactElement
       icon="fire-extinguisher"
       tone={isOpen ? 'danger' : 'neutral'}
       title={inspection.title}
-      subtitle={t('shop.until', { date: formatter.formatDate(inspection.dueDate, 'full') })}
+      subtitle={t('fireInspection.dueOn', { date: formatter.formatDate(inspection.dueDate, 'full') })}
       trailing={
         <Badge
           tone={isOpen ? 'success' : 'neutral'}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, IconButton, QueryGate, StateCard, Text } from '@/components/ui';
+import { Icon, IconButton, QueryGate, SkeletonText, StateCard, Text } from '@/components/ui';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useAdapters } from '@/lib/adapters';
 import { useDeal } from '@/lib/hooks/use-deals';
@@ -70,6 +70,11 @@ function Checkout({ url }: { url: string }): ReactElement {
 
 /** The URL comes from the deal and not from the route, so a deep link cannot open an arbitrary page. */
 export default function CheckoutRoute(): ReactElement {
+  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <QueryGate query={useDeal(id)}>{(deal) => <Checkout url={deal.checkoutUrl} />}</QueryGate>;
+  return (
+    <QueryGate query={useDeal(id)} title={t('shop.title')} skeleton={<SkeletonText />}>
+      {(deal) => <Checkout url={deal.checkoutUrl} />}
+    </QueryGate>
+  );
 }

@@ -1,10 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { DealCard } from '@/components/shop/DealCard';
-import { Button, Card, IconButton, KeyValueRow, QueryGate, RowGroup, Screen, Text } from '@/components/ui';
+import { DealPhoto, DealPrice, DealSkeleton } from '@/components/shop/DealCard';
+import { Button, Card, IconButton, KeyValueRow, QueryGate, RowGroup, Screen, StateCard, Text } from '@/components/ui';
 import { RemovalButton } from '@/components/ui/RemovalButton';
+import { hasErrorCode } from '@/lib/api/error';
 import type { Deal } from '@/lib/api/generated/madang.schemas';
 import { useDeal, useDeleteDeal } from '@/lib/hooks/use-deals';
 import { useFormatter } from '@/lib/hooks/use-formatter';
@@ -12,14 +14,16 @@ import { useProfile } from '@/lib/hooks/use-profile';
 import { getSecureHost } from '@/lib/utils/checkout-url';
 import { navigateBack } from '@/lib/utils/navigation';
 
-function DealDetail({ deal }: { deal: Deal }): ReactElement {
+function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh: () => Promise<unknown> }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isManager = useProfile().access === 'manager';
   const deletion = useDeleteDeal();
   return (
     <Screen
-      title={t(`shop.kinds.${deal.kind}`)}
+      title={deal.title}
+      subtitle={t(`shop.kinds.${deal.kind}`)}
+      onRefresh={onRefresh}
       actions={
         isManager && (
           <>
@@ -29,6 +33,7 @@ function DealDetail({ deal }: { deal: Deal }): ReactElement {
               onPress={() => router.push(`/manager/deals/${deal.id}`)}
             />
             <RemovalButton
+              title={t('shop.deleteTitle')}
               message={t('shop.deleteMessage')}
               onConfirm={() => deletion.mutate(deal.id, { onSuccess: navigateBack })}
             />
@@ -44,7 +49,12 @@ function DealDetail({ deal }: { deal: Deal }): ReactElement {
         </>
       }
     >
-      <DealCard deal={deal} />
+      <Card flush>
+        <DealPhoto deal={deal} />
+        <View className="p-4">
+          <DealPrice deal={deal} variant="title" />
+        </View>
+      </Card>
       {deal.description !== '' && (
         <Card>
           <Text selectable>{deal.description}</Text>
@@ -59,6 +69,22 @@ function DealDetail({ deal }: { deal: Deal }): ReactElement {
 }
 
 export default function DealRoute(): ReactElement {
+  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <QueryGate query={useDeal(id)}>{(deal) => <DealDetail deal={deal} />}</QueryGate>;
+  const query = useDeal(id);
+
+  // A notification outlives its deal.
+  if (hasErrorCode(query.error, 'not_found')) {
+    const action = { label: t('shop.browse'), onPress: () => router.dismissTo('/shop') };
+    return (
+      <Screen title={t('shop.title')}>
+        <StateCard icon="clock-outline" tone="neutral" title={t('shop.endedTitle')} action={action} />
+      </Screen>
+    );
+  }
+  return (
+    <QueryGate query={query} title={t('shop.title')} skeleton={<DealSkeleton />}>
+      {(deal) => <DealDetail deal={deal} onRefresh={query.refetch} />}
+    </QueryGate>
+  );
 }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { DefectCard } from '@/components/fire-inspection/DefectCard';
 import { ProgressCard } from '@/components/fire-inspection/ProgressCard';
-import { Badge, IconButton, ListScreen, QueryGate, Row, SegmentedControl } from '@/components/ui';
-import type { FireInspectionProgress } from '@/lib/api/generated/madang.schemas';
+import { Badge, IconButton, ListScreen, QueryState, Row, Screen, SegmentedControl } from '@/components/ui';
+import { hasErrorCode } from '@/lib/api/error';
 import {
   useExportUninspectedUnits,
   useFireDefects,
@@ -16,32 +16,49 @@ import { useFormatter } from '@/lib/hooks/use-formatter';
 
 const views = ['remaining', 'defects'] as const;
 
-function PeriodScreen({ progress }: { progress: FireInspectionProgress }): ReactElement {
+function PeriodActions({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const workbook = useExportUninspectedUnits();
+  return (
+    <>
+      <IconButton
+        icon="tray-arrow-down"
+        label={t('fireInspection.manager.export')}
+        disabled={workbook.isPending}
+        onPress={() => workbook.mutate(id)}
+      />
+      <IconButton
+        icon="pencil-outline"
+        label={t('fireInspection.manager.edit')}
+        onPress={() => router.push(`/manager/fire-inspections/${id}/edit`)}
+      />
+    </>
+  );
+}
+
+export default function FireInspectionPeriodRoute(): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { id, title, dueDate } = progress.inspection;
+  const { id } = useLocalSearchParams<{ id: string }>();
   const [view, setView] = useState<(typeof views)[number]>('remaining');
+  const query = useFireInspectionProgress(id);
   const remaining = useUninspectedUnits(id);
   const defects = useFireDefects(id);
-  const workbook = useExportUninspectedUnits();
+  const refetch = (): Promise<unknown> => Promise.all([query.refetch(), remaining.refetch(), defects.refetch()]);
+  const progress = query.data;
+
+  if (!progress || hasErrorCode(query.error, 'not_found')) {
+    return (
+      <Screen title={t('fireInspection.title')}>
+        <QueryState query={{ ...query, refetch }}>{() => null}</QueryState>
+      </Screen>
+    );
+  }
+
   const frame = {
-    title,
-    subtitle: t('shop.until', { date: formatter.formatDate(dueDate) }),
-    actions: (
-      <>
-        <IconButton
-          icon="tray-arrow-down"
-          label={t('fireInspection.manager.export')}
-          disabled={workbook.isPending}
-          onPress={() => workbook.mutate(id)}
-        />
-        <IconButton
-          icon="pencil-outline"
-          label={t('fireInspection.manager.edit')}
-          onPress={() => router.push(`/manager/fire-inspections/${id}/edit`)}
-        />
-      </>
-    ),
+    title: progress.inspection.title,
+    subtitle: t('fireInspection.dueOn', { date: formatter.formatDate(progress.inspection.dueDate) }),
+    actions: <PeriodActions id={id} />,
     header: (
       <>
         <ProgressCard progress={progress} />
@@ -53,12 +70,13 @@ function PeriodScreen({ progress }: { progress: FireInspectionProgress }): React
       </>
     ),
   };
+
   if (view === 'defects') {
     return (
       <ListScreen
         {...frame}
         layout="cards"
-        query={defects}
+        query={{ ...defects, refetch }}
         renderItem={({ answer, unit }) => <DefectCard key={answer.id} answer={answer} unit={unit} />}
         empty={{ icon: 'shield-check-outline', tone: 'success', title: t('fireInspection.manager.noDefects') }}
       />
@@ -67,7 +85,7 @@ function PeriodScreen({ progress }: { progress: FireInspectionProgress }): React
   return (
     <ListScreen
       {...frame}
-      query={remaining}
+      query={{ ...remaining, refetch }}
       renderItem={({ unit, hasMembers }) => (
         <Row
           title={formatter.formatUnit(unit)}
@@ -81,12 +99,5 @@ function PeriodScreen({ progress }: { progress: FireInspectionProgress }): React
       )}
       empty={{ icon: 'check-decagram-outline', tone: 'success', title: t('fireInspection.manager.allDone') }}
     />
-  );
-}
-
-export default function FireInspectionPeriodRoute(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return (
-    <QueryGate query={useFireInspectionProgress(id)}>{(progress) => <PeriodScreen progress={progress} />}</QueryGate>
   );
 }

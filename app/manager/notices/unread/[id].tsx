@@ -9,19 +9,21 @@ import { useAdapters } from '@/lib/adapters';
 import { useApiMutation } from '@/lib/hooks/use-api-mutation';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useNotice, useNoticeUnreadBuildings } from '@/lib/hooks/use-notices';
+import { useProfile } from '@/lib/hooks/use-profile';
 
 export default function UnreadHouseholdsRoute(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { files } = useAdapters();
   const formatter = useFormatter();
+  const complexName = useProfile().membership?.complex.name ?? '';
   const noticeTitle = useNotice(id).data?.title ?? '';
   const query = useNoticeUnreadBuildings(id);
   const buildings = query.data ?? [];
   const title = t('notices.reads.unreadTitle');
   const printing = useApiMutation({
     mutationFn: () =>
-      files.shareHtmlAsPdf({ name: title, html: buildUnreadDocument(noticeTitle, buildings, formatter) }),
+      files.shareHtmlAsPdf({ name: title, html: buildUnreadDocument(formatter, complexName, noticeTitle, buildings) }),
   });
   return (
     <Screen

@@ -1,11 +1,20 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { VoteForm } from '@/components/votes/VoteForm';
-import { QueryGate } from '@/components/ui';
+import { QueryGate, SkeletonForm } from '@/components/ui';
+import { useBuildings } from '@/lib/hooks/use-complexes';
 import { useVote } from '@/lib/hooks/use-votes';
 
 export default function EditVoteRoute(): ReactElement {
+  const { t } = useTranslation();
+  // The form's buildings load in parallel with its record.
+  useBuildings();
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <QueryGate query={useVote(id)}>{(vote) => <VoteForm vote={vote} />}</QueryGate>;
+  return (
+    <QueryGate query={useVote(id)} title={t('votes.edit')} skeleton={<SkeletonForm />}>
+      {(vote) => <VoteForm vote={vote} />}
+    </QueryGate>
+  );
 }
