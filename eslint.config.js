@@ -22,7 +22,7 @@ module.exports = defineConfig([
         'error',
         {
           patterns: [{ group: ['@/dev/*', '@/test/*'], message: 'Production code must not import dev/ or test/.' }],
-          paths: ['date-fns', 'date-fns/locale', '@expo/vector-icons'].map((name) => ({
+          paths: ['date-fns', 'date-fns/locale', 'date-fns-tz', '@expo/vector-icons'].map((name) => ({
             name,
             message: 'Import the single module; this barrel enlarges the bundle.',
           })),

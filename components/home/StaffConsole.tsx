@@ -5,13 +5,13 @@ import { View } from 'react-native';
 
 import { InboxButton } from '@/components/notifications/InboxButton';
 import { SetupChecklist } from '@/components/office/SetupChecklist';
-import { Card, Icon, QueryState, Row, RowGroup, Screen, Section, SkeletonRows, Text } from '@/components/ui';
+import { Card, Icon, QueryState, Row, RowGroup, Screen, Section, Text } from '@/components/ui';
 import { features } from '@/lib/features';
 import type { ConsoleRow } from '@/lib/features/types';
 import { useHome } from '@/lib/hooks/use-home';
 import { useProfile } from '@/lib/hooks/use-profile';
 
-import { QueueCard } from './QueueCard';
+import { QueueCard, QueueSkeleton } from './QueueCard';
 
 const groups: ConsoleRow['group'][] = ['daily', 'announce', 'residents', 'setup'];
 
@@ -40,7 +40,7 @@ export function StaffConsole(): ReactElement {
         </Text>
       </Card>
       <SetupChecklist />
-      <QueryState query={home} skeleton={<SkeletonRows count={2} />}>
+      <QueryState query={home} skeleton={<QueueSkeleton count={tiles.length} />}>
         {({ queues }) => (
           <View className="flex-row flex-wrap gap-3">
             {tiles.map((tile) => (

@@ -15,7 +15,12 @@ export function Chip({ label, isSelected, onPress, role }: ChipProps): ReactElem
     onPress();
   }
   return (
-    <Touchable role={role} aria-checked={isSelected} onPress={selectChip} className="min-h-12 justify-center">
+    <Touchable
+      role={role}
+      aria-checked={isSelected}
+      onPress={selectChip}
+      className="min-h-12 max-w-full justify-center py-1"
+    >
       <View
         className={joinClasses(
           'min-w-12 items-center rounded-full border px-3.5 py-2',

@@ -8,6 +8,7 @@ import { RowSlice } from './Card';
 import { EnteringRow, useEntrance } from './EnteringRow';
 import { type QueryLike, QueryState } from './QueryState';
 import { type FrameProps, ScreenFrame, ScreenTitle, useBottomPadding, useRefresh } from './ScreenFrame';
+import { SkeletonCards } from './SkeletonShapes';
 import type { StateCardProps } from './StateCard';
 
 type ListQuery<Item> = QueryLike<Item[]> & {
@@ -82,7 +83,11 @@ export function ListScreen<Item extends { id: string }>(props: Props<Item>): Rea
           </View>
         }
         ListEmptyComponent={
-          <QueryState query={query} empty={search ? noResults : empty} skeleton={skeleton}>
+          <QueryState
+            query={query}
+            empty={search ? noResults : empty}
+            skeleton={skeleton ?? (layout === 'cards' ? <SkeletonCards /> : undefined)}
+          >
             {() => null}
           </QueryState>
         }

@@ -10,14 +10,14 @@ export function Skeleton({ className }: { className: string }): ReactElement {
   return <View className={joinClasses('bg-skeleton', !className.includes('rounded') && 'rounded-lg', className)} />;
 }
 
-export function SkeletonRows({ count = 4 }: { count?: number }): ReactElement {
+export function SkeletonRows({ count = 4, hasIcon = true }: { count?: number; hasIcon?: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
     <View role="progressbar" aria-label={t('common.loading')}>
       <RowGroup>
         {Array.from({ length: count }, (_, index) => (
           <View key={index} className="flex-row items-center gap-3 py-3.5">
-            <Skeleton className="h-10 w-10" />
+            {hasIcon && <Skeleton className="h-10 w-10" />}
             <View className="flex-1 gap-2">
               <Skeleton className="h-3.5 w-3/5" />
               <Skeleton className="h-3 w-2/5" />

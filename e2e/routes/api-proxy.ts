@@ -18,6 +18,9 @@ export class ApiProxy {
   pendingCount = 0;
   private heldRoutes = [];
 
+  /** On other screens than Home, `/home` only supplies the session's unread badges. */
+  constructor(private readonly isHome) {}
+
   async attachTo(page) {
     await page.route(`${API_URL}/**`, (route) => this.handleRoute(route));
   }
@@ -29,7 +32,8 @@ export class ApiProxy {
 
   private async handleRoute(route) {
     const { pathname, search } = new URL(route.request().url());
-    const isScreenRead = route.request().method() === 'GET' && !SESSION_PATHS.test(pathname);
+    const isSessionRequest = pathname === '/home' ? !this.isHome : SESSION_PATHS.test(pathname);
+    const isScreenRead = route.request().method() === 'GET' && !isSessionRequest;
     if (isScreenRead) this.requestedUrls.add(pathname + search);
     if (isScreenRead && this.mode === 'hold') {
       this.parallelUrls.add(pathname + search);

@@ -3,7 +3,8 @@ import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
 import { parseISO } from 'date-fns/parseISO';
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 import type { UnitAddress } from '@/lib/api/generated/madang.schemas';
 import { i18n, type Language } from '@/lib/i18n';
@@ -28,7 +29,7 @@ export class Formatter {
   }
 
   getDateOf(instant: string | Date): string {
-    return formatInTimeZone(instant, this.timezone, 'yyyy-MM-dd');
+    return format(toZonedTime(instant, this.timezone), 'yyyy-MM-dd');
   }
 
   /** The instant of a date and an `HH:mm` time in the complex. */
@@ -58,7 +59,7 @@ export class Formatter {
   }
 
   formatTime(instant: string): string {
-    return formatInTimeZone(instant, this.timezone, 'HH:mm');
+    return format(toZonedTime(instant, this.timezone), 'HH:mm');
   }
 
   /** "Today 13:05", or the date and time. */
