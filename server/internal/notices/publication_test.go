@@ -70,6 +70,28 @@ func TestRepeatedCreateAndEditNotifyOnce(t *testing.T) {
 	assert.Len(t, resident.ListNotificationLinks(), 1)
 }
 
+func TestRepeatedCreateStoresEditedContent(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	id := uuid.New()
+	publishNotice(server, api.NoticeInput{ID: &id, Title: "original", Body: "내용"})
+
+	publishNotice(server, api.NoticeInput{ID: &id, Title: "edited", Body: "내용"})
+
+	assert.Equal(t, []string{"edited"}, listTitles(server.NewResident("101", "101"), "/notices"))
+}
+
+func TestRepeatedCreateIsAuditedOnce(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	input := api.NoticeInput{ID: new(uuid.New()), Title: "once", Body: "내용"}
+
+	publishNotice(server, input)
+	publishNotice(server, input)
+
+	assert.Equal(t, 1, testutil.QueryValue[int](server, `SELECT count(*) FROM audit_entries`))
+}
+
 func TestScheduledNoticeIsHiddenBeforeItsTime(t *testing.T) {
 	t.Parallel()
 	server := testutil.NewServer(t)

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"reflect"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -21,7 +22,7 @@ import (
 	"madang/server/internal/targeting"
 )
 
-// CreateNotice publishes or schedules a notice.
+// CreateNotice publishes or schedules a notice. A retry with the same id replaces its content, which the user may have edited.
 func (h Handler) CreateNotice(ctx context.Context, request api.CreateNoticeRequestObject) (api.CreateNoticeResponseObject, error) {
 	caller := principal.FromContext(ctx)
 	content, err := h.resolveInput(ctx, cmp.Or(convert.ValueOrZero(request.Body.ID), uuid.New()), *request.Body)
@@ -36,7 +37,7 @@ func (h Handler) CreateNotice(ctx context.Context, request api.CreateNoticeReque
 			AttachmentUrls: content.AttachmentUrls, Notify: content.Notify, Scheduled: content.Scheduled, PublishedAt: content.PublishedAt,
 		})
 		if postgres.IsNoRows(err) {
-			notice, err = lockNotice(ctx, tx, content.ID)
+			notice, err = h.replaceContent(ctx, tx, content)
 			return err
 		}
 		if err != nil {
@@ -57,25 +58,9 @@ func (h Handler) UpdateNotice(ctx context.Context, request api.UpdateNoticeReque
 		return nil, err
 	}
 	var notice db.Notice
-	err = h.RunTransaction(ctx, func(tx pgx.Tx) error {
-		previous, err := lockNotice(ctx, tx, request.ID)
-		if err != nil {
-			return err
-		}
-		if !previous.Scheduled {
-			if content.Scheduled {
-				return apperror.Conflict("notice_already_published", "notice %s is published and cannot take a publishAt", request.ID)
-			}
-			content.PublishedAt = previous.PublishedAt
-		}
-		if notice, err = db.New(tx).UpdateNotice(ctx, content); err != nil {
-			return fmt.Errorf("update notice %s: %w", request.ID, err)
-		}
-		h.publishChange(tx, previous)
-		if err := h.distributeNotice(ctx, tx, notice, previous.Scheduled && !notice.Scheduled); err != nil {
-			return err
-		}
-		return audit.Record(ctx, tx, h.Clock.Now(), "notice_updated", notice.Title)
+	err = h.RunTransaction(ctx, func(tx pgx.Tx) (err error) {
+		notice, err = h.replaceContent(ctx, tx, content)
+		return err
 	})
 	return api.UpdateNotice200JSONResponse(toNotice(notice)), err
 }
@@ -115,10 +100,28 @@ func (h Handler) resolveInput(ctx context.Context, id uuid.UUID, input api.Notic
 	}, err
 }
 
-func lockNotice(ctx context.Context, tx pgx.Tx, id uuid.UUID) (db.Notice, error) {
-	notice, err := db.New(tx).LockNotice(ctx, db.LockNoticeParams{ComplexID: principal.FromContext(ctx).ComplexID, ID: id})
+// replaceContent has no further effect when content equals the stored notice.
+func (h Handler) replaceContent(ctx context.Context, tx pgx.Tx, content db.UpdateNoticeParams) (db.Notice, error) {
+	previous, err := db.New(tx).LockNotice(ctx, db.LockNoticeParams{ComplexID: principal.FromContext(ctx).ComplexID, ID: content.ID})
 	if err != nil {
-		return db.Notice{}, postgres.WrapLookupError(err, "notice", id)
+		return db.Notice{}, postgres.WrapLookupError(err, "notice", content.ID)
 	}
-	return notice, nil
+	if !previous.Scheduled {
+		if content.Scheduled {
+			return db.Notice{}, apperror.Conflict("notice_already_published", "notice %s is published and cannot take a publishAt", content.ID)
+		}
+		content.PublishedAt = previous.PublishedAt
+	}
+	notice, err := db.New(tx).UpdateNotice(ctx, content)
+	if err != nil {
+		return db.Notice{}, fmt.Errorf("update notice %s: %w", content.ID, err)
+	}
+	if reflect.DeepEqual(previous, notice) {
+		return notice, nil
+	}
+	h.publishChange(tx, previous)
+	if err := h.distributeNotice(ctx, tx, notice, previous.Scheduled && !notice.Scheduled); err != nil {
+		return db.Notice{}, err
+	}
+	return notice, audit.Record(ctx, tx, h.Clock.Now(), "notice_updated", notice.Title)
 }
