@@ -40,6 +40,7 @@ func LogRequests(logger *slog.Logger) gin.HandlerFunc {
 // RecoverPanics turns a panic into a logged 500.
 func RecoverPanics() gin.HandlerFunc {
 	return gin.CustomRecoveryWithWriter(nil, func(c *gin.Context, value any) {
-		WriteProblem(c, fmt.Errorf("panic: %v\n%s", value, debug.Stack()))
+		// The panic has run EnforceContract's deferred cancel, which WriteProblem would attribute to the client.
+		abortWithProblem(c, fmt.Errorf("panic: %v\n%s", value, debug.Stack()))
 	})
 }

@@ -31,12 +31,23 @@ var statusByKind = map[apperror.Kind]int{
 	apperror.KindInternal:        http.StatusInternalServerError,
 }
 
-// WriteProblem aborts the request with the problem response for err. The cause of a 5xx goes to the log only.
+// WriteProblem aborts the request with the problem response for err, unless the client has cancelled it.
+// The cause of a 5xx goes to the log only.
 func WriteProblem(c *gin.Context, err error) {
 	if errors.Is(c.Request.Context().Err(), context.Canceled) {
 		c.AbortWithStatus(statusClientClosedRequest)
 		return
 	}
+	abortWithProblem(c, err)
+}
+
+// WriteBindingProblem answers a parameter or body that the generated code could not decode.
+// It omits the decoder's message, which can contain the value.
+func WriteBindingProblem(c *gin.Context, _ error) {
+	WriteProblem(c, apperror.New(apperror.KindInvalid, "invalid_request", "a parameter or the body does not match the type in the contract"))
+}
+
+func abortWithProblem(c *gin.Context, err error) {
 	refusal := classifyError(err)
 	problem := api.Problem{Status: statusByKind[refusal.Kind], Code: refusal.Code, Title: refusal.Title, Detail: refusal.Detail}
 	if problem.Title == "" {
@@ -54,12 +65,6 @@ func WriteProblem(c *gin.Context, err error) {
 	}
 	c.Header("Content-Type", "application/problem+json")
 	c.AbortWithStatusJSON(problem.Status, problem)
-}
-
-// WriteBindingProblem answers a parameter or body that the generated code could not decode.
-// It omits the decoder's message, which can contain the value.
-func WriteBindingProblem(c *gin.Context, _ error) {
-	WriteProblem(c, apperror.New(apperror.KindInvalid, "invalid_request", "a parameter or the body does not match the type in the contract"))
 }
 
 func classifyError(err error) *apperror.Error {
