@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"strings"
 
-	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
@@ -28,16 +27,9 @@ func (h Handler) Authenticate(ctx context.Context, token string) (principal.Prin
 	if strings.HasPrefix(token, deviceSecretPrefix) {
 		return h.loadDevice(ctx, db.GetDeviceCredentialParams{SecretHash: secret.Hash(token)})
 	}
-	var claims jwt.RegisteredClaims
-	getKey := func(*jwt.Token) (any, error) { return []byte(h.Config.TokenSecret), nil }
-	_, err := jwt.ParseWithClaims(token, &claims, getKey,
-		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithExpirationRequired(), jwt.WithTimeFunc(h.Clock.Now))
+	sessionID, err := h.verifyAccessToken(token)
 	if err != nil {
-		return principal.Principal{}, errInvalidToken
-	}
-	sessionID, err := uuid.Parse(claims.ID)
-	if err != nil {
-		return principal.Principal{}, errInvalidToken
+		return principal.Principal{}, err
 	}
 	return h.loadAccount(ctx, sessionID)
 }

@@ -4,11 +4,13 @@ package auth
 import (
 	"context"
 	"crypto/rand"
+	"crypto/sha256"
 	"fmt"
 	"strings"
 	"time"
 
 	"github.com/google/uuid"
+	lru "github.com/hashicorp/golang-lru/v2"
 	"github.com/jackc/pgx/v5"
 
 	"madang/server/internal/api"
@@ -37,12 +39,18 @@ type Handler struct {
 	mailer mail.Mailer
 	// decoyHash makes a login with an unknown email take as long as one with a wrong password.
 	decoyHash string
+	// verifiedTokens maps the SHA-256 hash of an access token to its claims.
+	verifiedTokens *lru.Cache[[sha256.Size]byte, accessClaims]
 }
 
 // NewHandler returns the handler.
 func NewHandler(services backend.Services, mailer mail.Mailer) (Handler, error) {
 	decoyHash, err := HashPassword(rand.Text(), "password", services.Config.PasswordCost)
-	return Handler{Services: services, mailer: mailer, decoyHash: decoyHash}, err
+	if err != nil {
+		return Handler{}, fmt.Errorf("hash decoy password: %w", err)
+	}
+	verifiedTokens, err := lru.New[[sha256.Size]byte, accessClaims](maxVerifiedTokenCount)
+	return Handler{Services: services, mailer: mailer, decoyHash: decoyHash, verifiedTokens: verifiedTokens}, err
 }
 
 // SignUp creates an account and its first login session.
@@ -67,7 +75,7 @@ func (h Handler) SignUp(ctx context.Context, request api.SignUpRequestObject) (a
 		if err != nil {
 			return err
 		}
-		tokens, err = StartLoginSession(ctx, tx, h.Services, userID, convert.ValueOrZero(input.DeviceName))
+		tokens, err = h.startLoginSession(ctx, tx, userID, convert.ValueOrZero(input.DeviceName))
 		return err
 	})
 	return api.SignUp201JSONResponse(tokens), err
@@ -75,13 +83,21 @@ func (h Handler) SignUp(ctx context.Context, request api.SignUpRequestObject) (a
 
 // LogIn starts a login session.
 func (h Handler) LogIn(ctx context.Context, request api.LogInRequestObject) (api.LogInResponseObject, error) {
-	userID, err := h.VerifyCredentials(ctx, request.Body.Email, request.Body.Password)
+	user, err := h.findUserByCredentials(ctx, request.Body.Email, request.Body.Password)
 	if err != nil {
 		return nil, err
 	}
 	var tokens api.Tokens
 	err = h.RunTransaction(ctx, func(tx pgx.Tx) error {
-		tokens, err = StartLoginSession(ctx, tx, h.Services, userID, convert.ValueOrZero(request.Body.DeviceName))
+		// A password change that overlaps the hash comparison either refuses this login or revokes its session.
+		_, err := db.New(tx).LockUserWithPassword(ctx, db.LockUserWithPasswordParams(user))
+		if postgres.IsNoRows(err) {
+			return errInvalidCredentials
+		}
+		if err != nil {
+			return fmt.Errorf("lock user %s: %w", user.ID, err)
+		}
+		tokens, err = h.startLoginSession(ctx, tx, user.ID, convert.ValueOrZero(request.Body.DeviceName))
 		return err
 	})
 	return api.LogIn200JSONResponse(tokens), err

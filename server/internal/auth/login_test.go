@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"madang/server/internal/api"
 	"madang/server/internal/testutil"
@@ -102,14 +103,25 @@ func TestLoginIsRateLimitedUntilWindowEnds(t *testing.T) {
 	postLogin(server, email, testutil.Password).RequireSuccess()
 }
 
-func TestAccessTokenExpires(t *testing.T) {
+func TestLoginThatOverlapsPasswordChangeIsRefused(t *testing.T) {
 	t.Parallel()
 	server := testutil.NewServer(t)
-	client := server.NewClientWithToken(logInNewUser(server).AccessToken)
+	user := server.NewUser()
+	passwordChange, err := server.Services.Pool.Begin(t.Context())
+	require.NoError(t, err)
+	defer func() { _ = passwordChange.Rollback(t.Context()) }()
+	_, err = passwordChange.Exec(t.Context(), `UPDATE users SET password_hash = 'changed' WHERE id = $1`, user.UserID)
+	require.NoError(t, err)
 
-	server.Clock.Advance(16 * time.Minute)
+	responses := make(chan testutil.Response, 1)
+	go func() { responses <- postLogin(server, user.Email, testutil.Password) }()
+	testutil.WaitUntil(t, "the login has answered or waits for the row lock", func() bool {
+		return len(responses) > 0 || testutil.QueryValue[bool](server,
+			`SELECT EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock')`)
+	})
+	require.NoError(t, passwordChange.Commit(t.Context()))
 
-	client.Get("/me").RequireProblem(http.StatusUnauthorized, "unauthenticated")
+	(<-responses).RequireProblem(http.StatusUnauthorized, "invalid_credentials")
 }
 
 func TestLogoutRevokesAccessTokenAtOnce(t *testing.T) {

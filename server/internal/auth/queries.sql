@@ -6,6 +6,9 @@ RETURNING id;
 -- name: GetUserByEmail :one
 SELECT id, password_hash FROM users WHERE email = @email;
 
+-- name: LockUserWithPassword :one
+SELECT id FROM users WHERE id = @id AND password_hash = @password_hash FOR SHARE;
+
 -- name: GetPasswordHash :one
 SELECT password_hash FROM users WHERE id = @id;
 

@@ -7,29 +7,26 @@ import (
 	"fmt"
 	"time"
 
-	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"madang/server/internal/api"
 	"madang/server/internal/auth/db"
-	"madang/server/internal/backend"
 	"madang/server/internal/platform/apperror"
 	"madang/server/internal/platform/postgres"
 	"madang/server/internal/platform/secret"
 )
 
 const (
-	accessTokenLifetime  = 15 * time.Minute
 	refreshTokenLifetime = 90 * 24 * time.Hour
 	refreshRetryWindow   = time.Minute
 )
 
 var errInvalidRefreshToken = apperror.New(apperror.KindUnauthenticated, "invalid_refresh_token", "refreshToken is unknown, expired or reused")
 
-// StartLoginSession creates a login session for userID and returns its first tokens.
-func StartLoginSession(ctx context.Context, tx pgx.Tx, services backend.Services, userID uuid.UUID, deviceName string) (api.Tokens, error) {
-	now := services.Clock.Now()
+// startLoginSession creates a login session for userID and returns its first tokens.
+func (h Handler) startLoginSession(ctx context.Context, tx pgx.Tx, userID uuid.UUID, deviceName string) (api.Tokens, error) {
+	now := h.Clock.Now()
 	queries := db.New(tx)
 	sessionID, err := queries.CreateLoginSession(ctx, db.CreateLoginSessionParams{UserID: userID, DeviceName: deviceName, Now: now})
 	if err != nil {
@@ -39,16 +36,8 @@ func StartLoginSession(ctx context.Context, tx pgx.Tx, services backend.Services
 	if err := storeRefreshToken(ctx, queries, now, sessionID, refreshToken); err != nil {
 		return api.Tokens{}, err
 	}
-	accessToken, err := SignAccessToken(services.Config.TokenSecret, now, userID, sessionID)
+	accessToken, err := SignAccessToken(h.Config.TokenSecret, now, userID, sessionID)
 	return api.Tokens{AccessToken: accessToken, RefreshToken: refreshToken}, err
-}
-
-// SignAccessToken returns a JWT that names the user and the login session. It holds no role.
-func SignAccessToken(tokenSecret string, now time.Time, userID, sessionID uuid.UUID) (string, error) {
-	claims := jwt.RegisteredClaims{
-		Subject: userID.String(), ID: sessionID.String(), ExpiresAt: jwt.NewNumericDate(now.Add(accessTokenLifetime)),
-	}
-	return jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString([]byte(tokenSecret))
 }
 
 // RefreshTokens rotates a refresh token. The successor is derived from it, so a retry gets the same successor.

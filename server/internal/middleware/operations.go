@@ -44,7 +44,7 @@ func IndexOperations(document *openapi3.T) (Operations, error) {
 				return nil, fmt.Errorf("%s %s: %w", method, path, err)
 			}
 			operations[method+" "+routePatternReplacer.Replace(path)] = Operation{
-				Route:    &routers.Route{Spec: document, Path: path, PathItem: item, Method: method, Operation: definition},
+				Route:    &routers.Route{Spec: document, Path: path, PathItem: item, Method: method, Operation: copyWithoutSecurity(definition)},
 				Access:   access,
 				IsUpload: definition.RequestBody != nil && definition.RequestBody.Value.Content["multipart/form-data"] != nil,
 			}
@@ -58,6 +58,13 @@ func (o Operation) Allows(access principal.Access) bool {
 	isAccount := access != principal.Public && access != principal.Device
 	return slices.Contains(o.Access, principal.Public) || slices.Contains(o.Access, access) ||
 		isAccount && slices.Contains(o.Access, principal.User)
+}
+
+// copyWithoutSecurity disables kin-openapi's security check, which buffers the body. authorizeRequest replaces it.
+func copyWithoutSecurity(definition *openapi3.Operation) *openapi3.Operation {
+	duplicate := *definition
+	duplicate.Security = openapi3.NewSecurityRequirements()
+	return &duplicate
 }
 
 func parseAccess(definition *openapi3.Operation) ([]principal.Access, error) {

@@ -14,23 +14,22 @@ import (
 
 const maxFieldErrors = 20
 
-// noSecurity skips kin-openapi's security check, which buffers the body. authorizeRequest has run already.
-var noSecurity = openapi3.NewSecurityRequirements()
-
 func validateRequest(c *gin.Context, operation Operation) error {
 	pathParameters := make(map[string]string, len(c.Params))
 	for _, parameter := range c.Params {
 		pathParameters[parameter.Key] = parameter.Value
 	}
-	route, definition := *operation.Route, *operation.Route.Operation
-	definition.Security = noSecurity
-	route.Operation = &definition
 	err := openapi3filter.ValidateRequest(c.Request.Context(), &openapi3filter.RequestValidationInput{
 		Request:    c.Request,
 		PathParams: pathParameters,
-		Route:      &route,
-		// Upload handlers stream their body and check it themselves.
-		Options: &openapi3filter.Options{MultiError: true, SkipSettingDefaults: true, ExcludeRequestBody: operation.IsUpload},
+		Route:      operation.Route,
+		Options: &openapi3filter.Options{
+			MultiError: true, SkipSettingDefaults: true,
+			// The generated code binds the validated value instead of decoding the body again.
+			KeepValidatedValue: true,
+			// Upload handlers stream their body and check it themselves.
+			ExcludeRequestBody: operation.IsUpload,
+		},
 	})
 	if err == nil {
 		return nil

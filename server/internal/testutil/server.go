@@ -143,7 +143,9 @@ func (s *Server) startApp() *app.App {
 	wired, err := app.New(s.settings, s.adapters)
 	require.NoError(s.t, err)
 	s.t.Cleanup(func() { _ = wired.Close() })
-	httpServer := httptest.NewServer(wired.Handler)
+	httpServer := httptest.NewUnstartedServer(nil)
+	httpServer.Config = app.NewHTTPServer(wired.Handler)
+	httpServer.Start()
 	s.t.Cleanup(httpServer.Close)
 	s.Services, s.URL = wired.Services, httpServer.URL
 	subscriberCount := s.countLiveSubscribers()

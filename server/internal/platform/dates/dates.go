@@ -16,7 +16,7 @@ const MonthLayout = "2006-01"
 
 var locations sync.Map
 
-// LoadLocation is time.LoadLocation with a cache.
+// LoadLocation is time.LoadLocation with a cache. It returns one pointer per zone, so that principals compare equal.
 func LoadLocation(timezone string) (*time.Location, error) {
 	if cached, ok := locations.Load(timezone); ok {
 		return cached.(*time.Location), nil
@@ -25,8 +25,8 @@ func LoadLocation(timezone string) (*time.Location, error) {
 	if err != nil {
 		return nil, fmt.Errorf("load time zone %q: %w", timezone, err)
 	}
-	locations.Store(timezone, location)
-	return location, nil
+	cached, _ := locations.LoadOrStore(timezone, location)
+	return cached.(*time.Location), nil
 }
 
 // GetLocalDate returns the date of instant in location.

@@ -94,6 +94,8 @@ func (c *connection) authenticate(ctx context.Context, authenticator Authenticat
 	if err := c.socket.ReadJSON(&greeting); err != nil {
 		return err
 	}
+	ctx, cancel := context.WithTimeout(ctx, ioTimeout)
+	defer cancel()
 	c.caller, err = authenticator.Authenticate(ctx, greeting.Token)
 	return err
 }
@@ -121,6 +123,8 @@ func (c *connection) writeFrames(ctx context.Context, authenticator Authenticato
 }
 
 func (c *connection) revalidate(ctx context.Context, authenticator Authenticator) error {
+	ctx, cancel := context.WithTimeout(ctx, ioTimeout)
+	defer cancel()
 	current, err := authenticator.ReloadPrincipal(ctx, c.caller)
 	if err == nil && current != c.caller {
 		return apperror.New(apperror.KindForbidden, "access_changed", "the membership has changed")
