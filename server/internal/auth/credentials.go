@@ -26,7 +26,7 @@ func (h Handler) findUserByCredentials(ctx context.Context, email, password stri
 	}
 	user, err := db.New(h.Pool).GetUserByEmail(ctx, email)
 	if postgres.IsNoRows(err) {
-		user.PasswordHash = h.decoyHash
+		user.PasswordHash = h.dummyHash
 	} else if err != nil {
 		return db.GetUserByEmailRow{}, fmt.Errorf("query user by email: %w", err)
 	}

@@ -37,20 +37,20 @@ var (
 type Handler struct {
 	backend.Services
 	mailer mail.Mailer
-	// decoyHash makes a login with an unknown email take as long as one with a wrong password.
-	decoyHash string
+	// dummyHash makes a login with an unknown email take as long as one with a wrong password.
+	dummyHash string
 	// verifiedTokens maps the SHA-256 hash of an access token to its claims.
 	verifiedTokens *lru.Cache[[sha256.Size]byte, accessClaims]
 }
 
 // NewHandler returns the handler.
 func NewHandler(services backend.Services, mailer mail.Mailer) (Handler, error) {
-	decoyHash, err := HashPassword(rand.Text(), "password", services.Config.PasswordCost)
+	dummyHash, err := HashPassword(rand.Text(), "password", services.Config.PasswordCost)
 	if err != nil {
-		return Handler{}, fmt.Errorf("hash decoy password: %w", err)
+		return Handler{}, fmt.Errorf("hash dummy password: %w", err)
 	}
 	verifiedTokens, err := lru.New[[sha256.Size]byte, accessClaims](maxVerifiedTokenCount)
-	return Handler{Services: services, mailer: mailer, decoyHash: decoyHash, verifiedTokens: verifiedTokens}, err
+	return Handler{Services: services, mailer: mailer, dummyHash: dummyHash, verifiedTokens: verifiedTokens}, err
 }
 
 // SignUp creates an account and its first login session.

@@ -44,7 +44,7 @@ type Authenticator interface {
 type connection struct {
 	socket *websocket.Conn
 	caller principal.Principal
-	// frames holds the frames to write. A nil frame requests a revalidation, which so precedes later frames.
+	// frames holds the frames to write. A nil frame requests a revalidation, which completes before later frames are written.
 	frames chan []byte
 }
 
@@ -90,13 +90,13 @@ func (c *connection) authenticate(ctx context.Context, authenticator Authenticat
 	if err := c.socket.SetReadDeadline(time.Now().Add(ioTimeout)); err != nil {
 		return err
 	}
-	var greeting struct{ Token string }
-	if err := c.socket.ReadJSON(&greeting); err != nil {
+	var credentials struct{ Token string }
+	if err := c.socket.ReadJSON(&credentials); err != nil {
 		return err
 	}
 	ctx, cancel := context.WithTimeout(ctx, ioTimeout)
 	defer cancel()
-	c.caller, err = authenticator.Authenticate(ctx, greeting.Token)
+	c.caller, err = authenticator.Authenticate(ctx, credentials.Token)
 	return err
 }
 
