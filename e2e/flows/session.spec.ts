@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { TEST_PASSWORD } from '../../dev/logins';
 import { createUser, readDevLog } from '../support/api';
-import { getVisibleText, openApp } from '../support/app';
+import { getVisibleText, openApp, setOnline } from '../support/app';
 import { API_URL } from '../support/ports';
 
 test('a relaunch draws Home from the cache while the server does not answer', async ({ page }) => {
@@ -32,4 +32,18 @@ test('a mailed code resets the password', async ({ page }) => {
   await page.getByRole('button', { name: 'Sign in' }).click();
 
   await expect(page.getByRole('heading', { name: 'Join Complex' })).toBeVisible();
+});
+
+test('an offline sign-out revokes the login session after reconnecting', async ({ page }) => {
+  const user = await createUser();
+  await openApp(page, user, '/account');
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  await setOnline(page, false);
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page).toHaveURL(/introduction|sign-in/);
+
+  await setOnline(page, true);
+
+  await expect(() => expect(user.get('/me')).rejects.toThrow('401')).toPass();
 });
