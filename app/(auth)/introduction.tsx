@@ -32,17 +32,19 @@ export default function IntroductionRoute(): ReactElement {
   );
   return (
     <Screen kind="root" footer={footer}>
-      <View className="min-h-72 gap-4 overflow-hidden rounded-dialog bg-primarySoft p-6">
-        <View className="absolute bottom-0 right-5">
-          <Skyline width={140} color={palette.primary} />
+      <View className="gap-4 overflow-hidden rounded-dialog bg-primarySoft px-6 pt-6">
+        <View className="flex-row items-center gap-3">
+          <Logo size={44} />
+          <Text variant="title" color="primary">
+            {t('common.appName')}
+          </Text>
         </View>
-        <Logo size={56} />
         <Text role="heading" variant="figure">
           {t('auth.introduction.headline')}
         </Text>
-        <Text strong color="primary">
-          {t('common.appName')}
-        </Text>
+        <View className="items-end">
+          <Skyline width={130} color={palette.primary} />
+        </View>
       </View>
       <RowGroup>
         {highlights.map(({ key, icon, tone }) => (

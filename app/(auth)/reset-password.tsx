@@ -1,10 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { EmailField } from '@/components/auth/EmailField';
+import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { FormScreen, TextField, useSchemaForm } from '@/components/form';
 import { Button, Callout, Card } from '@/components/ui';
 import { useRequestPasswordReset, useResetPassword } from '@/lib/hooks/use-auth';
+import { showBanner } from '@/lib/utils/banner';
 import { navigateBack } from '@/lib/utils/navigation';
 import { resetRequestSchema, resetSchema } from '@/lib/validations/auth';
 
@@ -28,10 +31,11 @@ function EmailStep({ onSent }: { onSent: (email: string) => void }): ReactElemen
   );
 }
 
-function CodeStep({ email, onRestart }: { email: string; onRestart: () => void }): ReactElement {
+function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm(resetSchema, { code: '', newPassword: '' });
   const reset = useResetPassword();
+  const requestReset = useRequestPasswordReset();
   return (
     <FormScreen
       form={form}
@@ -49,20 +53,24 @@ function CodeStep({ email, onRestart }: { email: string; onRestart: () => void }
           autoComplete="one-time-code"
           maxLength={8}
         />
-        <TextField
-          name="newPassword"
-          label={t('auth.newPassword')}
-          hint={t('auth.passwordHint')}
-          secureTextEntry
-          autoComplete="new-password"
-        />
+        <NewPasswordField name="newPassword" label={t('auth.newPassword')} />
       </Card>
-      <Button variant="link" label={t('auth.reset.sendAgain')} onPress={onRestart} />
+      <View className="flex-row flex-wrap justify-center gap-x-6">
+        <Button
+          variant="link"
+          label={t('auth.reset.sendAgain')}
+          loading={requestReset.isPending}
+          onPress={() =>
+            requestReset.mutate({ email }, { onSuccess: () => showBanner('success', t('auth.reset.sentAgain')) })
+          }
+        />
+        <Button variant="link" label={t('auth.reset.changeEmail')} onPress={onChangeEmail} />
+      </View>
     </FormScreen>
   );
 }
 
 export default function ResetPasswordRoute(): ReactElement {
   const [email, setEmail] = useState<string>();
-  return email ? <CodeStep email={email} onRestart={() => setEmail(undefined)} /> : <EmailStep onSent={setEmail} />;
+  return email ? <CodeStep email={email} onChangeEmail={() => setEmail(undefined)} /> : <EmailStep onSent={setEmail} />;
 }

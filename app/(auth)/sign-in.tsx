@@ -27,7 +27,9 @@ export default function SignInRoute(): ReactElement {
         <Text role="heading" variant="title" className="mt-2">
           {t('common.appName')}
         </Text>
-        <Text variant="secondary">{t('auth.welcome')}</Text>
+        <Text variant="secondary" className="text-center">
+          {t('auth.welcome')}
+        </Text>
       </View>
       <Card>
         <EmailField />

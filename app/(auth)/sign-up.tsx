@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmailField } from '@/components/auth/EmailField';
 import { LegalLinks } from '@/components/auth/LegalLinks';
+import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { CheckboxField, FormScreen, TextField, useSchemaForm } from '@/components/form';
 import { Card } from '@/components/ui';
 import { useSignUp } from '@/lib/hooks/use-auth';
@@ -28,16 +29,10 @@ export default function SignUpRoute(): ReactElement {
     >
       <Card>
         <EmailField />
-        <TextField
-          name="password"
-          label={t('auth.password')}
-          hint={t('auth.passwordHint')}
-          secureTextEntry
-          autoComplete="new-password"
-        />
+        <NewPasswordField name="password" label={t('auth.password')} />
         <TextField name="nickname" label={t('auth.nickname')} hint={t('auth.nicknameHint')} maxLength={20} />
       </Card>
-      <Card flush className="px-4 py-2">
+      <Card flush className="gap-1 px-4 py-2">
         <CheckboxField name="ageConfirmed" label={t('auth.ageConsent')} />
         <CheckboxField name="termsAccepted" label={t('auth.termsConsent')} />
       </Card>

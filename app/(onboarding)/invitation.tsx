@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { FormScreen, TextField, useSchemaForm } from '@/components/form';
 import { ContactFields } from '@/components/members/ContactFields';
-import { RelationField } from '@/components/members/MemberFields';
-import { Card } from '@/components/ui';
+import { MoveInMonthFields, RelationField } from '@/components/members/MemberFields';
+import { Card, Text } from '@/components/ui';
 import { useRedeemInvitation } from '@/lib/hooks/use-members';
 import { invitationSchema } from '@/lib/validations/membership';
 
 export default function InvitationRoute(): ReactElement {
   const { t } = useTranslation();
   const { code = '' } = useLocalSearchParams<{ code?: string }>();
-  const form = useSchemaForm(invitationSchema, { code, name: '', phone: '' });
+  const form = useSchemaForm(invitationSchema, { code, name: '', phone: '', year: '', month: '' });
   const redeem = useRedeemInvitation();
   return (
     <FormScreen
@@ -29,10 +29,15 @@ export default function InvitationRoute(): ReactElement {
           placeholder="ABCD-EFGH-JKLM"
           autoCapitalize="characters"
           autoCorrect={false}
+          maxLength={40}
         />
-        <RelationField hint={t('join.relationHint')} />
       </Card>
       <ContactFields />
+      <Card title={t('join.home')}>
+        <Text variant="caption">{t('join.invitationHomeHint')}</Text>
+        <RelationField />
+        <MoveInMonthFields clearable />
+      </Card>
     </FormScreen>
   );
 }

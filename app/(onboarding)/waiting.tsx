@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LatestNotices } from '@/components/notices/LatestNotices';
-import { OfficeContact } from '@/components/office/OfficeContact';
 import { Badge, Button, Callout, IconButton, KeyValueRow, Row, RowGroup, Screen, useDialogs } from '@/components/ui';
 import type { ProfileMembership } from '@/lib/api/generated/madang.schemas';
 import { invalidateTopics } from '@/lib/api/query-client';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useCancelMembershipRequest } from '@/lib/hooks/use-members';
 import { useNotices } from '@/lib/hooks/use-notices';
+import { usePermission } from '@/lib/hooks/use-permission';
 import { useProfile } from '@/lib/hooks/use-profile';
 
 function WaitingScreen({ membership }: { membership: ProfileMembership }): ReactElement {
@@ -18,6 +18,7 @@ function WaitingScreen({ membership }: { membership: ProfileMembership }): React
   const { confirmAction } = useDialogs();
   const cancel = useCancelMembershipRequest();
   const notices = useNotices();
+  const notifications = usePermission('notifications');
   const status = membership.status === 'rejected' ? 'rejected' : 'pending';
   const tone = status === 'rejected' ? 'danger' : 'warning';
 
@@ -53,13 +54,27 @@ function WaitingScreen({ membership }: { membership: ProfileMembership }): React
       </RowGroup>
       <Callout
         tone={status === 'rejected' ? 'danger' : 'info'}
-        message={membership.rejectionReason ?? t('join.pendingMessage')}
+        message={
+          status === 'rejected'
+            ? t('join.rejectionReason', { reason: membership.rejectionReason })
+            : t('join.pendingMessage')
+        }
       />
       {status === 'rejected' && <Button label={t('join.applyAgain')} onPress={() => router.push('/join')} />}
-      <Button variant="soft" label={t('join.haveCode')} onPress={() => router.push('/invitation')} />
-      <Button variant="neutral" label={t('join.cancel')} loading={cancel.isPending} onPress={confirmCancellation} />
-      <OfficeContact />
+      <RowGroup>
+        {status === 'pending' && notifications.status && notifications.status !== 'granted' && (
+          <Row icon="bell-outline" tone="warning" title={t('join.notifyMe')} onPress={notifications.request} />
+        )}
+        <Row icon="ticket-confirmation-outline" title={t('join.haveCode')} onPress={() => router.push('/invitation')} />
+        <Row
+          icon="card-account-phone-outline"
+          tone="info"
+          title={t('join.contacts')}
+          onPress={() => router.push('/contacts')}
+        />
+      </RowGroup>
       <LatestNotices query={notices} />
+      <Button variant="neutral" label={t('join.cancel')} loading={cancel.isPending} onPress={confirmCancellation} />
     </Screen>
   );
 }

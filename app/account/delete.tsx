@@ -31,6 +31,7 @@ export default function DeleteAccountRoute(): ReactElement {
       title={t('my.deletion.title')}
       subtitle={t('my.deletion.subtitle')}
       submitLabel={t('my.deletion.title')}
+      submitVariant="danger"
       onSubmit={confirmDeletion}
     >
       {access === 'manager' && <Callout tone="warning" message={t('my.deletion.managerHint')} />}

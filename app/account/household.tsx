@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HouseholdDetails } from '@/components/my/HouseholdDetails';
 import { OfficeContact } from '@/components/office/OfficeContact';
-import { Button, QueryState, Screen, useDialogs } from '@/components/ui';
+import { Button, QueryState, Screen, SkeletonCards, useDialogs } from '@/components/ui';
 import type { ProfileMembership } from '@/lib/api/generated/madang.schemas';
 import { useEndOwnMembership, useOwnHousehold } from '@/lib/hooks/use-households';
 import { useProfile } from '@/lib/hooks/use-profile';
@@ -26,9 +26,13 @@ function HouseholdScreen({ membership }: { membership: ProfileMembership }): Rea
 
   return (
     <Screen title={t('my.household.title')} onRefresh={household.refetch}>
-      <QueryState query={household}>{(data) => <HouseholdDetails {...data} membership={membership} />}</QueryState>
+      <QueryState query={household} skeleton={<SkeletonCards count={2} />}>
+        {(data) => <HouseholdDetails {...data} membership={membership} />}
+      </QueryState>
       <OfficeContact />
-      <Button variant="danger" label={t('my.household.leave')} loading={leave.isPending} onPress={confirmLeaving} />
+      {household.data && (
+        <Button variant="danger" label={t('my.household.leave')} loading={leave.isPending} onPress={confirmLeaving} />
+      )}
     </Screen>
   );
 }

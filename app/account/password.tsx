@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { FormScreen, TextField, useSchemaForm } from '@/components/form';
 import { Card } from '@/components/ui';
 import { useChangePassword } from '@/lib/hooks/use-auth';
@@ -26,13 +27,7 @@ export default function PasswordRoute(): ReactElement {
           secureTextEntry
           autoComplete="current-password"
         />
-        <TextField
-          name="newPassword"
-          label={t('auth.newPassword')}
-          hint={t('auth.passwordHint')}
-          secureTextEntry
-          autoComplete="new-password"
-        />
+        <NewPasswordField name="newPassword" label={t('auth.newPassword')} />
       </Card>
     </FormScreen>
   );

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Badge, Button, type IconName, Row, RowGroup, Screen } from '@/components/ui';
+import { Badge, Button, IconChip, type IconName, RowGroup, Screen, Text, Touchable } from '@/components/ui';
 import { useAdapters } from '@/lib/adapters';
 import type { PermissionName, PermissionStatus } from '@/lib/adapters/types/core';
 import { usePermission } from '@/lib/hooks/use-permission';
@@ -23,15 +24,20 @@ function PermissionRow({ name, icon }: (typeof permissions)[number]): ReactEleme
   const { t } = useTranslation();
   const { status, request } = usePermission(name);
   const tone = statusTones[status ?? 'undetermined'];
+  const Container = status === 'granted' ? View : Touchable;
   return (
-    <Row
-      icon={icon}
-      tone={tone}
-      title={t(`common.permissions.${name}.name`)}
-      subtitle={t(`common.permissions.${name}.purpose`)}
-      trailing={status ? <Badge tone={tone} label={t(`my.permissions.statuses.${status}`)} /> : false}
-      onPress={status === 'granted' ? undefined : request}
-    />
+    <Container {...(status !== 'granted' && { onPress: () => void request() })} className="flex-row gap-3 py-3">
+      <IconChip icon={icon} tone={tone} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text strong className="shrink">
+            {t(`common.permissions.${name}.name`)}
+          </Text>
+          {status && <Badge tone={tone} label={t(`my.permissions.statuses.${status}`)} />}
+        </View>
+        <Text variant="caption">{t(`common.permissions.${name}.purpose`)}</Text>
+      </View>
+    </Container>
   );
 }
 

@@ -23,7 +23,8 @@ export default function AuditRoute(): ReactElement {
           subtitle={[subject, `${actorName} · ${formatter.formatDateTime(createdAt)}`].filter(Boolean).join('\n')}
         />
       )}
-      empty={{ icon: 'history', title: t(search ? 'common.noResults' : 'office.audit.empty') }}
+      search={search}
+      empty={{ icon: 'history', title: t('office.audit.empty') }}
     />
   );
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { ChipsField, FormScreen, TextField, TimeField, useSchemaForm } from '@/components/form';
-import { Card, QueryGate } from '@/components/ui';
+import { ChipsField, FieldRow, FormScreen, TextField, TimeField, useSchemaForm } from '@/components/form';
+import { Card, QueryGate, SkeletonForm } from '@/components/ui';
 import type { ComplexSettings } from '@/lib/api/generated/madang.schemas';
 import { useComplexSettings, useUpdateComplexSettings } from '@/lib/hooks/use-complexes';
 import { useFormatter } from '@/lib/hooks/use-formatter';
@@ -35,14 +34,10 @@ function SettingsForm({ settings }: { settings: ComplexSettings }): ReactElement
           placeholder="02-0000-0000"
           keyboardType="phone-pad"
         />
-        <View className="flex-row gap-3">
-          <View className="flex-1">
-            <TimeField name="officeOpensAt" label={t('office.settings.opensAt')} />
-          </View>
-          <View className="flex-1">
-            <TimeField name="officeClosesAt" label={t('office.settings.closesAt')} />
-          </View>
-        </View>
+        <FieldRow>
+          <TimeField name="officeOpensAt" label={t('office.settings.opensAt')} />
+          <TimeField name="officeClosesAt" label={t('office.settings.closesAt')} />
+        </FieldRow>
         <ChipsField multiple name="officeWeekdays" label={t('office.settings.weekdays')} options={weekdays} />
       </Card>
       <Card title={t('office.settings.account')}>
@@ -67,7 +62,7 @@ function SettingsForm({ settings }: { settings: ComplexSettings }): ReactElement
 export default function ComplexSettingsRoute(): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useComplexSettings()} title={t('office.settings.title')}>
+    <QueryGate query={useComplexSettings()} title={t('office.settings.title')} skeleton={<SkeletonForm />}>
       {(settings) => <SettingsForm settings={settings} />}
     </QueryGate>
   );

@@ -9,7 +9,6 @@ export function EmailField(): ReactElement {
     <TextField
       name="email"
       label={t('auth.email')}
-      placeholder="name@example.com"
       autoComplete="email"
       keyboardType="email-address"
       autoCapitalize="none"

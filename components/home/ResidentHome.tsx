@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { OpenDoorCard } from '@/components/doors/OpenDoorCard';
 import { FeeSummaryCard } from '@/components/fees/FeeSummaryCard';
+import { MoveInCallout } from '@/components/my/MoveInCallout';
 import { LatestNotices } from '@/components/notices/LatestNotices';
 import { InboxButton } from '@/components/notifications/InboxButton';
 import { IconButton, QueryState, Screen, Skeleton } from '@/components/ui';
@@ -45,6 +46,7 @@ export function ResidentHome(): ReactElement {
       }
       onRefresh={home.refetch}
     >
+      <MoveInCallout />
       <QueryState query={home} skeleton={access === 'resident' && <HomeSkeleton />}>
         {({ doors, fee }) => (
           <>

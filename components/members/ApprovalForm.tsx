@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DateField, FormScreen, OptionField, useSchemaForm } from '@/components/form';
 import { Callout, Card } from '@/components/ui';
-import type { Member, UnitDetail, UnitHousehold } from '@/lib/api/generated/madang.schemas';
+import type { Member, UnitHousehold } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useApproveMember } from '@/lib/hooks/use-members';
 import { shiftDate } from '@/lib/utils/dates';
@@ -12,29 +12,30 @@ import { navigateBack } from '@/lib/utils/navigation';
 import { approvalSchema, MAX_SCHEDULE_DAYS } from '@/lib/validations/membership';
 
 import { RelationField } from './MemberFields';
+import { RejectionButton } from './RejectionButton';
 import { RequestSummary } from './RequestCard';
 
 function joinNames(household: UnitHousehold | undefined): string {
   return household?.members.map(({ name }) => name).join(', ') ?? '';
 }
 
-export function ApprovalForm({ member, unit }: { member: Member; unit: UnitDetail }): ReactElement {
+export function ApprovalForm({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();
   const today = useFormatter().getToday();
   const approve = useApproveMember(member.id);
-  // An occupied unit has no default, so the manager has to decide.
+  const { households = [] } = member;
   const form = useSchemaForm(approvalSchema, {
     relation: member.relation,
-    household: member.unitOccupied ? undefined : 'current',
+    household: member.needsHouseholdChoice ? undefined : 'current',
     moveInDate: '',
   });
   const choice = useWatch({ control: form.control, name: 'household' });
-  const current = unit.households.find(({ status }) => status === 'current');
+  const current = households.find(({ status }) => status === 'current');
 
-  const existingOptions = unit.households.map((household) => ({
+  const existingOptions = households.map((household) => ({
     value: household.status,
     label: t(`members.choices.${household.status}`),
-    description: joinNames(household) || t('members.noMembers'),
+    description: joinNames(household) || t(household.hadMembers ? 'members.previousOccupants' : 'members.noMembers'),
     icon: household.status === 'current' ? ('home-account' as const) : ('truck-outline' as const),
   }));
   const newOption = {
@@ -43,7 +44,7 @@ export function ApprovalForm({ member, unit }: { member: Member; unit: UnitDetai
     description: t('members.newHouseholdHint'),
     icon: 'home-plus-outline' as const,
   };
-  const hasIncoming = unit.households.some(({ status }) => status === 'incoming');
+  const hasIncoming = households.some(({ status }) => status === 'incoming');
   const earliestDate = shiftDate(today, -MAX_SCHEDULE_DAYS);
 
   return (
@@ -83,6 +84,7 @@ export function ApprovalForm({ member, unit }: { member: Member; unit: UnitDetai
       <Card>
         <RelationField />
       </Card>
+      <RejectionButton member={member} onRejected={navigateBack} />
     </FormScreen>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Row } from '@/components/ui';
 import type { Member } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
+import { formatPhone } from '@/lib/utils/phone';
 
 import { formatRelation } from './relation';
 
@@ -24,7 +25,8 @@ export function MemberRow({ member }: { member: Member }): ReactElement {
     return undefined;
   }
 
-  const contact = member.status === 'verified' ? `${formatRelation(t, member)} · ${member.phone}` : member.phone;
+  const phone = formatPhone(member.phone);
+  const contact = member.status === 'verified' ? `${formatRelation(t, member)} · ${phone}` : phone;
   return (
     <Row
       leading={<Avatar name={member.name} />}

@@ -6,12 +6,13 @@ import { Button, OptionCard } from '@/components/ui';
 import type { Member } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useApproveMembers, useConfirmDeclaredRelations } from '@/lib/hooks/use-members';
+import { formatPhone } from '@/lib/utils/phone';
 
 export const MAX_SELECTION_SIZE = 100;
 
-/** A request for an occupied unit needs a decision about the household, so it cannot be approved in bulk. */
+/** A request that needs a choice of household cannot be approved in bulk. */
 export function isSelectable(member: Member): boolean {
-  return member.status !== 'pending' || !member.unitOccupied;
+  return member.status !== 'pending' || !member.needsHouseholdChoice;
 }
 
 type OptionProps = { member: Member; isSelected: boolean; onPress: () => void };
@@ -25,7 +26,7 @@ export function MemberOption({ member, isSelected, onPress }: OptionProps): Reac
       title={`${formatter.formatUnit(member.unit)} ${member.name}`}
       description={
         isSelectable(member)
-          ? `${t(`members.relations.${member.relation}`)} · ${member.phone}`
+          ? `${t(`members.relations.${member.relation}`)} · ${formatPhone(member.phone)}`
           : t('members.needsDecision')
       }
       disabled={!isSelectable(member)}

@@ -4,17 +4,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Badge, Button, Callout, Card, Row, useDialogs } from '@/components/ui';
+import { Avatar, Badge, Button, Callout, Card, Row } from '@/components/ui';
 import type { Member } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
-import { useApproveMember, useRejectMember } from '@/lib/hooks/use-members';
+import { useApproveMember } from '@/lib/hooks/use-members';
 import { getMonthOf } from '@/lib/utils/dates';
+import { formatPhone } from '@/lib/utils/phone';
+
+import { RejectionButton } from './RejectionButton';
 
 /** Who asks for which unit, what they declared, and who already lives there. */
 export function RequestSummary({ member, onPress }: { member: Member; onPress?: () => void }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { occupantNames, declaredMoveInDate } = member;
+  const isMoveInPlanned = declaredMoveInDate !== undefined && declaredMoveInDate > formatter.getToday();
   const dayCount = differenceInDays(new Date(), member.createdAt);
   return (
     <View className="gap-3 pb-4">
@@ -22,7 +26,7 @@ export function RequestSummary({ member, onPress }: { member: Member; onPress?: 
         <Row
           leading={<Avatar name={member.name} />}
           title={formatter.formatUnit(member.unit)}
-          subtitle={`${member.name} · ${member.phone}`}
+          subtitle={`${member.name} · ${formatPhone(member.phone)}`}
           value={dayCount > 0 ? t('members.daysAgo', { count: dayCount }) : formatter.formatAge(member.createdAt)}
           onPress={onPress}
         />
@@ -30,8 +34,10 @@ export function RequestSummary({ member, onPress }: { member: Member; onPress?: 
           <Badge tone="info" label={t(`members.relations.${member.relation}`)} />
           {declaredMoveInDate && (
             <Badge
-              tone="neutral"
-              label={t('members.declaredMoveIn', { month: formatter.formatMonth(getMonthOf(declaredMoveInDate)) })}
+              tone={isMoveInPlanned ? 'warning' : 'neutral'}
+              label={t(isMoveInPlanned ? 'members.plannedMoveIn' : 'members.declaredMoveIn', {
+                month: formatter.formatMonth(getMonthOf(declaredMoveInDate)),
+              })}
             />
           )}
         </View>
@@ -53,33 +59,19 @@ export function RequestSummary({ member, onPress }: { member: Member; onPress?: 
 
 export function RequestCard({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();
-  const { promptText } = useDialogs();
   const approve = useApproveMember(member.id);
-  const reject = useRejectMember(member.id);
   const openRequest = (): void => router.push(`/manager/members/${member.id}`);
-
-  function promptRejection(): void {
-    void promptText({
-      title: t('members.rejectTitle', { name: member.name }),
-      message: t('members.rejectMessage'),
-      inputLabel: t('members.reason'),
-      maxLength: 300,
-      confirmLabel: t('members.reject'),
-      destructive: true,
-      onSubmit: reject.mutateAsync,
-    });
-  }
 
   return (
     <Card flush className="px-4">
       <RequestSummary member={member} onPress={openRequest} />
       <View className="flex-row gap-2 pb-4">
-        <Button variant="neutral" label={t('members.reject')} onPress={promptRejection} className="flex-1" />
+        <RejectionButton member={member} className="flex-1" />
         <Button
           variant="soft"
           label={t('members.approve')}
           loading={approve.isPending}
-          onPress={member.unitOccupied ? openRequest : () => approve.mutate({})}
+          onPress={member.needsHouseholdChoice ? openRequest : () => approve.mutate({})}
           className="flex-1"
         />
       </View>

@@ -11,6 +11,8 @@ import type { OwnHousehold, ProfileMembership } from '@/lib/api/generated/madang
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { getMonthOf } from '@/lib/utils/dates';
 
+import { MoveInCallout } from './MoveInCallout';
+
 export function HouseholdDetails({
   area,
   household,
@@ -34,9 +36,7 @@ export function HouseholdDetails({
           ]}
         />
       </Card>
-      {household.status === 'incoming' && moveInDate && (
-        <Callout icon="truck-outline" message={t('members.startsOn', { date: formatter.formatDate(moveInDate) })} />
-      )}
+      <MoveInCallout />
       {endsAt && (
         <Callout
           tone="warning"

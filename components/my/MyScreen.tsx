@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LegalLinks } from '@/components/auth/LegalLinks';
-import { OfficeContact } from '@/components/office/OfficeContact';
 import { UserAvatar } from '@/components/profile/UserAvatar';
 import { Row, RowGroup, Screen, Section, useDialogs } from '@/components/ui';
+import { invalidateTopics } from '@/lib/api/query-client';
 import { useSignOut } from '@/lib/hooks/use-auth';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useProfile } from '@/lib/hooks/use-profile';
@@ -26,7 +26,7 @@ export function MyScreen({ kind }: { kind: 'tab' | 'detail' }): ReactElement {
   }
 
   return (
-    <Screen kind={kind} title={t('common.tabs.my')}>
+    <Screen kind={kind} title={t('common.tabs.my')} onRefresh={() => invalidateTopics(['profile'])}>
       <RowGroup>
         <Row
           leading={<UserAvatar name={nickname} photoUrl={photoUrl} size={56} />}
@@ -74,8 +74,14 @@ export function MyScreen({ kind }: { kind: 'tab' | 'detail' }): ReactElement {
       </Section>
       <DisplaySettings />
       <Section title={t('my.help')}>
-        {membership && <OfficeContact />}
         <RowGroup>
+          {membership && (
+            <Row
+              icon="card-account-phone-outline"
+              title={t('join.contacts')}
+              onPress={() => router.push('/contacts')}
+            />
+          )}
           <Row
             icon="lifebuoy"
             tone="info"
@@ -93,7 +99,7 @@ export function MyScreen({ kind }: { kind: 'tab' | 'detail' }): ReactElement {
             title={t('auth.changePassword')}
             onPress={() => router.push('/account/password')}
           />
-          <Row icon="logout" tone="neutral" title={t('my.signOut')} onPress={confirmSignOut} />
+          <Row icon="logout" tone="neutral" title={t('my.signOut')} trailing={false} onPress={confirmSignOut} />
           <Row
             icon="account-remove-outline"
             tone="danger"

@@ -4,53 +4,37 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, Card, ProgressBar, Row, Text } from '@/components/ui';
-import { useBuildings, useComplexSettings } from '@/lib/hooks/use-complexes';
-import { useProfile } from '@/lib/hooks/use-profile';
+import { useHome } from '@/lib/hooks/use-home';
 
-function ManagerChecklist(): ReactElement | null {
+const steps = [
+  { name: 'units', flag: 'hasUnits', href: '/manager/units', icon: 'office-building-outline' },
+  { name: 'contact', flag: 'hasOfficePhone', href: '/manager/office', icon: 'phone-outline' },
+  { name: 'invitations', flag: 'hasInvitedResidents', href: '/manager/invitations', icon: 'qrcode' },
+] as const;
+
+/** The first steps of a new complex. Home includes them only for a manager, and only until all are done. */
+export function SetupChecklist(): ReactElement | null {
   const { t } = useTranslation();
-  const buildings = useBuildings().data;
-  const settings = useComplexSettings().data;
-  if (!buildings || !settings) return null;
-
-  const steps = [
-    {
-      href: '/manager/units',
-      icon: 'office-building-outline',
-      title: t('office.setup.units'),
-      subtitle: t('office.setup.unitsHint'),
-      isDone: buildings.length > 0,
-    },
-    {
-      href: '/manager/office',
-      icon: 'phone-outline',
-      title: t('office.setup.contact'),
-      subtitle: t('office.settings.subtitle'),
-      isDone: settings.officePhone !== '',
-    },
-  ] as const;
-  const doneCount = steps.filter(({ isDone }) => isDone).length;
-  if (doneCount === steps.length) return null;
-
+  const setup = useHome().data?.setup;
+  if (!setup) return null;
+  const doneCount = steps.filter(({ flag }) => setup[flag]).length;
   return (
     <Card title={t('office.setup.title')}>
-      <Text variant="secondary">{t('office.setup.message')}</Text>
+      <Text variant="secondary">{t('office.setup.progress', { doneCount, stepCount: steps.length })}</Text>
       <ProgressBar value={doneCount} max={steps.length} label={t('office.setup.title')} />
       <View className="-mb-2">
-        {steps.map(({ href, isDone, ...content }) => (
+        {steps.map(({ name, flag, href, icon }) => (
           <Row
-            key={href}
-            {...content}
-            trailing={isDone ? <Badge tone="success" label={t('office.setup.done')} /> : undefined}
+            key={name}
+            icon={setup[flag] ? 'check' : icon}
+            tone={setup[flag] ? 'neutral' : 'primary'}
+            title={t(`office.setup.${name}`)}
+            subtitle={setup[flag] ? undefined : t(`office.setup.${name}Hint`)}
+            trailing={setup[flag] ? <Badge tone="success" label={t('office.setup.done')} /> : undefined}
             onPress={() => router.push(href)}
           />
         ))}
       </View>
     </Card>
   );
-}
-
-/** The first steps for a new complex. Renders nothing for a guard, or once units exist and the office phone is set. */
-export function SetupChecklist(): ReactElement | null {
-  return useProfile().access === 'manager' ? <ManagerChecklist /> : null;
 }

@@ -6,6 +6,7 @@ import type { StaffInvitation, StaffMember } from '@/lib/api/generated/madang.sc
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useRemoveStaffMember, useRevokeStaffInvitation } from '@/lib/hooks/use-invitations';
 import { useProfile } from '@/lib/hooks/use-profile';
+import { formatPhone } from '@/lib/utils/phone';
 
 export function StaffMemberRow({ member }: { member: StaffMember }): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +29,7 @@ export function StaffMemberRow({ member }: { member: StaffMember }): ReactElemen
     <Row
       leading={<Avatar name={name} />}
       title={isSelf ? `${name} (${t('my.household.me')})` : name}
-      subtitle={`${t(`office.staff.roles.${role}`)} · ${phone}`}
+      subtitle={`${t(`office.staff.roles.${role}`)} · ${formatPhone(phone)}`}
       trailing={
         <IconButton
           plain

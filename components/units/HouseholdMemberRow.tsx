@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatRelation } from '@/components/members/relation';
-import { dialPhoneNumber } from '@/components/office/dial';
 import { UserAvatar } from '@/components/profile/UserAvatar';
 import { Icon, Row, useDialogs } from '@/components/ui';
 import { type HouseholdMember, MemberRelation } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useCancelMoveOut } from '@/lib/hooks/use-households';
 import { useConfirmRelation } from '@/lib/hooks/use-members';
+import { dialNumber } from '@/lib/utils/dialer';
+import { formatPhone } from '@/lib/utils/phone';
 
 /** `moveOutDate` is the household's. The row shows only an end that is the member's own. */
 export function HouseholdMemberRow({
@@ -36,7 +37,7 @@ export function HouseholdMemberRow({
           label: t('households.call'),
           description: phone,
           icon: 'phone-outline',
-          onPress: () => dialPhoneNumber(phone),
+          onPress: () => dialNumber(phone),
         },
         ...Object.values(MemberRelation).map((relation) => ({
           label: t('households.setRelation', { relation: t(`members.relations.${relation}`) }),
@@ -65,7 +66,7 @@ export function HouseholdMemberRow({
     <Row
       leading={<UserAvatar name={name} photoUrl={member.photoUrl} />}
       title={name}
-      subtitle={`${formatRelation(t, member)} · ${phone}${endText}`}
+      subtitle={`${formatRelation(t, member)} · ${formatPhone(phone)}${endText}`}
       trailing={<Icon name="dots-horizontal" color="textSecondary" />}
       onPress={showMemberActions}
     />

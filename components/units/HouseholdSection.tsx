@@ -24,6 +24,7 @@ export function HouseholdSection({ unit, household }: { unit: UnitDetail; househ
   const batch = invite.data;
   const subject = formatter.formatUnit(unit);
   const isCurrent = status === 'current';
+  const hasOnlyFormerMembers = household.hadMembers && household.members.length === 0;
 
   function formatMoveIn(): string {
     if (!moveInDate) return t('households.moveInUnknown');
@@ -33,7 +34,7 @@ export function HouseholdSection({ unit, household }: { unit: UnitDetail; househ
   async function confirmInvitation(): Promise<void> {
     const options = {
       title: t('households.inviteTitle'),
-      message: t('households.inviteMessage'),
+      message: t(hasOnlyFormerMembers ? 'households.formerMembersWarning' : 'households.inviteMessage'),
       confirmLabel: t('common.continue'),
     };
     if (await confirmAction(options)) invite.mutate();
@@ -61,6 +62,7 @@ export function HouseholdSection({ unit, household }: { unit: UnitDetail; househ
           message={t('members.endsOn', { date: formatter.formatDate(moveOutDate) })}
         />
       )}
+      {hasOnlyFormerMembers && <Callout tone="warning" message={t('households.formerMembersWarning')} />}
       <RowGroup>
         {household.members.length === 0 && (
           <Row icon="account-off-outline" tone="neutral" title={t('members.noMembers')} />

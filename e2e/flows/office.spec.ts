@@ -5,7 +5,7 @@ import { expect, test } from '@playwright/test';
 import { TEST_PASSWORD } from '../../dev/logins';
 import { createUser, logIn } from '../support/api';
 import { getVisibleText, openApp } from '../support/app';
-import { createApplicant, createResident, findUnitPath } from '../support/members';
+import { createApplicant, createEmptyComplex, createResident, findUnitPath } from '../support/members';
 
 test('a moved-out household loses its open app at once', async ({ page, browser }) => {
   await openApp(page, await createResident('104', '101'));
@@ -94,4 +94,37 @@ test('a picked photo becomes the profile photo', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
   expect((await resident.get('/me')).photoUrl).toMatch(/^\/media\//);
+});
+
+test('the checklist leads an empty complex to its first resident', async ({ page }) => {
+  const pressButton = (name) => page.getByRole('button', { name }).last().click();
+  await openApp(page, await createEmptyComplex('새봄마을 1단지'));
+
+  await pressButton(/Add your units/);
+  await pressButton('Add units');
+  await pressButton(/Generate units/);
+  await page.getByRole('textbox', { name: 'Buildings' }).fill('201');
+  await page.getByRole('textbox', { name: 'Top floor' }).fill('2');
+  await page.getByRole('textbox', { name: 'Units per floor' }).fill('2');
+  await pressButton('Generate');
+  await expect(getVisibleText(page, '201-101')).toBeVisible();
+  await pressButton('Back');
+  await pressButton(/Enter the office phone/);
+  await page.getByRole('textbox', { name: 'Phone number' }).fill('031-000-0000');
+  await pressButton('Save');
+  await pressButton(/Invite residents/);
+  await pressButton('Building, Choose');
+  await pressButton('Bldg 201');
+  await pressButton('Create letters');
+  const code = await getVisibleText(page, /^[A-Z2-7]{4}-[A-Z2-7]{4}-[A-Z2-7]{4}$/)
+    .first()
+    .textContent();
+  const resident = await createUser();
+  await resident.post('/me/invitation', { code, name: '김새봄', phone: '010-0000-0001' });
+  await pressButton('Back');
+  await pressButton('Back');
+
+  expect((await resident.get('/me')).access).toBe('resident');
+  await expect(page.getByRole('heading', { name: 'Management office' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Set up your complex' })).toBeHidden();
 });

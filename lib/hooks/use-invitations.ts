@@ -25,11 +25,14 @@ import { useFormatter } from './use-formatter';
 import { useProfile } from './use-profile';
 
 export function useInviteBuilding(): ApiMutation<HouseholdInvitationBatch, BuildingInvitationInput> {
-  return useApiMutation({ mutationFn: (input: BuildingInvitationInput) => inviteBuilding(input) });
+  return useApiMutation({
+    mutationFn: (input: BuildingInvitationInput) => inviteBuilding(input),
+    invalidates: ['audit'],
+  });
 }
 
 export function useInviteHousehold(id: string): ApiMutation<HouseholdInvitationBatch> {
-  return useApiMutation({ mutationFn: () => inviteHousehold(id) });
+  return useApiMutation({ mutationFn: () => inviteHousehold(id), invalidates: ['audit'] });
 }
 
 /** Opens the share sheet with one page for each code. */

@@ -22,13 +22,18 @@ export const moveInMonthSchema = z
   .object({ year: requireText(4), month: requireText(2) })
   .transform(({ year, month }) => ({ month: `${year}-${month}` }));
 
-export const joinSchema = unitAddressSchema
-  .extend({ ...contact, relation, year: z.string(), month: z.string() })
+/** The fields of a clearable MoveInMonthFields: both or neither. */
+const optionalMoveInMonthSchema = z
+  .object({ year: z.string(), month: z.string() })
   .refine(({ year, month }) => year !== '' || month === '', requireField('year'))
   .refine(({ year, month }) => month !== '' || year === '', requireField('month'))
-  .transform(({ year, month, ...request }) => ({ ...request, moveInMonth: year ? `${year}-${month}` : undefined }));
+  .transform(({ year, month }) => ({ moveInMonth: year ? `${year}-${month}` : undefined }));
 
-export const invitationSchema = z.object({ code: requireText(40), ...contact, relation: relation.optional() });
+export const joinSchema = unitAddressSchema.extend({ ...contact, relation }).and(optionalMoveInMonthSchema);
+
+export const invitationSchema = z
+  .object({ code: requireText(40), ...contact, relation: relation.optional() })
+  .and(optionalMoveInMonthSchema);
 
 export const approvalSchema = z
   .object({ relation, household: z.enum(HouseholdChoice), moveInDate: z.string() })

@@ -24,7 +24,7 @@ export default {
   terms: 'Terms of use',
   privacy: 'Privacy policy',
   introduction: {
-    headline: 'Life in your\ncomplex starts here',
+    headline: 'Apartment life\nstarts here',
     door: 'Open the door with your phone',
     doorDetail: 'The elevator is called for you too',
     fees: 'Fees at a glance',
@@ -42,6 +42,8 @@ export default {
     code: 'Code',
     codeHint: 'The 8 digits from the mail',
     sendAgain: 'Send a new code',
+    sentAgain: 'A new code is on its way',
+    changeEmail: 'Use another email',
   },
   errors: {
     invalid_credentials: 'The email or password is incorrect',

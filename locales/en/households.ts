@@ -18,6 +18,8 @@ export default {
   invite: 'Create an invitation code',
   inviteTitle: 'Create a new code?',
   inviteMessage: 'An earlier code for this household stops working.',
+  formerMembersWarning:
+    'This household still holds the fees, vehicles and complaints of its former members. If another family lives here, move it out before you invite them.',
   transfer: 'Move to another unit',
   transferHint: 'The new unit must have no members. No one has to register again.',
   transferConfirmTitle: 'Move them to {{unit}}?',

@@ -10,11 +10,14 @@ export default {
     all: 'Every household',
   },
   rules: 'A code works once, for 30 days. Creating letters again replaces the unused codes.',
+  noUnitsMessage: 'Add your units first, then print their letters.',
   create: 'Create letters',
   readyTitle: '{{count}} letters',
   readyTitle_one: '1 letter',
   expiresOn: 'Valid until {{date}}',
   shownOnce: 'Codes are shown only now. Save or send them before you leave.',
+  skippedUnits:
+    'Left out, because they hold the records of former members: {{units}}. Move them out or invite them under Units.',
   print: 'Save or print as PDF',
   printFailed: 'The PDF could not be made. Please try again.',
   copy: 'Copy code',
@@ -31,7 +34,8 @@ export default {
     signature: 'The office of {{complex}}',
   },
   errors: {
-    no_households_to_invite: 'This building has no household to invite',
+    no_households_to_invite:
+      'This building has no household left for letters. You can invite a single one under Units.',
   },
   auditActions: {
     households_invited: 'Invited households',

@@ -48,13 +48,15 @@ export default {
     invalidAccountNumber: 'Enter at least 7 digits or hyphens',
   },
   callOffice: 'Phone the office',
-  callFailed: 'This device cannot place calls. The number is {{phone}}.',
   setup: {
     title: 'Set up your complex',
-    message: 'Two steps, and you can invite residents.',
+    progress: '{{doneCount}} of {{stepCount}} steps done',
     units: 'Add your units',
     unitsHint: 'Generate them or import a spreadsheet',
     contact: 'Enter the office phone',
+    contactHint: 'Residents see it with your hours',
+    invitations: 'Invite residents',
+    invitationsHint: 'Print letters with a QR code',
     done: 'Done',
   },
   errors: {
@@ -65,6 +67,8 @@ export default {
   auditActions: {
     manager_invited: 'Invited a manager',
     guard_invited: 'Invited a guard',
+    manager_joined: 'Joined as a manager',
+    guard_joined: 'Joined as a guard',
     manager_invitation_revoked: 'Revoked a manager invitation',
     guard_invitation_revoked: 'Revoked a guard invitation',
     manager_removed: 'Removed a manager',

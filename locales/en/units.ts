@@ -38,9 +38,10 @@ export default {
     invalidBuildings: 'Write it like 101~112, with at most 200 buildings.',
     floorCount: 'Top floor',
     lineCount: 'Units per floor',
+    example: 'e.g. {{value}}',
     total: 'Units in this grid',
     range: 'From {{first}} to {{last}}',
-    summary: 'Existing units stay as they are',
+    summary: 'Existing units stay. A unit can be deactivated later, but not deleted.',
     submit: 'Generate',
   },
   import: {

@@ -39,6 +39,8 @@ export default {
     code: '확인 코드',
     codeHint: '메일로 받은 숫자 8자리',
     sendAgain: '코드 다시 받기',
+    sentAgain: '새 코드를 보냈어요',
+    changeEmail: '이메일 다시 입력',
   },
   errors: {
     invalid_credentials: '이메일 또는 비밀번호가 맞지 않아요',

@@ -15,9 +15,11 @@ export default {
   invite: '초대 코드 만들기',
   inviteTitle: '새 초대 코드를 만들까요?',
   inviteMessage: '이 세대에 전에 드린 코드는 쓸 수 없게 돼요.',
+  formerMembersWarning:
+    '전에 등록한 분의 관리비, 차량, 민원 기록이 남아 있어요. 다른 가족이 들어왔다면 초대하기 전에 세대 전출을 해 주세요.',
   transfer: '다른 호수로 옮기기',
   transferHint: '입주민이 없는 호수로만 옮길 수 있어요. 구성원은 다시 가입하지 않아도 돼요.',
-  transferConfirmTitle: '{{unit}}(으)로 옮길까요?',
+  transferConfirmTitle: '{{unit}}로 옮길까요?',
   transferConfirmMessage: '두 호수 모두 오늘부터 새 세대로 시작해요.',
   transferSubmit: '옮기기',
   transferred: '세대를 옮겼어요',

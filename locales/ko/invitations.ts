@@ -7,11 +7,14 @@ export default {
     all: '모든 세대',
   },
   rules: '코드는 30일 동안 한 번만 쓸 수 있어요. 다시 만들면 전에 나눠 준 코드는 쓸 수 없어요.',
+  noUnitsMessage: '동·호수를 등록하면 초대장을 만들 수 있어요.',
   create: '초대장 만들기',
   readyTitle: '초대장 {{count}}장',
   readyTitle_one: '초대장 1장',
   expiresOn: '{{date}}까지 쓸 수 있어요',
   shownOnce: '코드는 지금만 볼 수 있어요. 화면을 닫기 전에 저장하거나 전달해 주세요.',
+  skippedUnits:
+    '전에 등록한 분의 기록이 남은 세대는 뺐어요: {{units}}. 동·호수에서 전출 처리하거나 따로 초대해 주세요.',
   print: 'PDF로 저장·인쇄',
   printFailed: 'PDF를 만들지 못했어요. 다시 시도해 주세요.',
   copy: '코드 복사',
@@ -28,7 +31,7 @@ export default {
     signature: '{{complex}} 관리사무소',
   },
   errors: {
-    no_households_to_invite: '이 동에는 초대할 세대가 없어요',
+    no_households_to_invite: '이 동에는 한 번에 초대할 세대가 없어요. 동·호수에서 세대별로 초대할 수 있어요.',
   },
   auditActions: {
     households_invited: '세대 초대 코드 발급',

@@ -45,13 +45,15 @@ export default {
     invalidAccountNumber: '숫자와 하이픈으로 7자 이상 적어 주세요',
   },
   callOffice: '관리사무소에 전화',
-  callFailed: '이 기기에서는 전화를 걸 수 없어요. 번호는 {{phone}}이에요.',
   setup: {
     title: '단지 준비하기',
-    message: '두 가지만 마치면 입주민을 초대할 수 있어요.',
+    progress: '{{stepCount}}단계 중 {{doneCount}}단계를 마쳤어요',
     units: '동·호수 등록',
     unitsHint: '규칙으로 만들거나 엑셀을 올려요',
     contact: '관리사무소 연락처 입력',
+    contactHint: '입주민이 보는 전화번호와 근무 시간이에요',
+    invitations: '입주민 초대',
+    invitationsHint: 'QR 코드 초대장을 동별로 인쇄해요',
     done: '완료',
   },
   errors: {
@@ -62,6 +64,8 @@ export default {
   auditActions: {
     manager_invited: '관리자 초대',
     guard_invited: '경비원 초대',
+    manager_joined: '관리자로 가입',
+    guard_joined: '경비원으로 가입',
     manager_invitation_revoked: '관리자 초대 취소',
     guard_invitation_revoked: '경비원 초대 취소',
     manager_removed: '관리자 내보내기',

@@ -35,9 +35,10 @@ export default {
     invalidBuildings: '101~112처럼 적어 주세요. 한 번에 200개 동까지 돼요.',
     floorCount: '최고 층',
     lineCount: '층마다 세대 수',
+    example: '예: {{value}}',
     total: '만들 세대',
     range: '{{first}}부터 {{last}}까지',
-    summary: '이미 있는 호수는 그대로 둬요',
+    summary: '이미 있는 호수는 그대로 둬요. 만든 호수는 지울 수 없고 사용만 끌 수 있어요.',
     submit: '만들기',
   },
   import: {

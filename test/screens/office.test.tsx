@@ -16,6 +16,7 @@ const request = {
   relation: 'tenant',
   relationConfirmed: false,
   unitOccupied: true,
+  needsHouseholdChoice: true,
   occupantNames: ['박준호'],
   createdAt: '2027-03-09T01:00:00Z',
 };
@@ -24,8 +25,7 @@ const APPROVAL_ROUTE = 'POST /members/:id/approval';
 function createApprovalApi() {
   const household = { id: 'household-1', status: 'current', members: [{ id: 'member-2', name: '박준호' }] };
   return new FakeApi('manager')
-    .on('GET /members/:id', () => request)
-    .on('GET /units/:id', () => ({ id: 'unit-1', ...request.unit, active: true, households: [household] }))
+    .on('GET /members/:id', () => ({ ...request, households: [household] }))
     .on(APPROVAL_ROUTE, () => undefined);
 }
 
@@ -65,30 +65,65 @@ it('searches the audit log by the label of an action', async () => {
   await waitFor(() => expect(api.getRequests('GET /audit-entries').at(-1).query.actions).toBe('guard_removed'));
 });
 
-it('keeps the text and id of a support ticket that failed', async () => {
-  const api = new FakeApi('applicant').on('POST /support-tickets', () =>
-    Promise.reject(new Refusal(503, 'unavailable')),
+it('rejects a request from its own screen', async () => {
+  const api = createApprovalApi().on('POST /members/:id/rejection', () => undefined);
+  await renderApp(api, '/manager/members/member-1');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Reject' }));
+  fireEvent.changeText(await screen.findByLabelText('Reason'), '명부에 없어요');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Reject' }).at(-1));
+
+  await waitFor(() =>
+    expect(api.getRequests('POST /members/:id/rejection')[0]?.body).toEqual({ reason: '명부에 없어요' }),
   );
-  await renderApp(api, '/account/support/new');
-  fireEvent.changeText(await screen.findByLabelText('What happened?'), '알림이 오지 않아요');
-
-  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
-  await screen.findByText(/unavailable right now/);
-  fireEvent.press(await screen.findByRole('button', { name: 'Send', disabled: false }));
-
-  await waitFor(() => expect(api.getRequests('POST /support-tickets')).toHaveLength(2));
-  const [first, second] = api.getRequests('POST /support-tickets');
-  expect(second.body).toEqual(first.body);
 });
 
-it('shows the setup checklist to the manager of an empty complex', async () => {
-  const api = new FakeApi('manager')
-    .on('GET /complexes/:id/buildings', () => ({ items: [] }))
-    .on('GET /complex-settings', () => ({ officePhone: '' }));
+describe('a support ticket that failed', () => {
+  async function resendTicket(text) {
+    const api = new FakeApi('applicant').on('POST /support-tickets', () =>
+      Promise.reject(new Refusal(503, 'unavailable')),
+    );
+    await renderApp(api, '/account/support/new');
+    fireEvent.changeText(await screen.findByLabelText('What happened?'), '알림이 오지 않아요');
+    fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+    await screen.findByText(/unavailable right now/);
+
+    if (text) fireEvent.changeText(screen.getByLabelText('What happened?'), text);
+    fireEvent.press(await screen.findByRole('button', { name: 'Send', disabled: false }));
+
+    await waitFor(() => expect(api.getRequests('POST /support-tickets')).toHaveLength(2));
+    return api.getRequests('POST /support-tickets').map(({ body }) => body);
+  }
+
+  it('keeps its text and id', async () => {
+    const [first, second] = await resendTicket(undefined);
+
+    expect(second).toEqual(first);
+  });
+
+  it('gets a new id when it is reworded', async () => {
+    const [first, second] = await resendTicket('공지 알림이 오지 않아요');
+
+    expect(second.id).not.toBe(first.id);
+  });
+});
+
+it('draws the setup checklist from the Home response', async () => {
+  const api = new FakeApi('manager');
+  api.home.setup = { hasUnits: true, hasOfficePhone: false, hasInvitedResidents: false };
 
   await renderApp(api, '/');
 
-  expect(await screen.findByRole('button', { name: /Add your units/ })).toBeOnTheScreen();
+  expect(await screen.findByText('1 of 3 steps done')).toBeOnTheScreen();
+});
+
+it('leads from the letters of an empty complex to adding units', async () => {
+  const api = new FakeApi('manager').on('GET /complexes/:id/buildings', () => ({ items: [] }));
+  const app = await renderApp(api, '/manager/invitations');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Add units' }));
+
+  await waitFor(() => expect(app.getPathname()).toBe('/manager/units'));
 });
 
 it.each([

@@ -25,7 +25,7 @@ export default function UnitRequestRoute(): ReactElement {
       <Card title={t('join.home')}>
         <UnitFields complexId={id} />
         <RelationField />
-        <MoveInMonthFields />
+        <MoveInMonthFields clearable includesNextYear />
         <Text variant="caption">{t('join.moveInHint')}</Text>
       </Card>
       <ContactFields />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Button, Card, ListScreen, Text } from '@/components/ui';
+import { Badge, Button, Card, ListScreen, SkeletonCards, Text } from '@/components/ui';
 import { useSupportTickets } from '@/lib/hooks/use-account';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 
@@ -16,10 +16,11 @@ export default function SupportRoute(): ReactElement {
       title={t('my.support.title')}
       subtitle={t('my.support.subtitle')}
       footer={<Button label={t('my.support.write')} onPress={() => router.push('/account/support/new')} />}
+      skeleton={<SkeletonCards count={2} />}
       query={useSupportTickets()}
       renderItem={({ text, mailed, createdAt }) => (
         <Card>
-          <View className="flex-row items-center justify-between gap-3">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
             <Badge tone={mailed ? 'success' : 'info'} label={t(mailed ? 'my.support.mailed' : 'my.support.stored')} />
             <Text variant="caption">{formatter.formatDateTime(createdAt)}</Text>
           </View>

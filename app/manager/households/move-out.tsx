@@ -38,6 +38,7 @@ export default function MoveOutRoute(): ReactElement {
       title={t(kind === 'household' ? 'households.moveOut' : 'households.memberMoveOut')}
       subtitle={subject}
       submitLabel={t(isDated ? 'households.moveOutSchedule' : 'households.moveOutSubmit')}
+      submitVariant={isDated ? 'primary' : 'danger'}
       onSubmit={submitMoveOut}
     >
       <OptionField

@@ -1,10 +1,11 @@
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MemberRow } from '@/components/members/MemberRow';
 import { isSelectable, MAX_SELECTION_SIZE, MemberOption, SelectionFooter } from '@/components/members/MemberSelection';
 import { RequestCard } from '@/components/members/RequestCard';
-import { Button, FilterChips, IconButton, ListScreen, SearchBar } from '@/components/ui';
+import { Button, FilterChips, IconButton, ListScreen, SearchBar, SkeletonCards } from '@/components/ui';
 import { type Member, MemberFilter } from '@/lib/api/generated/madang.schemas';
 import { useMemberCounts, useMembers } from '@/lib/hooks/use-members';
 
@@ -79,9 +80,18 @@ export default function MembersRoute(): ReactElement {
         </>
       }
       footer={renderFooter()}
+      skeleton={filter === 'pending' ? <SkeletonCards /> : undefined}
       query={members}
       renderItem={renderMember}
-      empty={{ icon: 'account-check-outline', title: search ? t('common.noResults') : t(`members.empty.${filter}`) }}
+      search={search}
+      empty={{
+        icon: 'account-check-outline',
+        title: t(`members.empty.${filter}`),
+        action:
+          counts?.verified === 0
+            ? { label: t('invitations.create'), onPress: () => router.push('/manager/invitations') }
+            : undefined,
+      }}
     />
   );
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { FormScreen, NumberField, TextField, useSchemaForm } from '@/components/form';
+import { FieldRow, FormScreen, NumberField, TextField, useSchemaForm } from '@/components/form';
 import { Card, Text } from '@/components/ui';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useGenerateUnits } from '@/lib/hooks/use-units';
@@ -47,17 +46,23 @@ export default function GenerateUnitsRoute(): ReactElement {
           name="buildings"
           label={t('units.generate.buildings')}
           hint={t('units.generate.buildingsHint')}
-          placeholder="101~112"
+          placeholder={t('units.generate.example', { value: '101~112' })}
           autoCorrect={false}
         />
-        <View className="flex-row gap-3">
-          <View className="flex-1">
-            <NumberField name="floorCount" label={t('units.generate.floorCount')} placeholder="25" maxLength={2} />
-          </View>
-          <View className="flex-1">
-            <NumberField name="lineCount" label={t('units.generate.lineCount')} placeholder="4" maxLength={2} />
-          </View>
-        </View>
+        <FieldRow>
+          <NumberField
+            name="floorCount"
+            label={t('units.generate.floorCount')}
+            placeholder={t('units.generate.example', { value: '25' })}
+            maxLength={2}
+          />
+          <NumberField
+            name="lineCount"
+            label={t('units.generate.lineCount')}
+            placeholder={t('units.generate.example', { value: '4' })}
+            maxLength={2}
+          />
+        </FieldRow>
       </Card>
       <GridPreview />
     </FormScreen>

@@ -71,9 +71,10 @@ export default function UnitsRoute(): ReactElement {
       }
       query={useUnits(filter, search)}
       renderItem={(unit) => <UnitRow unit={unit} />}
+      search={search}
       empty={{
         icon: 'office-building-outline',
-        title: search ? t('common.noResults') : t(`units.empty.${filter}`),
+        title: t(`units.empty.${filter}`),
         action: counts?.all === 0 ? { label: t('units.add'), onPress: chooseSource } : undefined,
       }}
     />

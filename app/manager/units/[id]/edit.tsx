@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { FormScreen, SwitchField, TextField, useSchemaForm } from '@/components/form';
-import { Card, RowGroup } from '@/components/ui';
+import { FieldRow, FormScreen, SwitchField, TextField, useSchemaForm } from '@/components/form';
+import { Card, RowGroup, SkeletonForm } from '@/components/ui';
 import { UnitGate } from '@/components/units/UnitGate';
 import type { UnitDetail } from '@/lib/api/generated/madang.schemas';
 import { useUpdateUnit } from '@/lib/hooks/use-units';
@@ -29,14 +28,10 @@ function UnitForm({ unit }: { unit: UnitDetail }): ReactElement {
       onSubmit={(values) => update.mutateAsync(values).then(navigateBack)}
     >
       <Card>
-        <View className="flex-row gap-3">
-          <View className="flex-1">
-            <TextField name="building" label={t('common.building')} autoCapitalize="characters" maxLength={20} />
-          </View>
-          <View className="flex-1">
-            <TextField name="number" label={t('common.unitNumber')} autoCapitalize="characters" maxLength={20} />
-          </View>
-        </View>
+        <FieldRow>
+          <TextField name="building" label={t('common.building')} autoCapitalize="characters" maxLength={20} />
+          <TextField name="number" label={t('common.unitNumber')} autoCapitalize="characters" maxLength={20} />
+        </FieldRow>
         <TextField
           name="floor"
           label={t('units.floor')}
@@ -55,5 +50,9 @@ function UnitForm({ unit }: { unit: UnitDetail }): ReactElement {
 
 export default function EditUnitRoute(): ReactElement {
   const { t } = useTranslation();
-  return <UnitGate title={t('units.editTitle')}>{(unit) => <UnitForm unit={unit} />}</UnitGate>;
+  return (
+    <UnitGate title={t('units.editTitle')} skeleton={<SkeletonForm />}>
+      {(unit) => <UnitForm unit={unit} />}
+    </UnitGate>
+  );
 }
