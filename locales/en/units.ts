@@ -61,7 +61,7 @@ export default {
     buildingCount: 'Buildings',
     newCount: 'New',
     existingCount: 'Existing',
-    otherSheets: 'Only the first sheet was read. Import the others separately.',
+    otherSheets: 'Only one sheet was read. Import the others separately.',
     sample: 'First {{count}}',
     apply: 'Apply',
     applySummary: "Existing units get the file's floor and area, and a move-in date if they have none",

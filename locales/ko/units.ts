@@ -58,7 +58,7 @@ export default {
     buildingCount: '동',
     newCount: '새 세대',
     existingCount: '이미 있음',
-    otherSheets: '첫 번째 시트만 읽었어요. 다른 시트는 따로 올려 주세요.',
+    otherSheets: '시트 하나만 읽었어요. 다른 시트는 따로 올려 주세요.',
     sample: '처음 {{count}}세대',
     apply: '반영하기',
     applySummary: '이미 있는 호수는 층과 면적만 고치고, 입주일은 비어 있을 때만 채워요',
