@@ -4,6 +4,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
 
+import { LinkRestorer } from '@/components/links/LinkRestorer';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { AppStack } from '@/components/shell/AppStack';
 import { SessionServices } from '@/components/shell/SessionServices';
@@ -34,6 +35,7 @@ function RootNavigator(): ReactElement | null {
     <>
       <AppStack />
       <SessionServices />
+      <LinkRestorer />
     </>
   );
 }
