@@ -19,16 +19,19 @@ const config: ExpoConfig = {
   locales: { ko: './locales/native/ko.json', en: './locales/native/en.json' },
   ios: {
     bundleIdentifier: 'app.madang',
+    buildNumber: '1',
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
       NSLocalNetworkUsageDescription: purposes.NSLocalNetworkUsageDescription,
-      UIBackgroundModes: ['audio'],
     },
   },
   android: {
     package: 'app.madang',
+    versionCode: 1,
     allowBackup: false,
+    // Sheets and the discard prompt handle back in JavaScript, so the system cannot preview its destination.
+    predictiveBackGestureEnabled: false,
     googleServicesFile: process.env.MADANG_GOOGLE_SERVICES_FILE,
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
@@ -38,8 +41,12 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    // In order: a call on a locked phone, the beacon scan, geofences and the inbox poll.
+    ['./plugins/with-background-modes', { modes: ['audio', 'bluetooth-central', 'location', 'processing'] }],
     'expo-router',
-    ['expo-localization', { supportedLocales: ['ko', 'en'] }],
+    // react-native-incall-manager finds the ringback tone by this file name.
+    ['expo-asset', { assets: ['./assets/incallmanager_ringback.mp3'] }],
+    ['expo-localization', { supportedLocales: ['ko', 'en'], supportsRTL: false }],
     'expo-background-task',
     [
       'expo-notifications',
@@ -59,10 +66,8 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        // Geofencing needs the background mode on iOS.
-        isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
-        isAndroidForegroundServiceEnabled: false,
+        isAndroidForegroundServiceEnabled: true,
         locationWhenInUsePermission: purposes.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: purposes.NSLocationAlwaysAndWhenInUseUsageDescription,
         locationAlwaysPermission: false,

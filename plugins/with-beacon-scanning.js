@@ -1,4 +1,4 @@
-const { AndroidConfig, withAndroidManifest, withInfoPlist } = require('expo/config-plugins');
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 
 const SCAN_PERMISSION = 'android.permission.BLUETOOTH_SCAN';
 
@@ -12,14 +12,10 @@ function removeNeverForLocation(androidManifest) {
   ];
 }
 
-/** Lets the app receive beacon frames on Android, and scan in the background on iOS. */
+/** Lets the app receive beacon frames on Android. */
 module.exports = function withBeaconScanning(config) {
-  const androidConfig = withAndroidManifest(config, (mod) => {
+  return withAndroidManifest(config, (mod) => {
     removeNeverForLocation(mod.modResults);
-    return mod;
-  });
-  return withInfoPlist(androidConfig, (mod) => {
-    mod.modResults.UIBackgroundModes = [...new Set([...(mod.modResults.UIBackgroundModes ?? []), 'bluetooth-central'])];
     return mod;
   });
 };

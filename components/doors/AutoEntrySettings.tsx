@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Callout, RowGroup, SwitchRow, Text, useDialogs } from '@/components/ui';
+import { Callout, RowGroup, SwitchRow, Text } from '@/components/ui';
 import type { Door } from '@/lib/api/generated/madang.schemas';
 import { setEntryValue, useEntryValue } from '@/lib/entry/storage';
 import { usePermission } from '@/lib/hooks/use-permission';
@@ -10,18 +10,16 @@ import { BluetoothRow, LocationRow } from './SensorRows';
 
 function HandsFreeSwitch(): ReactElement {
   const { t } = useTranslation();
-  const { confirmAction } = useDialogs();
-  const backgroundLocation = usePermission('backgroundLocation');
+  const backgroundLocation = usePermission('backgroundLocation', {
+    title: t('doors.handsFree.disclosureTitle'),
+    message: t('doors.handsFree.disclosure'),
+    confirmLabel: t('doors.handsFree.accept'),
+  });
   const isRequested = useEntryValue('handsFree') === true;
   const isGranted = backgroundLocation.status === 'granted';
 
   async function enableHandsFree(): Promise<void> {
-    const isAccepted = await confirmAction({
-      title: t('doors.handsFree.disclosureTitle'),
-      message: t('doors.handsFree.disclosure'),
-      confirmLabel: t('doors.handsFree.accept'),
-    });
-    if (isAccepted && (await backgroundLocation.request())) setEntryValue('handsFree', true);
+    if (await backgroundLocation.request()) setEntryValue('handsFree', true);
   }
 
   const lacksPermission = !isGranted && (isRequested || backgroundLocation.status === 'denied');

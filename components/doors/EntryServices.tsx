@@ -14,10 +14,14 @@ import { showBanner } from '@/lib/utils/banner';
 /** The routes that show the nearest door. */
 const DOOR_ROUTES = ['/', '/entry'];
 
+function useAppActive(): boolean {
+  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+}
+
 /** Scans while the app is in the foreground and either auto entry or a visible screen needs the beacons. */
 function useForegroundScan(): void {
   const adapters = useAdapters();
-  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isAppActive = useAppActive();
   const hasBluetooth = usePermission('bluetooth').status === 'granted';
   const hasLocation = usePermission('location').status === 'granted';
   const hasBeacons = useEntryValue('doors')?.some((door) => door.beaconId !== undefined);
@@ -30,6 +34,7 @@ function useForegroundScan(): void {
 function useGeofences(): void {
   const { t } = useTranslation();
   const adapters = useAdapters();
+  const isAppActive = useAppActive();
   const hasPermission = usePermission('backgroundLocation').status === 'granted';
   const doors = useEntryValue('doors');
   const complexPositions = useEntryValue('complexPositions');
@@ -47,6 +52,12 @@ function useGeofences(): void {
       if (!isHandsFreeEnabled()) void adapters.geofences.stopMonitoring();
     };
   }, [shouldMonitor, doors, complexPositions, adapters, t]);
+  useEffect(() => {
+    if (!shouldMonitor || !complexPositions || !isAppActive) return;
+    const notification = { title: t('doors.handsFree.serviceTitle'), body: t('doors.handsFree.hint') };
+    // It rejects when the app has just left the foreground, and the next return starts it.
+    adapters.geofences.startForegroundService(notification).catch(() => undefined);
+  }, [shouldMonitor, complexPositions, isAppActive, adapters, t]);
 }
 
 /** Runs auto entry behind every screen. */

@@ -5,9 +5,11 @@ import { View } from 'react-native';
 
 import { FieldFrame, type FieldProps } from '@/components/form/FieldFrame';
 import { Icon, ProgressBar, Text, Touchable } from '@/components/ui';
+import { useAdapters } from '@/lib/adapters';
 
 import { type Attachment, getDocumentName, MAX_ATTACHMENT_COUNT } from './attachments';
 import { MediaImage } from './MediaImage';
+import { PhotoPermissionHint } from './PhotoPermissionHint';
 import { useAttachmentSources } from './use-attachment-sources';
 
 const TILE_SIZE = 74;
@@ -17,6 +19,7 @@ type TileProps = { attachment: Attachment; number: number; disabled: boolean; on
 
 function AttachmentTile({ attachment, number, disabled, onRemove }: TileProps): ReactElement {
   const { t } = useTranslation();
+  const { photoStore } = useAdapters();
   const documentName = getDocumentName(attachment);
   const label = documentName ?? t('media.photoNumber', { number });
   return (
@@ -31,7 +34,7 @@ function AttachmentTile({ attachment, number, disabled, onRemove }: TileProps): 
       ) : (
         <MediaImage
           thumbnail
-          url={typeof attachment === 'string' ? attachment : attachment.uri}
+          url={typeof attachment === 'string' ? attachment : photoStore.resolveUri(attachment.uri)}
           label={label}
           style={tileStyle}
         />
@@ -76,9 +79,10 @@ export function AttachmentsField(props: Props): ReactElement {
   return (
     <FieldFrame
       label={label}
-      hint={sources.length === 0 ? t('media.noSources') : [usage, hint].filter(Boolean).join(' · ')}
+      hint={sources.length + attachments.length > 0 ? [usage, hint].filter(Boolean).join(' · ') : undefined}
       error={fieldState.error?.message}
     >
+      {sources.every(({ kind }) => kind === 'pdf') && <PhotoPermissionHint />}
       <View className="flex-row flex-wrap gap-2">
         {attachments.map((attachment, index) => (
           <AttachmentTile
@@ -92,7 +96,7 @@ export function AttachmentsField(props: Props): ReactElement {
         {attachments.length < maxCount &&
           sources.map((source) => (
             <Touchable
-              key={source.label}
+              key={source.kind}
               aria-label={source.label}
               disabled={isUploading}
               onPress={() => void addFiles(source)}

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui';
@@ -15,13 +15,16 @@ type Props = {
   label?: string;
   thumbnail?: boolean;
   contentFit?: 'cover' | 'contain';
+  /** Replaces the icon that a failed image shows. */
+  fallback?: ReactNode;
   /** Give the size and the corner radius here or in `style`. */
   className?: string;
   style?: StyleProp<ViewStyle>;
 };
 
 /** A photo from the server, loaded with the user's token and cached for offline reading. */
-export function MediaImage({ url, label, thumbnail, contentFit = 'cover', className, style }: Props): ReactElement {
+export function MediaImage(props: Props): ReactElement {
+  const { url, label, thumbnail, contentFit = 'cover', fallback, className, style } = props;
   const accessToken = useSession((session) => session.tokens?.accessToken);
   const isOnline = useOnline();
   const source = useMemo(() => {
@@ -50,7 +53,7 @@ export function MediaImage({ url, label, thumbnail, contentFit = 'cover', classN
       style={style}
     >
       {hasFailed ? (
-        <Icon name="image-off-outline" color="textSecondary" />
+        (fallback ?? <Icon name="image-off-outline" color="textSecondary" />)
       ) : (
         <Image
           source={source}

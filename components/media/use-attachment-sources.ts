@@ -11,7 +11,12 @@ import { PDF_TYPE } from './attachments';
 const MAX_FILE_BYTES = 10 * 1024 * 1024;
 
 /** `pickFiles` never rejects. It resolves to an empty list after a cancellation, a refusal or a reported failure. */
-type AttachmentSource = { label: string; icon: IconName; pickFiles: (maxCount: number) => Promise<LocalFile[]> };
+type AttachmentSource = {
+  kind: 'library' | 'camera' | 'pdf';
+  label: string;
+  icon: IconName;
+  pickFiles: (maxCount: number) => Promise<LocalFile[]>;
+};
 
 /** The ways to add a file. A denied camera or photo library is left out. */
 export function useAttachmentSources(allowsPdf = false): AttachmentSource[] {
@@ -36,6 +41,7 @@ export function useAttachmentSources(allowsPdf = false): AttachmentSource[] {
   const sources: AttachmentSource[] = [];
   if (library.status !== 'denied') {
     sources.push({
+      kind: 'library',
       label: t('media.library'),
       icon: 'image-multiple-outline',
       pickFiles: async (maxCount) =>
@@ -44,13 +50,19 @@ export function useAttachmentSources(allowsPdf = false): AttachmentSource[] {
   }
   if (camera.status !== 'denied') {
     sources.push({
+      kind: 'camera',
       label: t('media.camera'),
       icon: 'camera-outline',
       pickFiles: async () => ((await camera.request()) ? photoPicker.takePhoto().catch(reportFailure) : []),
     });
   }
   if (allowsPdf) {
-    sources.push({ label: t('media.pdf'), icon: 'file-pdf-box', pickFiles: () => pickPdf().catch(reportFailure) });
+    sources.push({
+      kind: 'pdf',
+      label: t('media.pdf'),
+      icon: 'file-pdf-box',
+      pickFiles: () => pickPdf().catch(reportFailure),
+    });
   }
   return sources;
 }

@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 import { useAdapters } from '@/lib/adapters';
 import { registerPushToken } from '@/lib/api/generated/notifications';
 import { subscribeToTopic } from '@/lib/api/live';
+import { useSession } from '@/lib/api/session';
 import { useHome } from '@/lib/hooks/use-home';
 import { useMarkNotificationsRead } from '@/lib/hooks/use-notifications';
 import { useOnline } from '@/lib/hooks/use-online';
@@ -25,10 +26,16 @@ function useDeviceRegistration(): void {
   const { language } = useTranslation().i18n;
 
   useEffect(() => {
-    if (!isGranted) return;
-    notifications.startPolling().catch(ignoreFailure);
-    return () => void notifications.stopPolling().catch(ignoreFailure);
+    if (isGranted) notifications.startPolling().catch(ignoreFailure);
   }, [isGranted, notifications]);
+
+  // Android also unmounts the app when it destroys the activity, and delivery must continue after that.
+  useEffect(
+    () => () => {
+      if (useSession.getState().status === 'signedOut') void notifications.stopDelivery();
+    },
+    [notifications],
+  );
 
   useEffect(() => {
     if (!isGranted || !isOnline) return;
@@ -57,22 +64,20 @@ function useAlerts(): void {
   );
 }
 
-function useMarkOpenRouteRead(): void {
+/** Marks the notifications of the open route as read. */
+function OpenRouteReader(): null {
   const pathname = usePathname();
   const link = useHome().data?.unreadLinks.find((unreadLink) => unreadLink.split('?')[0] === pathname);
   const { mutate } = useMarkNotificationsRead({ showsOwnError: true });
   useEffect(() => {
     if (link) mutate({ link });
   }, [link, mutate]);
-}
-
-function MemberListener(): null {
-  useDeviceRegistration();
-  useAlerts();
-  useMarkOpenRouteRead();
   return null;
 }
 
+/** Runs for every signed-in user, because an applicant waits for the notification of the office's decision. */
 export function NotificationListener(): ReactNode {
-  return useProfile().membership?.status === 'verified' && <MemberListener />;
+  useDeviceRegistration();
+  useAlerts();
+  return useProfile().membership?.status === 'verified' && <OpenRouteReader />;
 }

@@ -47,6 +47,7 @@ export const entryAdapters: EntryAdapters = {
         if (isMonitoring && position !== previous.position) void handleEvent();
       }),
     startMonitoring: async (geofenceCenters) => useSimulatedBeacons.setState({ geofenceCenters }),
+    startForegroundService: async () => undefined,
     stopMonitoring: async () => useSimulatedBeacons.setState({ geofenceCenters: [] }),
   },
 };

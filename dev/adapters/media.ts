@@ -49,4 +49,6 @@ const openAudio: MediaAdapters['openAudio'] = async ({ uri, headers }, onStatus)
 export const mediaAdapters: MediaAdapters = {
   openAudio,
   photoPicker: { pickFromLibrary: pickPhotos, takePhoto: () => pickPhotos(1) },
+  // A data URI is part of its draft, so there is no file to find or delete.
+  photoStore: { resolveUri: (uri) => uri, deletePhotos: () => undefined },
 };

@@ -10,6 +10,6 @@ export const notificationAdapters: NotificationAdapters = {
     subscribeToTaps: () => () => undefined,
     definePoll: () => undefined,
     startPolling: async () => undefined,
-    stopPolling: async () => undefined,
+    stopDelivery: async () => undefined,
   },
 };

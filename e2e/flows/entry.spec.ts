@@ -39,7 +39,7 @@ test('acceptance check 7: with location denied, auto entry is disabled and manua
   await openApp(page, await createResident('106', '701'), '/entry', { permissions: { location: 'denied' } });
 
   await expect(page.getByRole('switch', { name: 'Auto entry' })).toBeDisabled();
-  await expect(getVisibleText(page, 'Auto entry needs the location permission')).toBeVisible();
+  await expect(getVisibleText(page, 'Auto entry needs the precise location permission')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
   await page.getByRole('button', { name: 'Open door' }).click();
 

@@ -144,10 +144,12 @@ export class CallSession {
 
   private applyConnectionState(connectionState: RTCPeerConnectionState): void {
     if (!this.isOpen()) return;
-    const { phase, connectTime = Date.now() } = this.store.getState();
+    const { phase, isSpeakerOn, connectTime = Date.now() } = this.store.getState();
     if (connectionState === 'connected') {
       this.deadline = Infinity;
       this.store.setState({ phase: 'connected', connectTime });
+      // On iOS, WebRTC resets the audio route when the media starts.
+      this.adapters.callDevice.setSpeaker(isSpeakerOn);
       this.sendCameraState();
     } else if (phase === 'connected') {
       this.startConnecting('reconnecting');

@@ -8,11 +8,16 @@ export const COMPLEX_RADIUS_METERS = 150;
 const MIN_SAMPLE_COUNT = 3;
 const RESET_MARGIN_DB = 10;
 const RESET_DURATION_MS = 60_000;
+/** iOS runs a geofence task for about 10 s. A position alone is no proof of leaving, because it drifts indoors. */
+const AWAY_RESET_DURATION_MS = 5000;
 
 export type TimedSample = BeaconSample & { time: number };
 
 /** The doors that were opened on the current approach. Each has the milliseconds scanned since its signal was last strong. */
 export type TriggeredDoors = Record<string, number>;
+
+/** Where the phone is in relation to the complex. */
+export type Proximity = 'near' | 'away' | 'unknown';
 
 export type Observation = { doors: Door[]; samples: TimedSample[]; now: number };
 
@@ -20,7 +25,7 @@ type AutoEntryInput = Observation & {
   /** The scanning time since the previous call. */
   scannedMs: number;
   isEnabled: boolean;
-  isNearComplex: boolean;
+  proximity: Proximity;
 };
 
 /** The door whose median signal exceeds its threshold by the most, if any door is in range. */
@@ -41,14 +46,15 @@ export function advanceAutoEntry(
   input: AutoEntryInput,
 ): { triggeredDoors: TriggeredDoors; doorToOpen?: Door } {
   const triggeredDoors: TriggeredDoors = {};
+  const resetDurationMs = input.proximity === 'away' ? AWAY_RESET_DURATION_MS : RESET_DURATION_MS;
   for (const door of input.doors) {
     const previousWeakMs = previous[door.id];
     if (previousWeakMs === undefined) continue;
     const weakMs = isSignalWeak(door, input) ? previousWeakMs + input.scannedMs : 0;
-    if (weakMs < RESET_DURATION_MS) triggeredDoors[door.id] = weakMs;
+    if (weakMs < resetDurationMs) triggeredDoors[door.id] = weakMs;
   }
   const door = findNearestDoor(input);
-  if (!door || door.id in triggeredDoors || !input.isEnabled || !input.isNearComplex) return { triggeredDoors };
+  if (!door || door.id in triggeredDoors || !input.isEnabled || input.proximity !== 'near') return { triggeredDoors };
   return { triggeredDoors: { ...triggeredDoors, [door.id]: 0 }, doorToOpen: door };
 }
 

@@ -5,8 +5,8 @@ import { COMPLEX_RADIUS_METERS } from './auto-entry';
 import { acquireEntryMonitor } from './monitor';
 import { getEntryValue } from './storage';
 
-/** Covers the walk from a region's boundary to the door. The OS can end the task sooner. */
-const SCAN_DURATION_MS = 3 * 60_000;
+/** Covers parking and the walk from a region's boundary to the door. The OS can end the task sooner. */
+const SCAN_DURATION_MS = 5 * 60_000;
 
 export function isHandsFreeEnabled(): boolean {
   return getEntryValue('autoEntry') === true && getEntryValue('handsFree') === true;
@@ -23,7 +23,8 @@ export function startGeofences({ geofences }: Adapters): Promise<void> {
 export async function handleGeofenceEvent(adapters: Adapters): Promise<void> {
   if (!useAccountStorage.persist.hasHydrated()) await useAccountStorage.persist.rehydrate();
   if (!isHandsFreeEnabled()) return adapters.geofences.stopMonitoring();
-  if ((await adapters.permissions.bluetooth.getStatus()) !== 'granted') return;
+  const { bluetooth, location } = adapters.permissions;
+  if ((await bluetooth.getStatus()) !== 'granted' || (await location.getStatus()) !== 'granted') return;
   const releaseMonitor = acquireEntryMonitor(adapters);
   await new Promise((resolve) => setTimeout(resolve, SCAN_DURATION_MS));
   releaseMonitor();

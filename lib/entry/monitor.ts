@@ -7,20 +7,14 @@ import type { Door } from '@/lib/api/generated/madang.schemas';
 import { i18n } from '@/lib/i18n';
 import { showBanner } from '@/lib/utils/banner';
 
-import {
-  advanceAutoEntry,
-  findNearestDoor,
-  isPositionNearComplex,
-  SAMPLE_WINDOW_MS,
-  type TimedSample,
-} from './auto-entry';
+import { advanceAutoEntry, findNearestDoor, SAMPLE_WINDOW_MS, type TimedSample } from './auto-entry';
 import { isOpeningDoor, requestOpening } from './opening';
+import { ProximityTracker } from './proximity-tracker';
 import { getEntryValue, setEntryValue } from './storage';
 
 const STEP_INTERVAL_MS = 500;
 /** A longer gap between steps means that the OS suspended the app, and it does not count as scanning. */
 const MAX_STEP_MS = 2000;
-const POSITION_INTERVAL_MS = 5000;
 
 export const useNearestDoorStore = create<{ doorId?: string }>(() => ({}));
 
@@ -29,9 +23,11 @@ class EntryMonitor {
   private samples: TimedSample[] = [];
   private isScanning = false;
   private lastStepTime = Date.now();
-  private position = { isNearComplex: false, requestTime: -Infinity };
+  private readonly tracker: ProximityTracker;
 
-  constructor(private readonly adapters: Adapters) {}
+  constructor(private readonly adapters: Adapters) {
+    this.tracker = new ProximityTracker(adapters.location);
+  }
 
   start(): () => void {
     const timer = setInterval(() => this.runStep(), STEP_INTERVAL_MS);
@@ -58,26 +54,23 @@ class EntryMonitor {
     const observation = { doors: getEntryValue('doors') ?? [], samples: this.samples, now };
     const nearestDoor = findNearestDoor(observation);
     useNearestDoorStore.setState({ doorId: nearestDoor?.id });
-    const isEnabled = getEntryValue('autoEntry') === true;
-    if (isEnabled && nearestDoor) void this.refreshPosition(now);
 
+    const isEnabled = getEntryValue('autoEntry') === true;
     const previous = getEntryValue('triggeredDoors') ?? {};
+    const isApproachStarting = nearestDoor !== undefined && !(nearestDoor.id in previous);
+    const isApproachEnding = Object.values(previous).some((weakMs) => weakMs > 0);
+    if ((isEnabled && isApproachStarting) || isApproachEnding) void this.tracker.refreshPosition();
+
+    // While location services are off, an Android scan succeeds and reports nothing.
+    const hasScanned = this.isScanning && this.tracker.isLocationEnabled && elapsedMs <= MAX_STEP_MS;
     const { triggeredDoors, doorToOpen } = advanceAutoEntry(previous, {
       ...observation,
-      scannedMs: this.isScanning && elapsedMs <= MAX_STEP_MS ? elapsedMs : 0,
+      scannedMs: hasScanned ? elapsedMs : 0,
       isEnabled: isEnabled && !isOpeningDoor(),
-      isNearComplex: this.position.isNearComplex,
+      proximity: this.tracker.getProximity(),
     });
     setEntryValue('triggeredDoors', triggeredDoors);
     if (doorToOpen) void this.openAutomatically(doorToOpen);
-  }
-
-  private async refreshPosition(now: number): Promise<void> {
-    if (now - this.position.requestTime < POSITION_INTERVAL_MS) return;
-    this.position = { isNearComplex: false, requestTime: now };
-    const position = await this.adapters.location.getPosition();
-    this.position.isNearComplex =
-      !!position && isPositionNearComplex(position, getEntryValue('complexPositions') ?? []);
   }
 
   private async openAutomatically(door: Door): Promise<void> {

@@ -4,6 +4,7 @@ import { calls } from './calls';
 import { community } from './community';
 import { entry } from './entry';
 import { fees } from './fees';
+import { media } from './media';
 import { neighbourhood } from './neighbourhood';
 import { notifications } from './notifications';
 import { office } from './office';
@@ -24,4 +25,5 @@ export const features: Feature[] = [
   community,
   calls,
   neighbourhood,
+  media,
 ];

@@ -6,6 +6,8 @@ import { useAdapters } from '@/lib/adapters';
 import type { PermissionName, PermissionStatus } from '@/lib/adapters/types/core';
 import { queryClient } from '@/lib/api/query-client';
 
+type Explanation = { title: string; message: string; confirmLabel: string };
+
 type Permission = {
   /** Undefined until the first check finishes. It is checked again when the app returns from the settings. */
   status: PermissionStatus | undefined;
@@ -13,7 +15,8 @@ type Permission = {
   request: () => Promise<boolean>;
 };
 
-export function usePermission(name: PermissionName): Permission {
+/** `disclosure` replaces the usual explanation, and the user must accept it even when the permission is granted. */
+export function usePermission(name: PermissionName, disclosure?: Explanation): Permission {
   const { t } = useTranslation();
   const { permissions, openSettings } = useAdapters();
   const { confirmAction } = useDialogs();
@@ -22,13 +25,14 @@ export function usePermission(name: PermissionName): Permission {
 
   async function request(): Promise<boolean> {
     const status = await permissions[name].getStatus();
-    if (status === 'granted') return true;
-    const isAccepted = await confirmAction({
+    if (status === 'granted') return disclosure ? confirmAction(disclosure) : true;
+    const explanation = disclosure ?? {
       title: t('common.permissionTitle', { name: t(`common.permissions.${name}.name`) }),
       message: t(`common.permissions.${name}.purpose`),
-      confirmLabel: t(status === 'denied' ? 'common.openSettings' : 'common.continue'),
-    });
-    if (!isAccepted) return false;
+      confirmLabel: t('common.continue'),
+    };
+    const confirmLabel = status === 'denied' ? t('common.openSettings') : explanation.confirmLabel;
+    if (!(await confirmAction({ ...explanation, confirmLabel }))) return false;
     if (status === 'denied') {
       await openSettings();
       return false;

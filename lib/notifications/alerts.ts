@@ -22,7 +22,7 @@ export async function takeNewAlerts(): Promise<InboxItem[]> {
 
 /** Raises a system notification for each new item that the relay has not delivered. */
 export async function pollInbox({ notifications }: Adapters): Promise<void> {
-  if (!(await loadTokens())) return;
+  if (!(await loadTokens())) return notifications.stopDelivery();
   // The OS can start the poll before the stores have loaded.
   for (const { persist } of [useAccountStorage, usePreferences]) if (!persist.hasHydrated()) await persist.rehydrate();
   const language = getLanguage();

@@ -30,7 +30,7 @@ export default {
   auto: {
     title: 'Auto entry',
     hint: 'Opens as you walk up with the app open',
-    needsLocation: 'Auto entry needs the location permission',
+    needsLocation: 'Auto entry needs the precise location permission',
     needsBluetooth: 'Auto entry needs the Bluetooth permission',
     noBeacons: 'None of your doors has a beacon yet',
   },
@@ -41,6 +41,7 @@ export default {
     disclosureTitle: 'Turn on hands-free?',
     disclosure:
       'Madang uses your location even when the app is closed or not in use, to notice that you have arrived. It then looks for the door over Bluetooth for a few minutes. Your location never leaves your phone.\n\nIt uses a little more battery, and power saving can keep the door from opening. Anyone carrying your phone can walk in.',
+    serviceTitle: 'Hands-free entry is on',
     accept: 'Agree',
     unavailable: 'Hands-free could not start. Check your location services.',
   },
@@ -82,7 +83,7 @@ export default {
   log: {
     title: 'Access log',
     subtitle: 'Doors opened with the app in the last 90 days',
-    searchPlaceholder: 'Search a unit, such as 101-1203',
+    searchPlaceholder: 'Unit (101-1203)',
     noMatch: 'Change the filters, or enter the full address.',
     door: 'Device',
     allDoors: 'All devices',
@@ -132,6 +133,9 @@ export default {
     thresholdError: 'Enter a value from -100 to -30',
     position: 'Position (optional)',
     positionHint: 'Latitude and longitude, for a door far from the centre of the complex.',
+    usePosition: 'Use my position',
+    positionDisclosure: 'Stand at the door. Your current position is saved as the position of this door.',
+    noPosition: 'Your position was not found. Try again outside the door.',
     positionError: 'Enter latitude and longitude, such as 37.5465, 127.0145',
     enabled: 'Enabled',
     enabledHint: 'When off, residents cannot use it. Its log stays.',

@@ -21,6 +21,7 @@ export default {
     unsupported_media: 'Only JPEG, PNG and WebP photos and PDFs can be added',
     damaged_media: 'The file is damaged and cannot be opened',
     photo_too_large: 'A photo can have at most 25 megapixels',
+    missing_local_file: 'A file is no longer on this phone. Remove it and add it again.',
     invalid_attachment: 'Remove the attachments and add them again',
   },
 } satisfies Translation<typeof ko>;

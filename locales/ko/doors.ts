@@ -27,7 +27,7 @@ export default {
   auto: {
     title: '자동 출입',
     hint: '앱을 켜고 다가가면 문이 열려요',
-    needsLocation: '자동 출입은 위치 권한이 있어야 켤 수 있어요',
+    needsLocation: '자동 출입은 정확한 위치 권한이 있어야 켤 수 있어요',
     needsBluetooth: '자동 출입은 블루투스 권한이 있어야 켤 수 있어요',
     noBeacons: '비콘이 설치된 문이 아직 없어요',
   },
@@ -38,6 +38,7 @@ export default {
     disclosureTitle: '핸즈프리를 켤까요?',
     disclosure:
       '마당은 앱을 닫았거나 쓰지 않을 때에도 위치를 사용해 단지에 도착했는지 확인하고, 몇 분 동안 블루투스로 문을 찾아요. 위치는 휴대폰 밖으로 보내지 않아요.\n\n배터리를 조금 더 쓰고, 휴대폰의 절전 기능 때문에 열리지 않을 수 있어요. 휴대폰을 가진 사람은 누구나 들어올 수 있어요.',
+    serviceTitle: '핸즈프리 출입이 켜져 있어요',
     accept: '동의하고 켜기',
     unavailable: '핸즈프리를 켜지 못했어요. 위치 서비스를 확인해 주세요.',
   },
@@ -79,7 +80,7 @@ export default {
   log: {
     title: '출입 기록',
     subtitle: '최근 90일 동안 앱으로 연 문',
-    searchPlaceholder: '동·호수 검색 (예: 101-1203)',
+    searchPlaceholder: '동·호수 (101-1203)',
     noMatch: '조건을 바꾸거나 동·호수를 끝까지 입력해 주세요.',
     door: '출입 장치',
     allDoors: '모든 장치',
@@ -129,6 +130,9 @@ export default {
     thresholdError: '-100에서 -30 사이로 입력해 주세요',
     position: '좌표 (선택)',
     positionHint: '단지 중심에서 먼 문은 위도와 경도를 입력해 주세요.',
+    usePosition: '지금 위치로 입력',
+    positionDisclosure: '문 앞에 서 주세요. 지금 위치가 이 문의 좌표로 저장돼요.',
+    noPosition: '위치를 찾지 못했어요. 문 바깥에서 다시 해 보세요.',
     positionError: '37.5465, 127.0145처럼 위도와 경도를 입력해 주세요',
     enabled: '사용',
     enabledHint: '끄면 주민이 쓸 수 없고 기록은 남아요',

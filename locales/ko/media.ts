@@ -18,6 +18,7 @@ export default {
     unsupported_media: 'JPEG, PNG, WebP 사진과 PDF만 올릴 수 있어요',
     damaged_media: '파일이 손상되어 열 수 없어요',
     photo_too_large: '사진은 2,500만 화소까지 올릴 수 있어요',
+    missing_local_file: '고른 파일이 휴대폰에 더 이상 없어요. 빼고 다시 추가해 주세요.',
     invalid_attachment: '첨부 파일을 뺐다가 다시 추가해 주세요',
   },
 };

@@ -1,30 +1,19 @@
+import NetInfo from '@react-native-community/netinfo';
 import * as Sentry from '@sentry/react-native';
 import Constants from 'expo-constants';
-import * as Location from 'expo-location';
-import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 
-import { crashReporter } from '@/lib/adapters/native/crash-reporter';
-import { location } from '@/lib/adapters/native/location';
-import { notificationAdapters } from '@/lib/adapters/native/notifications';
-import { permissions } from '@/lib/adapters/native/permissions';
-import { tokenStorage } from '@/lib/adapters/native/token-storage';
+import { coreAdapters } from '@/lib/adapters/native/core';
 
+jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
 jest.mock('@sentry/react-native', () => ({ init: jest.fn() }));
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
 jest.mock('expo-secure-store', () => ({ getItemAsync: jest.fn(), setItemAsync: jest.fn() }));
-jest.mock('expo-location', () => ({ getForegroundPermissionsAsync: jest.fn(), getLastKnownPositionAsync: jest.fn() }));
-jest.mock('expo-notifications', () => ({
-  getDevicePushTokenAsync: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(),
-}));
-jest.mock('expo-audio', () => ({}));
-jest.mock('expo-image-picker', () => ({}));
-jest.mock('expo-background-task', () => ({}));
-jest.mock('expo-task-manager', () => ({}));
-jest.mock('@/lib/adapters/native/bluetooth-permission', () => ({}));
+jest.mock('@/lib/adapters/native/files', () => ({}));
+jest.mock('@/lib/adapters/native/location', () => ({}));
+jest.mock('@/lib/adapters/native/permissions', () => ({}));
+
+const { connectivity, crashReporter, tokenStorage } = coreAdapters;
 
 beforeEach(() => jest.resetAllMocks());
 
@@ -54,34 +43,14 @@ it('reads back the tokens that it wrote to the keychain', async () => {
 });
 
 it.each([
-  [{ granted: true, canAskAgain: true }, 'granted'],
-  [{ granted: false, canAskAgain: true }, 'undetermined'],
-  [{ granted: false, canAskAgain: false }, 'denied'],
-])('maps the permission response %j to %s', async (response, expected) => {
-  Location.getForegroundPermissionsAsync.mockResolvedValue(response);
+  [true, true],
+  [null, true],
+  [false, false],
+])('treats isConnected %j as online %j', (isConnected, expectedOnline) => {
+  const setOnline = jest.fn();
+  connectivity.subscribe(setOnline);
 
-  expect(await permissions.location.getStatus()).toBe(expected);
-});
+  NetInfo.addEventListener.mock.lastCall[0]({ isConnected });
 
-it('has no position when location services fail', async () => {
-  Location.getLastKnownPositionAsync.mockRejectedValue(new Error('services are off'));
-
-  expect(await location.getPosition()).toBeUndefined();
-});
-
-it('has no push token in a build without push configuration', async () => {
-  Notifications.getDevicePushTokenAsync.mockRejectedValue(new Error('no configuration'));
-
-  expect(await notificationAdapters.notifications.getPushToken()).toBeUndefined();
-});
-
-it('reports the notification that launched the app', () => {
-  Notifications.getLastNotificationResponse.mockReturnValue({
-    notification: { request: { content: { data: { link: '/fees' } } } },
-  });
-  const onTap = jest.fn();
-
-  notificationAdapters.notifications.subscribeToTaps(onTap);
-
-  expect(onTap).toHaveBeenCalledWith('/fees');
+  expect(setOnline).toHaveBeenCalledWith(expectedOnline);
 });

@@ -4,19 +4,14 @@ import { shareAsync } from 'expo-sharing';
 
 import { files } from '@/lib/adapters/native/files';
 
+import { fileUris, resetFileSystem } from '../support/file-system';
+
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: jest.fn((...parts) => ({
-    uri: parts.join('/'),
-    create: jest.fn(),
-    write: jest.fn(),
-    delete: jest.fn(),
-    arrayBuffer: async () => new ArrayBuffer(1),
-  })),
-}));
+jest.mock('expo-file-system', () => jest.requireActual('../support/file-system'));
+
+beforeEach(resetFileSystem);
 
 it('picks nothing when the user cancels', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
@@ -36,4 +31,21 @@ it('shares printed HTML under the name of the document', async () => {
   await files.shareHtmlAsPdf({ name: '납부확인서', html: '<p></p>' });
 
   expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/납부확인서.pdf', { mimeType: 'application/pdf' });
+});
+
+it('describes an upload by the current URI of its photo', async () => {
+  fileUris.add('file:///documents/draft-photos/a.jpg');
+  const photo = { uri: 'file:///old-container/draft-photos/a.jpg', name: 'photo.jpg', mimeType: 'image/jpeg' };
+
+  expect(await files.toUploadPart(photo)).toEqual({
+    uri: 'file:///documents/draft-photos/a.jpg',
+    name: 'photo.jpg',
+    type: 'image/jpeg',
+  });
+});
+
+it('refuses to upload a file that the OS has purged', async () => {
+  const document = { uri: 'file:///cache/a.pdf', name: 'a.pdf', mimeType: 'application/pdf' };
+
+  await expect(files.toUploadPart(document)).rejects.toMatchObject({ code: 'missing_local_file' });
 });

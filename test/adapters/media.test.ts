@@ -6,6 +6,7 @@ import { mediaAdapters } from '@/lib/adapters/native/media';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('@/lib/adapters/native/photo-store', () => ({ storePhoto: async (uri) => `stored:${uri}` }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -29,13 +30,21 @@ it('converts a small photo to JPEG without enlarging it', async () => {
   const { context, photos } = await pickPhoto(800, 600);
 
   expect(context.resize).not.toHaveBeenCalled();
-  expect(photos).toEqual([{ uri: 'file:///compressed.jpg', name: 'photo.jpg', mimeType: 'image/jpeg' }]);
+  expect(photos).toEqual([{ uri: 'stored:file:///compressed.jpg', name: 'photo.jpg', mimeType: 'image/jpeg' }]);
 });
 
 it('returns no photos when the picker is cancelled', async () => {
   launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await mediaAdapters.photoPicker.pickFromLibrary(5)).toEqual([]);
+});
+
+it('leaves the audio session active when it pauses, for a call that may have started', async () => {
+  createAudioPlayer.mockReturnValue({ addListener: jest.fn() });
+
+  await mediaAdapters.openAudio({ uri: 'http://madang.test/media/voice.mp3', headers: {} }, jest.fn());
+
+  expect(createAudioPlayer.mock.lastCall[1]).toMatchObject({ keepAudioSessionActive: true });
 });
 
 it('pauses and rewinds audio that has finished', async () => {

@@ -29,7 +29,7 @@ function replayTraces(traces, { triggeredDoors = {}, ...overrides } = {}) {
       now,
       scannedMs: SAMPLE_INTERVAL_MS,
       isEnabled: true,
-      isNearComplex: true,
+      proximity: 'near',
     };
     const step = advanceAutoEntry(triggeredDoors, { ...input, ...overrides });
     triggeredDoors = step.triggeredDoors;
@@ -53,6 +53,24 @@ describe('advanceAutoEntry', () => {
 
   it('discards values of 0 dBm or more', () => {
     expect(replayTraces({ a1: [127, 127, 0, 127, -90, 127] })).toEqual([]);
+  });
+
+  it.each([
+    ['away', ['lobby']],
+    ['unknown', []],
+  ])('after 6 s without a signal and with the position %s, the next approach opens %j', (proximity, expectedIds) => {
+    const input = { doors: [lobby], samples: [], now: 0, scannedMs: 6000, isEnabled: true, proximity };
+
+    const { triggeredDoors } = advanceAutoEntry({ lobby: 0 }, input);
+
+    expect(replayTraces({ a1: walkingUp }, { triggeredDoors })).toEqual(expectedIds);
+  });
+
+  it('keeps the approach when the position drifts away while the signal stays', () => {
+    const samples = [{ beaconId: 'a1', rssi: -72, time: 0 }];
+    const input = { doors: [lobby], samples, now: 0, scannedMs: 6000, isEnabled: true, proximity: 'away' };
+
+    expect(advanceAutoEntry({ lobby: 0 }, input).triggeredDoors).toEqual({ lobby: 0 });
   });
 
   it('does not reopen while sitting at home above the door', () => {
@@ -95,7 +113,7 @@ describe('advanceAutoEntry', () => {
     expect(replayTraces({ a1: walkingUp }, { doors: [{ ...lobby, rssiThreshold: -50 }] })).toEqual([]);
   });
 
-  it.each([{ isEnabled: false }, { isNearComplex: false }])('stays closed with %j', (condition) => {
+  it.each([{ isEnabled: false }, { proximity: 'away' }])('stays closed with %j', (condition) => {
     expect(replayTraces({ a1: walkingUp }, condition)).toEqual([]);
   });
 });

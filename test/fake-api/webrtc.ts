@@ -43,6 +43,7 @@ export function createCallDevice() {
     getUserMedia: jest.fn(async (constraints) => buildStream(constraints)),
     releaseStream: jest.fn(),
     startRingtone: jest.fn(() => stopRingtone),
+    setSpeaker: jest.fn(),
     VideoView: () => null,
   };
 }

@@ -5,7 +5,8 @@ import type { MediaAdapters } from '@/lib/adapters/types/media';
 const STATUS_INTERVAL_MS = 250;
 
 export const openAudio: MediaAdapters['openAudio'] = async (source, onStatus) => {
-  const player = createAudioPlayer(source, { updateInterval: STATUS_INTERVAL_MS });
+  // By default a pause deactivates the iOS audio session 100 ms later, which would silence a call that has just started.
+  const player = createAudioPlayer(source, { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true });
   const subscription = player.addListener('playbackStatusUpdate', (status) => {
     onStatus({
       isPlaying: status.playing && !status.didJustFinish,

@@ -1,5 +1,5 @@
 import { AppState, Platform } from 'react-native';
-import BleManager, { BleScanMode, BleState, type Peripheral } from 'react-native-ble-manager';
+import BleManager, { BleScanMode, BleState, type BleStopScanEvent, type Peripheral } from 'react-native-ble-manager';
 
 import type { EntryAdapters, RadioState, ScanListener } from '@/lib/adapters/types/entry';
 import { EDDYSTONE_SERVICE, parseEddystoneUid } from '@/lib/entry/eddystone';
@@ -11,6 +11,8 @@ const RESTART_INTERVAL_MS = 4 * 60_000;
 /** Android silently ignores the sixth scan start within 30 s. */
 const ANDROID_START_INTERVAL_MS = 6500;
 const IOS_BACKGROUND_RESTART_MS = 500;
+/** The status of a scan that stopScan ended. Any other is a timeout or one of Android's error codes. */
+const STOPPED_BY_APP = 0;
 
 let lastStartTime = -Infinity;
 
@@ -32,7 +34,7 @@ function startNativeScan(): Promise<void> {
   });
 }
 
-/** stopScan rejects when the radio is off, which has already ended the scan. */
+/** stopScan rejects on a phone without Bluetooth. */
 function stopNativeScan(): Promise<void> {
   return BleManager.stopScan().catch(() => undefined);
 }
@@ -70,7 +72,14 @@ function startScan({ onSample, onScanningChange }: ScanListener): () => void {
     if (Platform.OS === 'ios' && AppState.currentState === 'background') scheduleRestart(IOS_BACKGROUND_RESTART_MS);
   }
 
-  const discoveries = BleManager.onDiscoverPeripheral(handleDiscovery);
+  // Android accepts a scan first, and reports its failure later with this event.
+  function handleScanEnd({ status }: BleStopScanEvent): void {
+    if (status === STOPPED_BY_APP || !isActive) return;
+    onScanningChange(false);
+    scheduleRestart(ANDROID_START_INTERVAL_MS);
+  }
+
+  const subscriptions = [BleManager.onDiscoverPeripheral(handleDiscovery), BleManager.onStopScan(handleScanEnd)];
   const stopWatchingRadio = watchRadio((state) => {
     isActive = state === 'on';
     clearTimeout(timer);
@@ -80,7 +89,7 @@ function startScan({ onSample, onScanningChange }: ScanListener): () => void {
   return () => {
     isActive = false;
     stopWatchingRadio();
-    discoveries.remove();
+    for (const subscription of subscriptions) subscription.remove();
     clearTimeout(timer);
     void stopNativeScan();
   };

@@ -10,6 +10,8 @@ import { watchBleState } from './ble-radio';
 const ANSWERED_KEY = 'madang.bluetoothAnswered';
 const ANDROID_12_API_LEVEL = 31;
 const SCAN_PERMISSION: Permission = 'android.permission.BLUETOOTH_SCAN';
+/** Calls use a Bluetooth headset only with it. One prompt, for nearby devices, covers both permissions. */
+const CONNECT_PERMISSION: Permission = 'android.permission.BLUETOOTH_CONNECT';
 
 async function hasAnswered(): Promise<boolean> {
   return (await AsyncStorage.getItem(ANSWERED_KEY)) !== null;
@@ -30,8 +32,9 @@ const androidPermission: PermissionHandler = {
     return 'granted';
   },
   request: async () => {
-    if (needsScanPermission() && (await PermissionsAndroid.request(SCAN_PERMISSION)) === 'never_ask_again') {
-      await AsyncStorage.setItem(ANSWERED_KEY, 'true');
+    if (needsScanPermission()) {
+      const answers = await PermissionsAndroid.requestMultiple([SCAN_PERMISSION, CONNECT_PERMISSION]);
+      if (answers[SCAN_PERMISSION] === 'never_ask_again') await AsyncStorage.setItem(ANSWERED_KEY, 'true');
     }
     return androidPermission.getStatus();
   },

@@ -1,12 +1,17 @@
 import { createElement, type ReactElement } from 'react';
-import { StyleSheet, Vibration } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import * as WebRTC from 'react-native-webrtc';
 
 import type { CallAdapters, VideoViewProps } from '@/lib/adapters/types/calls';
 
-const VIBRATION_PATTERN_MS = [0, 800, 1200];
 const RINGTONE_SECONDS = 45;
+/** The library does not repeat a pattern. Android alternates pauses and pulses, and iOS pulses after each pause. */
+const VIBRATION_PATTERN_MS = [0, ...Array<number>(RINGTONE_SECONDS).fill(1000)];
+/** iOS has no tone generator, and would play one of its ringtones in place of the bundled tone. */
+const RINGBACK_TONE = Platform.OS === 'ios' ? '_BUNDLE_' : '_DTMF_';
+
+let isSpeakerDefault = false;
 
 // react-native-webrtc implements the parts of the standard classes that calls use, but declares types of its own.
 function toNativeStream(stream: MediaStream): WebRTC.MediaStream {
@@ -23,6 +28,11 @@ function VideoView({ stream, isPreview, isMirrored }: VideoViewProps): ReactElem
   });
 }
 
+/** A forced route ignores headsets. The library documents null for the default route, but its types omit it. */
+function setSpeaker(isOn: boolean): void {
+  InCallManager.setForceSpeakerphoneOn((isOn === isSpeakerDefault ? null : isOn) as boolean);
+}
+
 export const callAdapters: CallAdapters = {
   callDevice: {
     createPeerConnection: (configuration) =>
@@ -35,18 +45,16 @@ export const callAdapters: CallAdapters = {
     },
     VideoView,
     startRingtone: () => {
-      // The library's own vibration does not repeat. A pattern that is not an array turns it off.
-      InCallManager.startRingtone('_DEFAULT_', 0, 'default', RINGTONE_SECONDS);
-      Vibration.vibrate(VIBRATION_PATTERN_MS, true);
-      return () => {
-        InCallManager.stopRingtone();
-        Vibration.cancel();
-      };
+      // Unlike React Native's Vibration, the library's respects Android's silent mode.
+      InCallManager.startRingtone('_DEFAULT_', VIBRATION_PATTERN_MS, 'default', RINGTONE_SECONDS);
+      return () => InCallManager.stopRingtone();
     },
-    startAudio: ({ video, playsRingback }) =>
-      InCallManager.start({ media: video ? 'video' : 'audio', ringback: playsRingback ? '_DTMF_' : '' }),
+    startAudio: ({ video, playsRingback }) => {
+      isSpeakerDefault = video;
+      InCallManager.start({ media: video ? 'video' : 'audio', ringback: playsRingback ? RINGBACK_TONE : '' });
+    },
     stopRingback: () => InCallManager.stopRingback(),
-    setSpeaker: (isOn) => InCallManager.setForceSpeakerphoneOn(isOn),
+    setSpeaker,
     stopAudio: () => InCallManager.stop(),
   },
 };

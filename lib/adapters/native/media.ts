@@ -10,6 +10,7 @@ import type { LocalFile } from '@/lib/adapters/types/core';
 import type { MediaAdapters } from '@/lib/adapters/types/media';
 
 import { openAudio } from './audio';
+import { photoStore, storePhoto } from './photo-store';
 
 const MAX_PHOTO_SIDE = 2048;
 const JPEG_QUALITY = 0.8;
@@ -22,7 +23,7 @@ async function compressPhoto({ uri, width, height }: ImagePickerAsset): Promise<
   const image = await context.renderAsync();
   try {
     const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-    return { uri: saved.uri, name: 'photo.jpg', mimeType: 'image/jpeg' };
+    return { uri: await storePhoto(saved.uri), name: 'photo.jpg', mimeType: 'image/jpeg' };
   } finally {
     image.release();
     context.release();
@@ -38,6 +39,7 @@ async function compressPhotos({ assets }: ImagePickerResult): Promise<LocalFile[
 
 export const mediaAdapters: MediaAdapters = {
   openAudio,
+  photoStore,
   photoPicker: {
     pickFromLibrary: async (maxCount) =>
       compressPhotos(

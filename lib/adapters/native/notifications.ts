@@ -4,11 +4,16 @@ import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 
 import type { NotificationAdapters } from '@/lib/adapters/types/notifications';
-import { i18n } from '@/lib/i18n';
+
+import { CHANNEL_ID, createNotificationChannel } from './notification-channel';
 
 const POLL_TASK = 'madang.inbox-poll';
 const POLL_INTERVAL_MINUTES = 15;
-const CHANNEL_ID = 'default';
+
+/** On iOS, `content.data` has only the `body` key of a push. The other keys are in the trigger's payload. */
+function readLink({ content, trigger }: Notifications.NotificationRequest): unknown {
+  return content.data?.link ?? (trigger && 'payload' in trigger ? trigger.payload?.link : undefined);
+}
 
 export const notificationAdapters: NotificationAdapters = {
   notifications: {
@@ -27,7 +32,7 @@ export const notificationAdapters: NotificationAdapters = {
     },
     subscribeToTaps: (onTap) => {
       function handleResponse(response: Notifications.NotificationResponse | null): void {
-        const link = response?.notification.request.content.data?.link;
+        const link = response && readLink(response.notification.request);
         if (typeof link !== 'string') return;
         Notifications.clearLastNotificationResponse();
         onTap(link);
@@ -44,16 +49,16 @@ export const notificationAdapters: NotificationAdapters = {
         ),
       ),
     startPolling: async () => {
-      if (Platform.OS === 'android') {
-        await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-          name: i18n.t('notifications.title'),
-          importance: Notifications.AndroidImportance.HIGH,
-        });
-      }
+      await createNotificationChannel();
       await BackgroundTask.registerTaskAsync(POLL_TASK, { minimumInterval: POLL_INTERVAL_MINUTES });
     },
-    stopPolling: async () => {
-      await Promise.all([BackgroundTask.unregisterTaskAsync(POLL_TASK), Notifications.dismissAllNotificationsAsync()]);
+    stopDelivery: async () => {
+      // Unregistering rejects offline and in a build without push configuration.
+      await Promise.allSettled([
+        BackgroundTask.unregisterTaskAsync(POLL_TASK),
+        Notifications.unregisterForNotificationsAsync(),
+        Notifications.dismissAllNotificationsAsync(),
+      ]);
     },
   },
 };

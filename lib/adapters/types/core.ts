@@ -35,7 +35,7 @@ export type CoreAdapters = {
   crashReporter: { start: () => void; report: (error: Error) => void };
   connectivity: { subscribe: (setOnline: (isOnline: boolean) => void) => () => void };
   permissions: Record<PermissionName, PermissionHandler>;
-  /** `getPosition` accepts a recent fix, and resolves to undefined without one. It needs the location permission. */
+  /** `getPosition` prefers a new fix to a recent one, and resolves to undefined without either. It needs the location permission. */
   location: { getPosition: () => Promise<Coordinates | undefined>; isEnabled: () => Promise<boolean> };
   files: Files;
   openSettings: () => Promise<void>;

@@ -22,6 +22,9 @@ export type EntryAdapters = {
     defineTask: (handleEvent: () => Promise<void>) => void;
     /** Replaces the monitored regions. It needs the background location permission. */
     startMonitoring: (centers: Coordinates[], radiusMeters: number) => Promise<void>;
+    /** Lets a scan outlast its event on Android, with a permanent notification. Call it while the app is in the foreground. */
+    startForegroundService: (notification: { title: string; body: string }) => Promise<void>;
+    /** Removes the regions and stops the foreground service. */
     stopMonitoring: () => Promise<void>;
   };
 };

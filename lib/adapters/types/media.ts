@@ -1,9 +1,16 @@
 import type { LocalFile } from './core';
 
-/** Photos are compressed JPEGs. A cancelled picker resolves to an empty list. */
+/** Photos are compressed JPEGs in the PhotoStore. A cancelled picker resolves to an empty list. */
 export type PhotoPicker = {
   pickFromLibrary: (maxCount: number) => Promise<LocalFile[]>;
   takePhoto: () => Promise<LocalFile[]>;
+};
+
+/** Keeps picked photos across launches, so that a draft does not lose them. */
+export type PhotoStore = {
+  /** The current URI of a stored photo, whose directory changes when iOS updates the app. Any other URI is unchanged. */
+  resolveUri: (uri: string) => string;
+  deletePhotos: (shouldDelete: (fileName: string) => boolean) => void;
 };
 
 export type AudioSource = { uri: string; headers: Record<string, string> };
@@ -21,6 +28,7 @@ export type AudioPlayback = {
 
 export type MediaAdapters = {
   photoPicker: PhotoPicker;
+  photoStore: PhotoStore;
   /** Loads the audio without playing it. */
   openAudio: (source: AudioSource, onStatus: (status: AudioStatus) => void) => Promise<AudioPlayback>;
 };

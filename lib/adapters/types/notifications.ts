@@ -10,7 +10,7 @@ export type NotificationAdapters = {
     /** Names the work that the OS runs in the background. Call it while the entry point loads. */
     definePoll: (poll: () => Promise<void>) => void;
     startPolling: () => Promise<void>;
-    /** Stops the poll and removes the delivered notifications. */
-    stopPolling: () => Promise<void>;
+    /** Stops the poll, invalidates the push token and removes the delivered notifications. It never rejects. */
+    stopDelivery: () => Promise<void>;
   };
 };

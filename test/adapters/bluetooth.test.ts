@@ -6,12 +6,13 @@ const mockManager = {
   scan: jest.fn(),
   stopScan: jest.fn(),
   onDiscoverPeripheral: jest.fn(),
+  onStopScan: jest.fn(),
   onDidUpdateState: (listener) => {
     mockStateListeners.add(listener);
     return { remove: () => mockStateListeners.delete(listener) };
   },
 };
-const mockNative = { Platform: {}, AppState: {}, PermissionsAndroid: { check: jest.fn(), request: jest.fn() } };
+const mockNative = { Platform: {}, AppState: {}, PermissionsAndroid: { check: jest.fn(), requestMultiple: jest.fn() } };
 
 /** Loads the adapters afresh, as a launch of the app does. Only the storage survives. */
 function launchApp(OS, Version = 34) {
@@ -51,6 +52,7 @@ beforeEach(() => {
   [mockManager.start, mockManager.scan, mockManager.stopScan].forEach((call) => call.mockResolvedValue(undefined));
   mockManager.checkState.mockResolvedValue('on');
   mockManager.onDiscoverPeripheral.mockReturnValue({ remove: jest.fn() });
+  mockManager.onStopScan.mockReturnValue({ remove: jest.fn() });
 });
 
 describe('Bluetooth permission', () => {
@@ -77,14 +79,25 @@ describe('Bluetooth permission', () => {
 
   it('is granted without a prompt before Android 12', async () => {
     expect(await launchApp('android', 30).bluetoothPermission.request()).toBe('granted');
-    expect(mockNative.PermissionsAndroid.request).not.toHaveBeenCalled();
+    expect(mockNative.PermissionsAndroid.requestMultiple).not.toHaveBeenCalled();
+  });
+
+  it('also asks Android for the permission that a headset needs', async () => {
+    mockNative.PermissionsAndroid.requestMultiple.mockResolvedValue({});
+
+    await launchApp('android').bluetoothPermission.request();
+
+    expect(mockNative.PermissionsAndroid.requestMultiple).toHaveBeenCalledWith([
+      'android.permission.BLUETOOTH_SCAN',
+      'android.permission.BLUETOOTH_CONNECT',
+    ]);
   });
 
   it.each([
     ['denied', 'undetermined'],
     ['never_ask_again', 'denied'],
   ])('after the Android answer %s and a relaunch, is %s', async (answer, expectedStatus) => {
-    mockNative.PermissionsAndroid.request.mockResolvedValue(answer);
+    mockNative.PermissionsAndroid.requestMultiple.mockResolvedValue({ 'android.permission.BLUETOOTH_SCAN': answer });
     await launchApp('android').bluetoothPermission.request();
 
     expect(await launchApp('android').bluetoothPermission.getStatus()).toBe(expectedStatus);
@@ -153,6 +166,15 @@ describe('beacon scan', () => {
     await jest.advanceTimersByTimeAsync(6500);
 
     expect(onScanningChange.mock.calls.flat()).toEqual([false, true]);
+  });
+
+  it('reports a scan that Android failed after accepting it, and retries it', async () => {
+    const { onScanningChange } = await startScan(launchApp('android').beacons);
+
+    mockManager.onStopScan.mock.lastCall[0]({ status: 2 });
+    await jest.advanceTimersByTimeAsync(6500);
+
+    expect(onScanningChange.mock.calls.flat()).toEqual([true, false, true]);
   });
 
   it('restarts after each discovery in the iOS background', async () => {
