@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CallRow } from '@/components/calls/CallRow';
 import { OfficeCallCard } from '@/components/calls/OfficeCallCard';
 import { useCallBack } from '@/components/calls/use-call-back';
+import { PermissionPrompt } from '@/components/notifications/PermissionPrompt';
 import { Button, ListScreen, Text } from '@/components/ui';
 import { useCallHistory } from '@/lib/hooks/use-calls';
 import { useProfile } from '@/lib/hooks/use-profile';
@@ -20,6 +21,7 @@ export default function CallsRoute(): ReactElement {
       header={
         <>
           {isResident && <OfficeCallCard />}
+          <PermissionPrompt message={t('calls.needsNotifications')} />
           <Text role="heading" variant="section" className="pt-3">
             {t('calls.history.title')}
           </Text>

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AutoEntrySettings } from '@/components/doors/AutoEntrySettings';
 import { DoorPad } from '@/components/doors/DoorPad';
-import { IconButton, QueryState, Screen, Skeleton, SkeletonRows } from '@/components/ui';
+import { Card, IconButton, QueryState, Screen, Skeleton, SkeletonRows } from '@/components/ui';
+import { invalidateTopics } from '@/lib/api/query-client';
 import { useDoors } from '@/lib/hooks/use-doors';
 
 export default function EntryRoute(): ReactElement {
@@ -12,7 +14,13 @@ export default function EntryRoute(): ReactElement {
   const query = useDoors();
   const skeleton = (
     <>
-      <Skeleton className="h-80" />
+      <Card className="items-center">
+        <View className="my-6 overflow-hidden rounded-full">
+          <Skeleton className="h-48 w-48" />
+        </View>
+        <Skeleton className="h-5 w-2/5" />
+        <Skeleton className="mb-2 h-3.5 w-3/5" />
+      </Card>
       <SkeletonRows count={3} />
     </>
   );
@@ -23,7 +31,7 @@ export default function EntryRoute(): ReactElement {
       actions={
         <IconButton icon="history" label={t('doors.history.title')} onPress={() => router.push('/entry/history')} />
       }
-      onRefresh={query.refetch}
+      onRefresh={() => invalidateTopics(['doors', 'permissions'])}
     >
       <QueryState
         query={query}

@@ -1,25 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { RoomGrid } from '@/components/home-devices/RoomGrid';
 import { TurnOffButton } from '@/components/home-devices/TurnOffButton';
-import { QueryState, Screen, Skeleton } from '@/components/ui';
+import { QueryState, Screen, SkeletonCards } from '@/components/ui';
 import { useHomeDevices } from '@/lib/hooks/use-home-devices';
-
-function TileSkeletons(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View role="progressbar" aria-label={t('common.loading')} className="gap-3 pt-3">
-      {[0, 1, 2].map((rowIndex) => (
-        <View key={rowIndex} className="flex-row gap-3">
-          <Skeleton className="h-32 flex-1" />
-          <Skeleton className="h-32 flex-1" />
-        </View>
-      ))}
-    </View>
-  );
-}
 
 export default function HomeDevicesRoute(): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +21,7 @@ export default function HomeDevicesRoute(): ReactElement {
     >
       <QueryState
         query={query}
-        skeleton={<TileSkeletons />}
+        skeleton={<SkeletonCards count={4} />}
         empty={{
           icon: 'home-lightbulb-outline',
           tone: 'warning',

@@ -1,7 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { doorKinds } from '@/components/doors/door-labels';
 import { Badge, Button, Callout, ListScreen, Row, Sheet, Text, useDialogs } from '@/components/ui';
 import type { Intercom } from '@/lib/api/generated/madang.schemas';
 import { useIntercoms, useIssueIntercomSecret, useRevokeIntercomSecret } from '@/lib/hooks/use-calls';
@@ -81,11 +83,13 @@ export default function IntercomsRoute(): ReactElement {
         query={useIntercoms()}
         renderItem={(intercom) => (
           <Row
-            icon="doorbell-video"
+            {...doorKinds.intercom}
             title={intercom.name}
             subtitle={
               intercom.secretIssuedAt
-                ? t('calls.intercoms.issuedOn', { time: formatter.formatDateTime(intercom.secretIssuedAt) })
+                ? t('calls.intercoms.issuedOn', {
+                    time: formatter.formatDay(formatter.getDateOf(intercom.secretIssuedAt)),
+                  })
                 : t('calls.intercoms.cannotCall')
             }
             trailing={
@@ -101,6 +105,7 @@ export default function IntercomsRoute(): ReactElement {
           icon: 'doorbell-video',
           title: t('calls.intercoms.emptyTitle'),
           message: t('calls.intercoms.emptyMessage'),
+          action: { label: t('doors.devices.add'), onPress: () => router.push('/manager/doors/new?kind=intercom') },
         }}
       />
       {issuance.data && <SecretSheet secret={issuance.data.secret} onClose={issuance.reset} />}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon, type IconName, Row, useDialogs } from '@/components/ui';
 import type { Call, CallInvolvement } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
+import { useLargeText } from '@/lib/hooks/use-large-text';
 import type { Tone } from '@/lib/theme';
 
 import { useCallPeer } from './use-call-peer';
@@ -26,6 +27,7 @@ export function CallRow({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { showActions } = useDialogs();
+  const isLargeText = useLargeText();
   const peer = useCallPeer(call);
   const canCallBack = call.kind !== 'fromIntercom';
 
@@ -55,7 +57,7 @@ export function CallRow({
       {...involvements[call.involvement]}
       title={peer.name}
       titleColor={call.involvement === 'missed' ? 'danger' : undefined}
-      subtitle={`${describeOutcome()} · ${formatter.formatDateTime(call.createdAt)}`}
+      subtitle={[describeOutcome(), formatter.formatDateTime(call.createdAt)].join(isLargeText ? '\n' : ' · ')}
       trailing={canCallBack && <Icon name={call.video ? 'video-outline' : 'phone-outline'} color="primary" />}
       onPress={canCallBack ? offerCallBack : undefined}
     />

@@ -1,20 +1,21 @@
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Button, Callout, Card, QueryState, Row, Skeleton } from '@/components/ui';
+import { Badge, Button, Callout, Card, Row, SkeletonCards } from '@/components/ui';
 import type { CallAvailability } from '@/lib/api/generated/madang.schemas';
 import { useCallAvailability, useStartCall } from '@/lib/hooks/use-calls';
 import { useFormatter } from '@/lib/hooks/use-formatter';
-import { showBanner } from '@/lib/utils/banner';
+import { useLargeText } from '@/lib/hooks/use-large-text';
 import { listWeekDates } from '@/lib/utils/dates';
+import { dialNumber } from '@/lib/utils/dialer';
 
 import { staffIcons } from './use-call-peer';
 
 function CallButtons(): ReactElement {
   const { t } = useTranslation();
   const { mutate, isPending } = useStartCall();
+  const buttonClasses = useLargeText() ? 'w-full' : 'grow basis-32';
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button
@@ -22,7 +23,7 @@ function CallButtons(): ReactElement {
         label={t('calls.voice')}
         disabled={isPending}
         onPress={() => mutate({ video: false })}
-        className="grow basis-32"
+        className={buttonClasses}
       />
       <Button
         variant="soft"
@@ -30,7 +31,7 @@ function CallButtons(): ReactElement {
         label={t('calls.video')}
         disabled={isPending}
         onPress={() => mutate({ video: true })}
-        className="grow basis-32"
+        className={buttonClasses}
       />
     </View>
   );
@@ -49,10 +50,6 @@ function OfficeDetails({
   const openDays = listWeekDates(formatter.getToday())
     .filter((_, weekday) => weekdays.includes(weekday))
     .map((date) => formatter.formatWeekday(date));
-  const dialPhone = (): void =>
-    void openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() =>
-      showBanner('warning', t('calls.office.cannotDial')),
-    );
   return (
     <Card flush className="px-4">
       <Row
@@ -73,17 +70,28 @@ function OfficeDetails({
       </View>
       {phone !== '' && (
         <View className="border-t border-border">
-          <Row icon="dialpad" tone="neutral" title={phone} subtitle={t('calls.office.dial')} onPress={dialPhone} />
+          <Row
+            icon="dialpad"
+            tone="neutral"
+            title={phone}
+            subtitle={t('calls.office.dial')}
+            onPress={() => dialNumber(phone)}
+          />
         </View>
       )}
     </Card>
   );
 }
 
+/** A call does not depend on the office hours, so the buttons stay when those fail to load. */
 export function OfficeCallCard(): ReactElement {
+  const { t } = useTranslation();
+  const { data, isLoading } = useCallAvailability();
+  if (data) return <OfficeDetails {...data} />;
+  if (isLoading) return <SkeletonCards count={1} />;
   return (
-    <QueryState query={useCallAvailability()} skeleton={<Skeleton className="h-52" />}>
-      {(availability) => <OfficeDetails {...availability} />}
-    </QueryState>
+    <Card title={t('calls.staff.manager')}>
+      <CallButtons />
+    </Card>
   );
 }

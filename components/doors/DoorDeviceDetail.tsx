@@ -21,7 +21,7 @@ import { useTestDoorDevice } from '@/lib/hooks/use-door-devices';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { playHaptic } from '@/lib/utils/haptics';
 
-import { doorKinds, getDeviceBadge } from './door-labels';
+import { doorKinds, formatPosition, getDeviceBadge } from './door-labels';
 
 function Identifier({ label, value }: { label: string; value: string }): ReactElement {
   return (
@@ -66,7 +66,9 @@ function DeviceTest({ device }: { device: DoorDevice }): ReactElement {
   );
 }
 
-export function DoorDeviceDetail({ device }: { device: DoorDevice }): ReactElement {
+type Props = { device: DoorDevice; onRefresh: () => Promise<unknown> };
+
+export function DoorDeviceDetail({ device, onRefresh }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { id, kind, building, position, lineNumbers } = device;
@@ -76,6 +78,7 @@ export function DoorDeviceDetail({ device }: { device: DoorDevice }): ReactEleme
       title={device.name}
       actions={<IconButton icon="pencil-outline" label={t('common.edit')} onPress={editDevice} />}
       footer={<DeviceTest device={device} />}
+      onRefresh={onRefresh}
     >
       <RowGroup>
         <Row
@@ -91,12 +94,7 @@ export function DoorDeviceDetail({ device }: { device: DoorDevice }): ReactEleme
           />
         )}
         {kind === 'entrance' && <KeyValueRow label={t('doors.form.threshold')} value={`${device.rssiThreshold} dBm`} />}
-        {position && (
-          <KeyValueRow
-            label={t('doors.devices.position')}
-            value={`${position.latitude.toFixed(5)}, ${position.longitude.toFixed(5)}`}
-          />
-        )}
+        {position && <KeyValueRow label={t('doors.devices.position')} value={formatPosition(position)} />}
         {kind === 'elevator' && (
           <KeyValueRow label={t('doors.form.lines')} value={lineNumbers.join(', ') || t('common.all')} />
         )}
@@ -108,6 +106,14 @@ export function DoorDeviceDetail({ device }: { device: DoorDevice }): ReactEleme
         )}
       </Card>
       <RowGroup>
+        {kind === 'intercom' && (
+          <Row
+            icon="key-outline"
+            title={t('calls.intercoms.title')}
+            subtitle={t('calls.intercoms.consoleDescription')}
+            onPress={() => router.push('/manager/intercoms')}
+          />
+        )}
         <Row
           icon="history"
           tone="info"

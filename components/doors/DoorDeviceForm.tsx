@@ -11,6 +11,7 @@ import { useFormatter } from '@/lib/hooks/use-formatter';
 import { navigateBack } from '@/lib/utils/navigation';
 import { doorDeviceSchema } from '@/lib/validations/door-device';
 
+import { CurrentPositionButton } from './CurrentPositionButton';
 import { doorKinds } from './door-labels';
 
 const DEFAULT_RSSI_THRESHOLD = -70;
@@ -43,18 +44,21 @@ function BeaconFields(): ReactElement {
         keyboardType="numbers-and-punctuation"
         maxLength={50}
       />
+      <CurrentPositionButton />
     </Card>
   );
 }
 
+type Props = { device?: DoorDevice; initialKind?: DoorKind };
+
 /** Creates a device, or edits `device`. */
-export function DoorDeviceForm({ device }: { device?: DoorDevice }): ReactElement {
+export function DoorDeviceForm({ device, initialKind = 'entrance' }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const save = useSaveDoorDevice(device?.id);
   const buildings = useBuildings().data ?? (device?.building ? [device.building] : []);
   const form = useSchemaForm(doorDeviceSchema, {
-    kind: device?.kind ?? 'entrance',
+    kind: device?.kind ?? initialKind,
     name: device?.name ?? '',
     building: device?.building ?? '',
     enabled: device?.enabled ?? true,

@@ -53,7 +53,7 @@ export function DoorPad({ doors }: { doors: Door[] }): ReactElement | null {
             ) : (
               <Icon name={openingIcons[status]} size={48} color="onAccent" />
             )}
-            <Text variant="section" color="onAccent" maxFontSizeMultiplier={1.4} className="text-center">
+            <Text variant="section" color="onAccent" maxFontSizeMultiplier={1.3} className="text-center">
               {t(`doors.status.${status}`)}
             </Text>
           </Touchable>
@@ -62,13 +62,15 @@ export function DoorPad({ doors }: { doors: Door[] }): ReactElement | null {
       <Touchable
         aria-label={`${t('doors.chooseDoor')}, ${door.name}`}
         onPress={() => showActions({ title: t('doors.chooseDoor'), actions })}
-        className="mt-1 min-h-12 max-w-full flex-row items-center gap-1.5"
+        className="mt-1 min-h-12 max-w-full flex-row flex-wrap items-center justify-center gap-x-1.5 py-2.5"
       >
         {isNearby && <Badge label={t('doors.nearby')} tone="success" />}
-        <Text variant="section" className="shrink text-center">
-          {door.name}
-        </Text>
-        <Icon name="chevron-down" color="textSecondary" />
+        <View className="max-w-full flex-row items-center gap-1.5">
+          <Text variant="section" className="shrink text-center">
+            {door.name}
+          </Text>
+          <Icon name="chevron-down" color="textSecondary" />
+        </View>
       </Touchable>
       <Text
         aria-live="polite"

@@ -3,24 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Skyline } from '@/components/shell/Skyline';
-import { Icon, Skeleton, Text, Touchable } from '@/components/ui';
+import { Icon, Text, Touchable } from '@/components/ui';
 import type { Door } from '@/lib/api/generated/madang.schemas';
 import { openDoorManually } from '@/lib/entry/opening';
 import { useDoorContext, useRememberedDoors } from '@/lib/hooks/use-doors';
+import { useLargeText } from '@/lib/hooks/use-large-text';
 import { usePalette } from '@/lib/theme';
 import { joinClasses } from '@/lib/utils/class-names';
 
 import { ConfirmDoorSheet } from './ConfirmDoorSheet';
 import { describeOpening, openingIcons } from './door-labels';
 
-/** `doors` is undefined while Home loads, and the card then uses the last known list. */
-export function OpenDoorCard({ doors: loadedDoors }: { doors?: Door[] }): ReactElement | null {
+/** A longer name would run over the skyline. */
+const MAX_DECORATED_NAME_LENGTH = 12;
+
+export function OpenDoorCard({ doors }: { doors: Door[] }): ReactElement | null {
   const { t } = useTranslation();
   const palette = usePalette();
-  const doors = useRememberedDoors(loadedDoors);
-  const { nearestDoor, defaultDoor, opening } = useDoorContext(doors ?? []);
+  const isLargeText = useLargeText();
+  useRememberedDoors(doors);
+  const { nearestDoor, defaultDoor, opening } = useDoorContext(doors);
   const [isConfirming, setConfirming] = useState(false);
-  if (!doors) return <Skeleton className="h-28" />;
   if (!defaultDoor) return null;
 
   const status = opening?.status ?? 'idle';
@@ -49,7 +52,7 @@ export function OpenDoorCard({ doors: loadedDoors }: { doors?: Door[] }): ReactE
           status === 'failed' ? 'bg-danger' : 'bg-primary',
         )}
       >
-        {!opening && (
+        {!opening && !isLargeText && door.name.length <= MAX_DECORATED_NAME_LENGTH && (
           <View className="absolute bottom-0 right-3">
             <Skyline width={80} color={palette.onAccent} />
           </View>

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { IconName } from '@/components/ui';
+import type { Coordinates } from '@/lib/adapters/types/core';
 import type { AccessMethod, Door, DoorDevice, DoorKind } from '@/lib/api/generated/madang.schemas';
 import type { Opening } from '@/lib/entry/opening';
 import type { Tone } from '@/lib/theme';
@@ -29,6 +30,10 @@ export function getDeviceBadge(t: TFunction, { enabled, online }: DoorDevice): {
   if (!enabled) return { label: t('doors.devices.disabled'), tone: 'neutral' };
   if (!online) return { label: t('doors.devices.offline'), tone: 'danger' };
   return { label: t('doors.devices.online'), tone: 'success' };
+}
+
+export function formatPosition({ latitude, longitude }: Coordinates): string {
+  return `${latitude.toFixed(5)}, ${longitude.toFixed(5)}`;
 }
 
 /** What opening `door` also does, or undefined when it calls no elevator. */

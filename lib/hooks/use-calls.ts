@@ -35,7 +35,7 @@ export function useIncomingCall(): Call | undefined {
 
 export function useCallAvailability(): UseQueryResult<CallAvailability> {
   return useQuery({
-    queryKey: ['call-availability'],
+    queryKey: ['callAvailability'],
     queryFn: () => getCallAvailability(),
     refetchInterval: AVAILABILITY_INTERVAL_MS,
   });

@@ -17,6 +17,7 @@ export default {
   callAgain: 'Call again',
   receiveOnly: 'You can listen but cannot be heard. Allow the microphone to speak.',
   voiceOnly: 'Your camera is unavailable, so you join without video',
+  needsNotifications: 'Calls cannot reach you while the app is closed',
   failedHint: 'Check your internet connection and try again.',
   notAnsweredHint: 'They will see it in their call history. Try again in a while.',
   staff: {
@@ -51,7 +52,6 @@ export default {
     closed: 'Closed',
     guardsAnswer: 'Outside office hours, the guards take your call',
     dial: 'Dial the office phone',
-    cannotDial: 'This device cannot dial phone numbers',
   },
   household: {
     title: 'Call a household',
@@ -78,7 +78,7 @@ export default {
     subtitle: 'With a secret, an intercom can video-call households',
     consoleDescription: 'Secrets for the door intercoms',
     emptyTitle: 'No intercoms yet',
-    emptyMessage: 'Add an intercom under door devices first.',
+    emptyMessage: 'Add one as a door device, then issue its secret here.',
     statuses: {
       issued: 'Issued',
       missing: 'No secret',

@@ -55,6 +55,7 @@ export default {
   },
   form: {
     scope: 'Where',
+    roomPlaceholder: 'Living room',
     scopes: {
       unit: 'One unit',
       buildings: 'Many units',

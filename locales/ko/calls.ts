@@ -14,6 +14,7 @@ export default {
   callAgain: '다시 걸기',
   receiveOnly: '마이크를 쓸 수 없어 듣기만 할 수 있어요. 말하려면 마이크를 허용해 주세요.',
   voiceOnly: '카메라를 쓸 수 없어 내 모습은 보내지 않아요',
+  needsNotifications: '앱을 닫으면 전화가 와도 알 수 없어요',
   failedHint: '인터넷 연결을 확인하고 다시 시도해 주세요.',
   notAnsweredHint: '상대방의 통화 기록에 남았어요. 잠시 뒤 다시 걸어 보세요.',
   staff: {
@@ -33,7 +34,7 @@ export default {
     connected: '통화 중',
     reconnecting: '다시 연결하는 중…',
     ended: '통화가 끝났어요',
-    declined: '지금은 전화를 받을 수 없대요',
+    declined: '지금은 전화를 받을 수 없어요',
     busy: '다른 통화 중이에요',
     unanswered: '전화를 받지 않아요',
     failed: '통화를 연결하지 못했어요',
@@ -48,7 +49,6 @@ export default {
     closed: '업무 종료',
     guardsAnswer: '업무 시간이 아니어서 경비실로 연결돼요',
     dial: '일반 전화로 걸기',
-    cannotDial: '이 기기에서는 일반 전화를 걸 수 없어요',
   },
   household: {
     title: '세대에 전화',
@@ -71,11 +71,11 @@ export default {
     invited: '다른 사람이 받음',
   },
   intercoms: {
-    title: '인터폰 연결',
-    subtitle: '연결 키를 넣은 인터폰은 세대에 영상 전화를 걸 수 있어요',
+    title: '로비폰 연결',
+    subtitle: '연결 키를 넣은 로비폰은 세대에 영상 전화를 걸 수 있어요',
     consoleDescription: '로비폰의 연결 키를 발급해요',
-    emptyTitle: '등록된 인터폰이 없어요',
-    emptyMessage: '출입 장치에서 인터폰을 먼저 추가해 주세요.',
+    emptyTitle: '등록된 로비폰이 없어요',
+    emptyMessage: '로비폰을 장치로 추가한 뒤 여기서 연결 키를 발급해요.',
     statuses: {
       issued: '발급됨',
       missing: '키 없음',
@@ -87,7 +87,7 @@ export default {
     replace: '새 키로 바꾸기',
     revoke: '키 폐기',
     revoked: '연결 키를 폐기했어요',
-    invalidateMessage: '지금 쓰는 키가 바로 멈춰요. 새 키를 넣을 때까지 이 인터폰은 전화를 걸 수 없어요.',
+    invalidateMessage: '지금 쓰는 키가 바로 멈춰요. 새 키를 넣을 때까지 이 로비폰은 전화를 걸 수 없어요.',
     secretTitle: '연결 키',
     secretHint: '지금 한 번만 보여요. 설치 기사에게 안전하게 전해 주세요.',
     copy: '복사하기',
@@ -101,7 +101,7 @@ export default {
     call_not_active: '통화가 끝났어요',
   },
   auditActions: {
-    intercom_secret_issued: '인터폰 연결 키 발급',
-    intercom_secret_revoked: '인터폰 연결 키 폐기',
+    intercom_secret_issued: '로비폰 연결 키 발급',
+    intercom_secret_revoked: '로비폰 연결 키 폐기',
   },
 };

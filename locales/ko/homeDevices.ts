@@ -48,6 +48,7 @@ export default {
   },
   form: {
     scope: '등록할 곳',
+    roomPlaceholder: '거실',
     scopes: {
       unit: '한 세대',
       buildings: '여러 세대',

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useSimulatedDevice } from '@/dev/device';
@@ -61,6 +62,14 @@ it('shows the hours and the phone number outside office hours', async () => {
   expect(screen.getByText('02-000-0000')).toBeOnTheScreen();
 });
 
+it('offers a call when the office hours fail to load', async () => {
+  const api = createApi().on('GET /call-availability', () => Promise.reject(new Refusal(500, 'internal')));
+
+  await renderApp(api, '/calls');
+
+  expect(await screen.findByRole('button', { name: 'Voice call' })).toBeEnabled();
+});
+
 it('shows a busy line without opening the microphone', async () => {
   const callDevice = createCallDevice();
   const api = createApi().on('POST /calls', () => ({
@@ -102,6 +111,35 @@ it('joins with voice only when the camera is denied', async () => {
 
   expect(callDevice.getUserMedia.mock.calls).toEqual([[{ audio: true }]]);
   expect(screen.getByText(/you join without video/)).toBeOnTheScreen();
+});
+
+it('selects the speaker again when a video call connects', async () => {
+  const { callDevice } = await renderConnectedCall();
+
+  expect(callDevice.setSpeaker).toHaveBeenCalledWith(true);
+});
+
+it('shows a call that started ringing while the app was in the background', async () => {
+  const api = createApi();
+  await renderApp(api, '/calls', { adapters: { callDevice: createCallDevice() } });
+  await screen.findByText('No calls yet');
+  act(() => focusManager.setFocused(false));
+  api.on('GET /incoming-call', () => ({ call: ringingCall }));
+
+  act(() => focusManager.setFocused(true));
+
+  expect(await screen.findByText('Incoming video call')).toBeOnTheScreen();
+});
+
+it('keeps a connected call open in the background', async () => {
+  const { callDevice } = await renderConnectedCall();
+
+  act(() => focusManager.setFocused(false));
+  await act(() => jest.advanceTimersByTimeAsync(40_000));
+  act(() => focusManager.setFocused(true));
+
+  expect(screen.getByText('Connected')).toBeOnTheScreen();
+  expect(callDevice.connection.close).not.toHaveBeenCalled();
 });
 
 it('disables the audio track on mute', async () => {

@@ -1,7 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { fakeAdapters } from '@/dev/adapters';
 import { useSimulatedBeacons } from '@/dev/adapters/entry';
 import { positions, useSimulatedDevice } from '@/dev/device';
+import { queryClient } from '@/lib/api/query-client';
 import { useOpeningStore } from '@/lib/entry/opening';
 import { setEntryValue } from '@/lib/entry/storage';
 
@@ -53,9 +56,9 @@ it('opens the door in range with one tap on Home', async () => {
   expect(listOpenedDoorIds(api)).toEqual(['gate']);
 });
 
-it('confirms the last used door while Home is still loading', async () => {
+it('confirms the last used door from the cached Home while the new one is loading', async () => {
   const api = createApi().on('GET /home', () => new Promise(() => undefined));
-  setEntryValue('doors', [lobby, gate]);
+  queryClient.setQueryData(['home'], api.home, { updatedAt: 1 });
   setEntryValue('lastDoorId', 'gate');
   await renderApp(api, '/');
 
@@ -114,6 +117,44 @@ it('links to the settings when Bluetooth is denied', async () => {
   expect(screen.getByRole('switch', { name: 'Auto entry' })).toBeDisabled();
 });
 
+it('starts the foreground service at launch when hands-free is on', async () => {
+  const geofences = { ...fakeAdapters.geofences, startForegroundService: jest.fn(async () => undefined) };
+  useSimulatedDevice.setState({ permissions: { backgroundLocation: 'granted' } });
+  setEntryValue('autoEntry', true);
+  setEntryValue('handsFree', true);
+
+  await renderApp(createApi(), '/', { adapters: { geofences } });
+
+  await waitFor(() =>
+    expect(geofences.startForegroundService).toHaveBeenCalledWith(
+      expect.objectContaining({ title: 'Hands-free entry is on' }),
+    ),
+  );
+});
+
+it('scans only in the foreground, and finds the door again after returning', async () => {
+  grantPermissions();
+  useSimulatedBeacons.setState({ signals: { a1: -55 } });
+  await renderApp(createApi(), '/entry');
+  await screen.findByText('Nearby');
+
+  act(() => focusManager.setFocused(false));
+  expect(screen.queryByText('Nearby')).toBeNull();
+  act(() => focusManager.setFocused(true));
+
+  expect(await screen.findByText('Nearby')).toBeOnTheScreen();
+});
+
+it('fills in the position of a new door from the phone', async () => {
+  grantPermissions();
+  await renderApp(new FakeApi('manager'), '/manager/doors/new');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Use my position' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Continue' }));
+
+  expect(await screen.findByDisplayValue('37.54660, 127.01460')).toBeOnTheScreen();
+});
+
 it('monitors regions only between accepting and turning off hands-free', async () => {
   const getRegionCount = () => useSimulatedBeacons.getState().geofenceCenters.length;
   grantPermissions();
@@ -124,7 +165,6 @@ it('monitors regions only between accepting and turning off hands-free', async (
   expect(getRegionCount()).toBe(0);
 
   fireEvent.press(screen.getByRole('button', { name: 'Agree' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Continue' }));
   const handsFree = await screen.findByRole('switch', { name: 'Hands-free', checked: true });
   expect(getRegionCount()).toBe(1);
 

@@ -44,7 +44,7 @@ export default function DoorDevicesRoute(): ReactElement {
     label: value === 'all' || value === 'offline' ? labels[value] : t(`doors.kinds.${value}`),
     count: query.data?.filter((device) => matchesFilter(device, value)).length,
   }));
-  const create = { label: t('doors.devices.add'), onPress: () => router.push('/manager/doors/new') };
+  const create = { label: t('doors.devices.add'), onPress: () => router.push(`/manager/doors/new?kind=${filter}`) };
   return (
     <ListScreen
       title={t('doors.devices.title')}

@@ -16,6 +16,7 @@ const blankDevice = { room: '', name: '', type: 'light' as const };
 function DeviceFields({ index, onRemove }: { index: number; onRemove?: () => void }): ReactElement {
   const { t } = useTranslation();
   const title = t('homeDevices.form.device', { number: index + 1 });
+  const type: HomeDeviceType = useWatch({ name: `devices.${index}.type`, defaultValue: blankDevice.type });
   const types = Object.keys(deviceTypes) as HomeDeviceType[];
   return (
     <Card>
@@ -32,10 +33,20 @@ function DeviceFields({ index, onRemove }: { index: number; onRemove?: () => voi
       />
       <View className="flex-row gap-3">
         <View className="flex-1">
-          <TextField name={`devices.${index}.room`} label={t('homeDevices.form.room')} maxLength={20} />
+          <TextField
+            name={`devices.${index}.room`}
+            label={t('homeDevices.form.room')}
+            placeholder={t('homeDevices.form.roomPlaceholder')}
+            maxLength={20}
+          />
         </View>
         <View className="flex-1">
-          <TextField name={`devices.${index}.name`} label={t('doors.form.name')} maxLength={30} />
+          <TextField
+            name={`devices.${index}.name`}
+            label={t('doors.form.name')}
+            placeholder={t(`homeDevices.types.${type}`)}
+            maxLength={30}
+          />
         </View>
       </View>
     </Card>

@@ -1,11 +1,20 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { DoorDeviceForm } from '@/components/doors/DoorDeviceForm';
-import { QueryGate } from '@/components/ui';
+import { QueryGate, SkeletonForm } from '@/components/ui';
+import { useBuildings } from '@/lib/hooks/use-complexes';
 import { useDoorDevice } from '@/lib/hooks/use-door-devices';
 
 export default function EditDoorDeviceRoute(): ReactElement {
+  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <QueryGate query={useDoorDevice(id)}>{(device) => <DoorDeviceForm device={device} />}</QueryGate>;
+  // Loads the form's building options together with the device.
+  useBuildings();
+  return (
+    <QueryGate query={useDoorDevice(id)} title={t('doors.form.editTitle')} skeleton={<SkeletonForm />}>
+      {(device) => <DoorDeviceForm device={device} />}
+    </QueryGate>
+  );
 }

@@ -7,5 +7,8 @@ import { useDoorDevice } from '@/lib/hooks/use-door-devices';
 
 export default function DoorDeviceRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <QueryGate query={useDoorDevice(id)}>{(device) => <DoorDeviceDetail device={device} />}</QueryGate>;
+  const query = useDoorDevice(id);
+  return (
+    <QueryGate query={query}>{(device) => <DoorDeviceDetail device={device} onRefresh={query.refetch} />}</QueryGate>
+  );
 }
