@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { QueryState, Skeleton } from '@/components/ui';
 import { useBuildings } from '@/lib/hooks/use-complexes';
@@ -8,6 +7,7 @@ import { useFormatter } from '@/lib/hooks/use-formatter';
 
 import { ChipsField, SelectField } from './ChoiceFields';
 import type { FieldProps } from './FieldFrame';
+import { FieldRow } from './FieldRow';
 import { TextField } from './TextField';
 
 type OptionsProps = { complexId?: string; children: (options: { value: string; label: string }[]) => ReactNode };
@@ -44,21 +44,17 @@ export function UnitFields({ complexId }: { complexId?: string }): ReactElement 
   return (
     <BuildingOptions complexId={complexId}>
       {(options) => (
-        <View className="flex-row gap-3">
-          <View className="flex-1">
-            <SelectField name="building" label={t('common.building')} options={options} />
-          </View>
-          <View className="flex-1">
-            <TextField
-              name="number"
-              label={t('common.unitNumber')}
-              placeholder="1203"
-              keyboardType="numbers-and-punctuation"
-              autoCapitalize="characters"
-              maxLength={20}
-            />
-          </View>
-        </View>
+        <FieldRow>
+          <SelectField name="building" label={t('common.building')} options={options} />
+          <TextField
+            name="number"
+            label={t('common.unitNumber')}
+            placeholder="1203"
+            keyboardType="numbers-and-punctuation"
+            autoCapitalize="characters"
+            maxLength={20}
+          />
+        </FieldRow>
       )}
     </BuildingOptions>
   );

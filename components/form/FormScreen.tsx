@@ -61,6 +61,7 @@ export function FormScreen<Input extends FieldValues, Output>(props: Props<Input
         <Text
           aria-live="polite"
           variant="caption"
+          maxFontSizeMultiplier={1.5}
           color={errorCount > 0 ? 'danger' : 'textSecondary'}
           className="text-center"
         >

@@ -9,6 +9,7 @@ import { shiftDate } from '@/lib/utils/dates';
 import { SwitchField } from './ChoiceFields';
 import { DateField } from './DateField';
 import type { FieldProps } from './FieldFrame';
+import { FieldRow } from './FieldRow';
 import { TimeField } from './TextField';
 
 const MAX_DAYS_AHEAD = 364;
@@ -22,18 +23,16 @@ export function ScheduleField({ name, label, hint }: FieldProps): ReactElement {
     <>
       <SwitchField name={`${name}.enabled`} label={label} hint={hint} />
       {isEnabled && (
-        <View className="flex-row gap-3 pb-4">
-          <View className="flex-[3]">
+        <View className="pb-4">
+          <FieldRow>
             <DateField
               name={`${name}.date`}
               label={t('notices.fields.date')}
               minDate={today}
               maxDate={shiftDate(today, MAX_DAYS_AHEAD)}
             />
-          </View>
-          <View className="flex-[2]">
             <TimeField name={`${name}.time`} label={t('notices.fields.time')} />
-          </View>
+          </FieldRow>
         </View>
       )}
     </>

@@ -42,7 +42,7 @@ export function QueueCard({ tile, queue }: { tile: QueueTile; queue?: WorkQueue 
       <View className="flex-row items-center justify-between">
         <IconChip icon={tile.icon} tone={tile.tone} size={36} />
         <Text tabular variant="title" color={count > 0 ? 'text' : 'textSecondary'}>
-          {count}
+          {formatter.formatNumber(count)}
         </Text>
       </View>
       <View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useFormatter } from '@/lib/hooks/use-formatter';
 import { joinClasses } from '@/lib/utils/class-names';
 import { playHaptic } from '@/lib/utils/haptics';
 
@@ -42,6 +43,7 @@ type Props<Value> = {
 };
 
 export function FilterChips<Value extends string>({ options, value, onChange }: Props<Value>): ReactElement {
+  const formatter = useFormatter();
   return (
     <ScrollView
       horizontal
@@ -54,7 +56,9 @@ export function FilterChips<Value extends string>({ options, value, onChange }: 
           <Chip
             key={option.value}
             role="radio"
-            label={option.count === undefined ? option.label : `${option.label} ${option.count}`}
+            label={
+              option.count === undefined ? option.label : `${option.label} ${formatter.formatNumber(option.count)}`
+            }
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
           />

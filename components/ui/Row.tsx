@@ -10,7 +10,7 @@ import { Icon, IconChip, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const ROW_CLASSES = 'min-h-14 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1 py-3';
+const ROW_CLASSES = 'min-h-14 flex-row flex-wrap content-center items-center justify-end gap-x-3 gap-y-1 py-3';
 
 type ContentProps = {
   title: string;
