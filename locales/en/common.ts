@@ -50,6 +50,7 @@ export default {
   buildingName: 'Bldg {{building}}',
   unitAddress: '{{building}}-{{number}}',
   noBuildings: 'No buildings have been added yet',
+  noBuildingsHint: 'This works once the office has added its units.',
   allBuildingsHint: 'Choose none for the whole complex.',
   textSize: 'Text size',
   textSizes: { system: 'Default', large: 'Large', larger: 'Larger', largest: 'Largest' },

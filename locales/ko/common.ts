@@ -46,6 +46,7 @@ export default {
   buildingName: '{{building}}동',
   unitAddress: '{{building}}동 {{number}}호',
   noBuildings: '아직 등록된 동이 없어요',
+  noBuildingsHint: '관리사무소가 동·호수를 등록하면 이용할 수 있어요.',
   allBuildingsHint: '고르지 않으면 단지 전체가 대상이에요.',
   textSize: '글자 크기',
   textSizes: { system: '기본', large: '크게', larger: '더 크게', largest: '최대' },
