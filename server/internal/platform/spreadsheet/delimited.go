@@ -48,8 +48,11 @@ func (s *Sheet) readDelimited(content []byte, columns []Column) error {
 	// Classic Mac OS line endings, which Excel's "CSV (Macintosh)" still writes.
 	text = bytes.ReplaceAll(bytes.ReplaceAll(text, []byte("\r\n"), []byte("\n")), []byte("\r"), []byte("\n"))
 
-	reader := newCSVReader(text, chooseSeparator(text, labels))
+	// The CSV reader takes 40 bytes a cell, so it receives at most maxRowBytes for each record.
+	source := &io.LimitedReader{R: bytes.NewReader(text)}
+	reader := newCSVReader(source, chooseSeparator(text[:min(len(text), maxRowBytes)], labels))
 	for {
+		source.N = maxRowBytes
 		cells, err := reader.Read()
 		if errors.Is(err, io.EOF) {
 			return nil
@@ -61,6 +64,9 @@ func (s *Sheet) readDelimited(content []byte, columns []Column) error {
 			return fmt.Errorf("read CSV record: %w", err)
 		}
 		line, _ := reader.FieldPos(0)
+		if source.N <= 0 {
+			return newRowSizeError(line)
+		}
 		if err := s.appendRow(line, cells); err != nil {
 			return err
 		}
@@ -68,8 +74,8 @@ func (s *Sheet) readDelimited(content []byte, columns []Column) error {
 }
 
 // newCSVReader leaves LazyQuotes off, because it silently merges the rows after an unclosed quote.
-func newCSVReader(text []byte, separator rune) *csv.Reader {
-	reader := csv.NewReader(bytes.NewReader(text))
+func newCSVReader(source io.Reader, separator rune) *csv.Reader {
+	reader := csv.NewReader(source)
 	reader.Comma = separator
 	reader.FieldsPerRecord = -1
 	reader.ReuseRecord = true
@@ -81,7 +87,7 @@ func newCSVReader(text []byte, separator rune) *csv.Reader {
 func chooseSeparator(text []byte, labels []string) rune {
 	bestSeparator, bestScore := ',', 0
 	for _, separator := range separators {
-		reader := newCSVReader(text, separator)
+		reader := newCSVReader(bytes.NewReader(text), separator)
 		score := 0
 		for range sampleRecordCount {
 			cells, err := reader.Read()

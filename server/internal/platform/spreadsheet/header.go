@@ -91,6 +91,10 @@ func findHeaderIndex(rows []Row, columns []Column) int {
 	return bestIndex
 }
 
+func hasKnownLabel(rows []Row, columns []Column) bool {
+	return slices.ContainsFunc(rows[:min(len(rows), maxTitleRows)], func(row Row) bool { return len(matchColumns(row.Cells, columns)) > 0 })
+}
+
 func countTextCells(row Row) int {
 	count := 0
 	for _, cell := range row.Cells {

@@ -5,6 +5,7 @@ import (
 	"bytes"
 	"slices"
 	"strings"
+	"sync"
 	"unicode"
 
 	"golang.org/x/text/unicode/norm"
@@ -18,12 +19,17 @@ const (
 	MaxColumns       = 200
 	maxTitleRows     = 50
 	maxUnzippedBytes = 64 << 20
+	maxTextBytes     = 20 << 20
+	maxRowBytes      = 1 << 20
 )
 
 var (
 	zipSignature          = []byte("PK\x03\x04")
 	compoundFileSignature = []byte("\xd0\xcf\x11\xe0") // Legacy .xls, or a password-protected .xlsx.
 )
+
+// readMutex bounds memory: the cells of the largest file take over 100 MB.
+var readMutex sync.Mutex
 
 // Row is a non-empty row. Number is the 1-based row number that a spreadsheet program shows.
 // Cells are trimmed NFC text. A formula without a cached value is its source text, starting with "=".
@@ -61,13 +67,15 @@ type Sheet struct {
 // Read parses content and finds its header by the labels of columns.
 // Every error is an apperror on the field "file", which a handler returns unchanged.
 func Read(content []byte, columns []Column) (*Sheet, error) {
+	readMutex.Lock()
+	defer readMutex.Unlock()
 	sheet := &Sheet{}
 	var err error
 	switch {
 	case bytes.HasPrefix(content, compoundFileSignature):
 		err = newFileError("spreadsheet_legacy_format", "file is a legacy .xls or a password-protected workbook, expected CSV or XLSX")
 	case bytes.HasPrefix(content, zipSignature):
-		err = sheet.readWorkbook(content)
+		err = sheet.readWorkbook(content, columns)
 	default:
 		err = sheet.readDelimited(content, columns)
 	}
@@ -85,16 +93,19 @@ func Read(content []byte, columns []Column) (*Sheet, error) {
 
 // appendRow cleans cells in place, skips an empty row and enforces the limits.
 func (s *Sheet) appendRow(number int, cells []string) error {
-	width := 0
+	width, rowByteCount := 0, 0
 	for index, cell := range cells {
-		s.textByteCount += len(cell)
+		if rowByteCount += len(cell); rowByteCount > maxRowBytes {
+			return newRowSizeError(number)
+		}
 		if cells[index] = cleanCell(cell); cells[index] != "" {
 			width = index + 1
 		}
 	}
+	s.textByteCount += rowByteCount
 	switch {
-	case s.textByteCount > maxUnzippedBytes:
-		return newExpansionError()
+	case s.textByteCount > maxTextBytes:
+		return newSizeError("file has more than %d bytes of text", maxTextBytes)
 	case width == 0:
 		return nil
 	case width > MaxColumns:
@@ -131,6 +142,10 @@ func newColumnLimitError() error {
 	return newFileError("spreadsheet_too_many_columns", "file has more than %d columns", MaxColumns)
 }
 
-func newExpansionError() error {
-	return newFileError("spreadsheet_too_large", "file expands to more than %d bytes", maxUnzippedBytes)
+func newSizeError(format string, args ...any) error {
+	return newFileError("spreadsheet_too_large", format, args...)
+}
+
+func newRowSizeError(rowNumber int) error {
+	return newSizeError("row %d has more than %d bytes", rowNumber, maxRowBytes)
 }

@@ -1,68 +1,133 @@
 package spreadsheet
 
 import (
-	"archive/zip"
-	"bytes"
 	"errors"
-
-	"github.com/xuri/excelize/v2"
+	"fmt"
+	"path"
+	"slices"
+	"strings"
 
 	"madang/server/internal/platform/apperror"
 )
 
-func (s *Sheet) readWorkbook(content []byte) error {
+const (
+	workbookPart         = "xl/workbook.xml"
+	relationshipsPart    = "xl/_rels/workbook.xml.rels"
+	sharedStringsPart    = "xl/sharedstrings.xml"
+	maxRelationshipCount = 1000
+	maxSharedStringCount = 1_000_000
+)
+
+type propertiesElement struct {
+	UsesDate1904 bool `xml:"date1904,attr"`
+}
+
+type sheetElement struct {
+	Name           string `xml:"name,attr"`
+	State          string `xml:"state,attr"`
+	RelationshipID string `xml:"id,attr"`
+}
+
+type relationshipElement struct {
+	ID     string `xml:"Id,attr"`
+	Target string `xml:"Target,attr"`
+}
+
+// readWorkbook streams the XML itself. excelize loads the styles and shared strings without a bound on memory,
+// reads a formula without a cached value as empty, and ends without an error at truncated XML.
+func (s *Sheet) readWorkbook(content []byte, columns []Column) error {
 	s.IsWorkbook = true
-	err := s.readFirstWorksheet(content)
+	err := s.readArchive(content, columns)
 	if _, isRefusal := errors.AsType[*apperror.Error](err); err == nil || isRefusal {
 		return err
 	}
 	return newFileError("spreadsheet_corrupt", "file is not a readable XLSX workbook: %.200s", err.Error())
 }
 
-func (s *Sheet) readFirstWorksheet(content []byte) error {
-	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
+func (s *Sheet) readArchive(content []byte, columns []Column) error {
+	parts, err := openArchive(content)
 	if err != nil {
 		return err
 	}
-	// archive/zip fails a read that exceeds the declared size, so the declared sizes are a bound.
-	remainingBytes := uint64(maxUnzippedBytes)
-	for _, part := range archive.File {
-		if part.UncompressedSize64 > remainingBytes {
-			return newExpansionError()
-		}
-		remainingBytes -= part.UncompressedSize64
-	}
-	inspection, err := inspectWorkbook(archive)
-	if err != nil || inspection.sheetName == "" {
+	partNames, err := listVisibleWorksheets(parts)
+	if err != nil {
 		return err
 	}
-	s.HasOtherSheets, s.usesDate1904 = inspection.hasOtherSheets, inspection.usesDate1904
+	err = visitElements(parts, workbookPart, "workbookPr", func(properties propertiesElement) error {
+		s.usesDate1904 = properties.UsesDate1904
+		return nil
+	})
+	if err != nil {
+		return err
+	}
+	sharedStrings, err := readSharedStrings(parts)
+	if err != nil {
+		return err
+	}
+	return s.selectWorksheet(parts, partNames, sharedStrings, columns)
+}
 
-	// A formatted value can lose its minus sign, so cells are read raw.
-	options := excelize.Options{RawCellValue: true, UnzipSizeLimit: maxUnzippedBytes, UnzipXMLSizeLimit: maxUnzippedBytes}
-	file, err := excelize.OpenReader(bytes.NewReader(content), options)
-	if err != nil {
-		return err
-	}
-	defer file.Close()
-	rows, err := file.Rows(inspection.sheetName)
-	if err != nil {
-		return err
-	}
-	defer rows.Close()
-	for number := 1; rows.Next(); number++ {
-		cells, err := rows.Columns(options)
-		if err != nil {
+// selectWorksheet keeps the first sheet with a known label, which passes over a cover sheet, or else the first with content.
+func (s *Sheet) selectWorksheet(parts archive, partNames, sharedStrings []string, columns []Column) error {
+	for index, partName := range partNames {
+		candidate := Sheet{textByteCount: s.textByteCount}
+		if err := candidate.readWorksheet(parts, partName, sharedStrings); err != nil {
 			return err
 		}
-		for _, formula := range inspection.uncachedFormulas[number] {
-			if formula.columnIndex < len(cells) {
-				cells[formula.columnIndex] = "=" + formula.source
-			}
-		}
-		if err := s.appendRow(number, cells); err != nil {
+		s.textByteCount = candidate.textByteCount
+		s.HasOtherSheets = s.HasOtherSheets || len(s.Rows) > 0 && len(candidate.Rows) > 0
+		if hasKnownLabel(candidate.Rows, columns) {
+			hasLaterSheets, err := hasContent(parts, partNames[index+1:])
+			s.Rows, s.HasOtherSheets = candidate.Rows, s.HasOtherSheets || hasLaterSheets
 			return err
 		}
+		if len(s.Rows) == 0 {
+			s.Rows = candidate.Rows
+		}
 	}
-	return rows.Error()
+	return nil
+}
+
+// listVisibleWorksheets returns part names in the order of the sheet tabs.
+func listVisibleWorksheets(parts archive) ([]string, error) {
+	partNamesByID, relationshipCount := map[string]string{}, 0
+	err := visitElements(parts, relationshipsPart, "Relationship", func(relationship relationshipElement) error {
+		if relationshipCount++; relationshipCount > maxRelationshipCount {
+			return newSizeError("workbook has more than %d relationships", maxRelationshipCount)
+		}
+		partNamesByID[relationship.ID] = path.Join("xl", strings.TrimPrefix(strings.ToLower(relationship.Target), "/xl/"))
+		return nil
+	})
+	if err != nil {
+		return nil, err
+	}
+	var partNames []string
+	err = visitElements(parts, workbookPart, "sheet", func(sheet sheetElement) error {
+		if sheet.State != "" && sheet.State != "visible" {
+			return nil
+		}
+		partName, exists := partNamesByID[sheet.RelationshipID]
+		// Many sheets that name one large part would multiply the work.
+		if !exists || slices.Contains(partNames, partName) {
+			return fmt.Errorf("sheet %q has no part of its own", sheet.Name)
+		}
+		partNames = append(partNames, partName)
+		return nil
+	})
+	return partNames, err
+}
+
+func readSharedStrings(parts archive) ([]string, error) {
+	if parts[sharedStringsPart] == nil {
+		return nil, nil
+	}
+	var sharedStrings []string
+	err := visitElements(parts, sharedStringsPart, "si", func(item stringElement) error {
+		if len(sharedStrings) == maxSharedStringCount {
+			return newSizeError("workbook has more than %d shared strings", maxSharedStringCount)
+		}
+		sharedStrings = append(sharedStrings, item.getText())
+		return nil
+	})
+	return sharedStrings, err
 }

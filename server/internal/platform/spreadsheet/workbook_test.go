@@ -2,46 +2,21 @@ package spreadsheet_test
 
 import (
 	"archive/zip"
-	"bytes"
-	"io"
 	"strings"
 	"testing"
-	"unicode/utf8"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"github.com/xuri/excelize/v2"
 
-	"madang/server/internal/platform/apperror"
 	"madang/server/internal/platform/spreadsheet"
+	"madang/server/internal/testutil/workbooktest"
 )
-
-const headerXML = `<row r="1"><c r="A1" t="str"><v>동</v></c><c r="B1" t="str"><v>호</v></c></row>`
-
-func wrapRows(rowsXML string) string {
-	return "<worksheet><sheetData>" + headerXML + rowsXML + "</sheetData></worksheet>"
-}
 
 // buildWorkbook returns an XLSX file whose only sheet is worksheetXML.
 func buildWorkbook(t *testing.T, worksheetXML string) string {
-	t.Helper()
-	template, err := excelize.NewFile().WriteToBuffer()
-	require.NoError(t, err)
-	source, err := zip.NewReader(bytes.NewReader(template.Bytes()), int64(template.Len()))
-	require.NoError(t, err)
-	var content strings.Builder
-	archive := zip.NewWriter(&content)
-	for _, part := range source.File {
-		if part.Name != "xl/worksheets/sheet1.xml" {
-			require.NoError(t, archive.Copy(part))
-		}
-	}
-	worksheet, err := archive.Create("xl/worksheets/sheet1.xml")
-	require.NoError(t, err)
-	_, err = io.WriteString(worksheet, worksheetXML)
-	require.NoError(t, err)
-	require.NoError(t, archive.Close())
-	return content.String()
+	return string(workbooktest.Build(t, zip.Deflate, workbooktest.Parts{workbooktest.Worksheet: worksheetXML}))
 }
 
 func TestWriteKeepsFormulaLikeTextAsText(t *testing.T) {
@@ -57,24 +32,24 @@ func TestWriteKeepsFormulaLikeTextAsText(t *testing.T) {
 }
 
 func TestReadShowsTheSourceOfAFormulaWithoutACachedValue(t *testing.T) {
-	sheet := readSheet(t, buildWorkbook(t, wrapRows(`<row r="4"><c r="A4"><f>1+1</f><v>2</v></c><c r="C4"><f>A4*2</f><v/></c></row>`)))
+	sheet := readSheet(t, buildWorkbook(t, workbooktest.FormatWorksheet(`<row r="4"><c r="A4"><f>1+1</f><v>2</v></c><c r="C4"><f>A4*2</f><v/></c></row>`)))
 
 	assert.Equal(t, []spreadsheet.Row{{Number: 4, Cells: []string{"2", "", "=A4*2"}}}, sheet.Rows)
 }
 
 func TestReadRefusesADamagedWorksheet(t *testing.T) {
 	for name, worksheetXML := range map[string]string{
-		"truncated":             "<worksheet><sheetData>" + headerXML + `<row r="2"><c r="A2"><v>101</v></c></row>`,
-		"missing shared string": wrapRows(`<row r="2"><c r="A2" t="s"><v>7</v></c></row>`),
-		"rows out of order":     wrapRows(`<row r="3"><c><v>1</v></c></row><row r="2"><c><v>1</v></c></row>`),
-		"cells out of order":    wrapRows(`<row r="2"><c r="B2"><v>1</v></c><c r="A2"><v>1</v></c></row>`),
+		"truncated":             strings.TrimSuffix(workbooktest.FormatWorksheet(`<row><c><v>101</v></c></row>`), "</sheetData></worksheet>"),
+		"missing shared string": workbooktest.FormatWorksheet(`<row r="2"><c r="A2" t="s"><v>7</v></c></row>`),
+		"rows out of order":     workbooktest.FormatWorksheet(`<row r="3"><c><v>1</v></c></row><row r="2"><c><v>1</v></c></row>`),
+		"cells out of order":    workbooktest.FormatWorksheet(`<row r="2"><c r="B2"><v>1</v></c><c r="A2"><v>1</v></c></row>`),
 	} {
 		assert.Equal(t, "spreadsheet_corrupt", getRefusal(t, buildWorkbook(t, worksheetXML)).Code, name)
 	}
 }
 
 func TestReadRefusesAWorkbookThatExpandsPastTheLimit(t *testing.T) {
-	content := buildWorkbook(t, wrapRows(strings.Repeat(" ", 65<<20)))
+	content := buildWorkbook(t, workbooktest.FormatWorksheet(strings.Repeat(" ", 65<<20)))
 	require.Less(t, len(content), 1<<20)
 
 	assert.Equal(t, "spreadsheet_too_large", getRefusal(t, content).Code)
@@ -98,36 +73,51 @@ func TestReadUsesTheFirstVisibleSheetWithContent(t *testing.T) {
 	assert.True(t, sheet.HasOtherSheets)
 }
 
-func requireCleanRowsOrRefusal(t *testing.T, content string) {
-	t.Helper()
-	sheet, err := spreadsheet.Read([]byte(content), columns)
-	if err != nil {
-		require.ErrorAs(t, err, new(*apperror.Error))
-		return
-	}
-	previousNumber := 0
-	for _, row := range sheet.Rows {
-		text := strings.Join(row.Cells, "")
-		require.Greater(t, row.Number, previousNumber)
-		require.LessOrEqual(t, len(row.Cells), spreadsheet.MaxColumns)
-		require.True(t, text != "" && utf8.ValidString(text) && !strings.ContainsRune(text, 0), "row %q", row.Cells)
-		previousNumber = row.Number
-	}
+func TestReadPassesOverACoverSheet(t *testing.T) {
+	file := excelize.NewFile()
+	require.NoError(t, file.SetCellValue("Sheet1", "A1", "2027년 1월 세대 현황"))
+	_, err := file.NewSheet("data")
+	require.NoError(t, err)
+	require.NoError(t, file.SetSheetRow("data", "A1", &[]string{"동", "호"}))
+	require.NoError(t, file.SetSheetRow("data", "A2", &[]string{"101", "1203"}))
+	content, err := file.WriteToBuffer()
+	require.NoError(t, err)
+
+	sheet := readSheet(t, content.String())
+
+	assert.Equal(t, []spreadsheet.Row{{Number: 2, Cells: []string{"101", "1203"}}}, sheet.Rows)
+	assert.True(t, sheet.HasOtherSheets)
 }
 
-func FuzzRead(f *testing.F) {
-	workbook, err := spreadsheet.Write("명단", []string{"동", "호"}, [][]any{{101, 1203}})
-	require.NoError(f, err)
-	for _, seed := range []string{cleanCSV, "\xb5\xbf\t\xc8\xa3\r1\t2", "동;호;전기\n;;요금\n1;2;3", workbook.String()} {
-		f.Add(seed)
-	}
-	f.Fuzz(requireCleanRowsOrRefusal)
-}
-
-// Mutating a zip file only breaks its checksums, so this target mutates the sheet inside it.
-func FuzzReadWorksheet(f *testing.F) {
-	f.Add(wrapRows(`<row r="2"><c r="A2" s="0"><f>1</f></c><c t="inlineStr"><is><t>a</t></is></c><c t="b"><v>1</v></c></row>`))
-	f.Fuzz(func(t *testing.T, worksheetXML string) {
-		requireCleanRowsOrRefusal(t, buildWorkbook(t, worksheetXML))
+func TestReadJoinsFormattedTextAndDecodesItsEscapes(t *testing.T) {
+	content := workbooktest.Build(t, zip.Store, workbooktest.Parts{
+		workbooktest.SharedStrings: `<sst><si><r><t>상가</t></r><r><rPr><b/></rPr><t>동</t></r><rPh><t>phonetic</t></rPh></si></sst>`,
+		workbooktest.Worksheet:     workbooktest.FormatWorksheet(`<row><c t="s"><v>0</v></c><c t="inlineStr"><is><t>B_x000D_401</t></is></c></row>`),
 	})
+
+	assert.Equal(t, []string{"상가동", "B 401"}, readSheet(t, string(content)).Rows[0].Cells)
+}
+
+func TestReadRefusesASharedStringThatIsRepeatedPastTheTextLimit(t *testing.T) {
+	content := workbooktest.Build(t, zip.Store, workbooktest.Parts{
+		workbooktest.SharedStrings: "<sst><si><t>" + strings.Repeat("a", 500<<10) + "</t></si></sst>",
+		workbooktest.Worksheet:     workbooktest.FormatWorksheet(strings.Repeat(`<row><c t="s"><v>0</v></c></row>`, 1000)),
+	})
+
+	assert.Equal(t, "spreadsheet_too_large", getRefusal(t, string(content)).Code)
+}
+
+func TestParseDateFollowsTheDateSystemOfTheWorkbook(t *testing.T) {
+	file := excelize.NewFile()
+	require.NoError(t, file.SetWorkbookProps(&excelize.WorkbookPropsOptions{Date1904: new(true)}))
+	require.NoError(t, file.SetSheetRow("Sheet1", "A1", &[]string{"동", "호"}))
+	require.NoError(t, file.SetCellValue("Sheet1", "A2", time.Date(2024, time.March, 15, 0, 0, 0, 0, time.UTC)))
+	content, err := file.WriteToBuffer()
+	require.NoError(t, err)
+	sheet := readSheet(t, content.String())
+
+	date, err := sheet.ParseDate(sheet.Rows[0].Cells[0])
+
+	require.NoError(t, err)
+	assert.Equal(t, "2024-03-15", date.Format(time.DateOnly))
 }

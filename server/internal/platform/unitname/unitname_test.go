@@ -52,3 +52,16 @@ func FuzzParseBuildingIsIdempotent(f *testing.F) {
 		}
 	})
 }
+
+func FuzzParseAddressReversesFormatAddress(f *testing.F) {
+	for _, seed := range []string{"101동 1203호", "101-1203", "상가동 B401", "동백동 101호", "A-1동 101호"} {
+		f.Add(seed)
+	}
+	f.Fuzz(func(t *testing.T, text string) {
+		if building, number, err := unitname.ParseAddress(text); err == nil {
+			parsedBuilding, parsedNumber, err := unitname.ParseAddress(unitname.FormatAddress(building, number))
+			require.NoError(t, err)
+			assert.Equal(t, []string{building, number}, []string{parsedBuilding, parsedNumber})
+		}
+	})
+}
