@@ -18,31 +18,28 @@ const (
 	maxPixelCount = 25_000_000
 	// The memory that resizing needs grows with the longer side, also when the pixel count is small.
 	maxSourceSide = 16_384
-	photoSide     = 2048
-	thumbnailSide = 640
-	jpegQuality   = 82
+	// Cameras write about ten scans. Each takes a pass over all pixels, however few bytes it has.
+	maxJPEGScanCount = 500
+	photoSide        = 2048
+	thumbnailSide    = 640
+	jpegQuality      = 82
 )
 
-// decodeSlots bounds memory: decoding the largest photo takes over 200 MB.
-var decodeSlots = semaphore.NewWeighted(2)
+// decodedPixels bounds the pixels of all photos in memory. Decoding takes up to 24 bytes a pixel.
+var decodedPixels = semaphore.NewWeighted(maxPixelCount)
+
+var jpegScanMarker = []byte{0xff, 0xda}
 
 // preparePhoto applies the orientation and re-encodes the pixels, which drops all metadata.
 func preparePhoto(ctx context.Context, content []byte) (newFile, error) {
-	header, _, err := image.DecodeConfig(bytes.NewReader(content))
+	pixelCount, err := countPixels(content)
 	if err != nil {
-		return newFile{}, apperror.Invalid("file", "damaged_media", "the image header is invalid: %v", err)
+		return newFile{}, err
 	}
-	if min(header.Width, header.Height) == 0 {
-		return newFile{}, apperror.Invalid("file", "damaged_media", "the image has %d×%d pixels", header.Width, header.Height)
+	if err := decodedPixels.Acquire(ctx, pixelCount); err != nil {
+		return newFile{}, fmt.Errorf("wait to decode %d pixels: %w", pixelCount, err)
 	}
-	if max(header.Width, header.Height) > maxSourceSide || header.Width*header.Height > maxPixelCount {
-		return newFile{}, apperror.Invalid("file", "photo_too_large", "the image has %d×%d pixels, expected at most %d in total and %d per side",
-			header.Width, header.Height, maxPixelCount, maxSourceSide)
-	}
-	if err := decodeSlots.Acquire(ctx, 1); err != nil {
-		return newFile{}, fmt.Errorf("wait for a decode slot: %w", err)
-	}
-	defer decodeSlots.Release(1)
+	defer decodedPixels.Release(pixelCount)
 
 	source, err := imaging.Decode(bytes.NewReader(content), imaging.AutoOrientation(true))
 	if err != nil {
@@ -57,6 +54,24 @@ func preparePhoto(ctx context.Context, content []byte) (newFile, error) {
 	}
 	file.thumbnail, err = encodeJPEG(imaging.Fit(photo, thumbnailSide, thumbnailSide, imaging.CatmullRom))
 	return file, err
+}
+
+// countPixels reads the header, and refuses an image that would take too much memory or time to decode.
+func countPixels(content []byte) (int64, error) {
+	header, format, err := image.DecodeConfig(bytes.NewReader(content))
+	pixelCount := int64(header.Width) * int64(header.Height)
+	switch {
+	case err != nil:
+		return 0, apperror.Invalid("file", "damaged_media", "the image header is invalid: %v", err)
+	case pixelCount == 0:
+		return 0, apperror.Invalid("file", "damaged_media", "the image has %d×%d pixels", header.Width, header.Height)
+	case max(header.Width, header.Height) > maxSourceSide || pixelCount > maxPixelCount:
+		return 0, apperror.Invalid("file", "photo_too_large", "the image has %d×%d pixels, expected at most %d in total and %d per side",
+			header.Width, header.Height, maxPixelCount, maxSourceSide)
+	case format == "jpeg" && bytes.Count(content, jpegScanMarker) > maxJPEGScanCount:
+		return 0, apperror.Invalid("file", "damaged_media", "the JPEG has more than %d scans", maxJPEGScanCount)
+	}
+	return pixelCount, nil
 }
 
 func encodeJPEG(photo image.Image) ([]byte, error) {

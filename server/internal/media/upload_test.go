@@ -102,6 +102,17 @@ func TestUploadKeepsNameOfPDFInURL(t *testing.T) {
 	assert.Regexp(t, `\.pdf\?name=a%26b%20%EC%95%88\.pdf$`, uploaded.URL)
 }
 
+func TestUploadRejectsJPEGWithHundredsOfScans(t *testing.T) {
+	t.Parallel()
+	photo := encodeJPEG(t, 8, 8)
+	scanOffset, endOffset := bytes.Index(photo, []byte{0xff, 0xda}), len(photo)-2
+	content := slices.Concat(photo[:scanOffset], bytes.Repeat(photo[scanOffset:endOffset], 501), photo[endOffset:])
+
+	response := testutil.NewServer(t).NewUser().Upload("/media", "photo.jpg", content, nil)
+
+	assert.Contains(t, response.RequireProblem(http.StatusBadRequest, "damaged_media").Detail, "scans")
+}
+
 func TestUploadRejectsInvalidContent(t *testing.T) {
 	t.Parallel()
 	var animation bytes.Buffer

@@ -3,19 +3,27 @@ package upload
 
 import (
 	"errors"
+	"fmt"
 	"io"
 	"mime/multipart"
 	"net/http"
+	"net/url"
+	"strings"
+	"unicode/utf8"
 
 	"golang.org/x/text/unicode/norm"
 
 	"madang/server/internal/platform/apperror"
 )
 
-const maxFileBytes = 10 << 20
+const (
+	maxFileBytes      = 10 << 20
+	maxFileNameLength = 200
+)
 
 // File is the part named "file", with the request's other parts as Fields.
 type File struct {
+	// Name is NFC text of at most 200 characters that PostgreSQL can store.
 	Name    string
 	Content []byte
 	Fields  map[string]string
@@ -43,7 +51,7 @@ func ReadFile(reader *multipart.Reader) (File, error) {
 		if file.Content != nil {
 			return File{}, apperror.Invalid("file", "invalid_request", "the request has more than one part named file")
 		}
-		file.Name, file.Content = norm.NFC.String(part.FileName()), content
+		file.Name, file.Content = cleanFileName(part.FileName()), content
 	}
 	if len(file.Content) == 0 {
 		return File{}, apperror.Invalid("file", "empty_file", "the part named file is missing or empty")
@@ -52,6 +60,15 @@ func ReadFile(reader *multipart.Reader) (File, error) {
 		return File{}, apperror.New(apperror.KindTooLarge, "too_large", "file has %d bytes, expected at most %d", len(file.Content), maxFileBytes)
 	}
 	return file, nil
+}
+
+// cleanFileName also reverses the percent-encoding that React Native's FormData applies. A name such as "100%.xlsx" stays.
+func cleanFileName(name string) string {
+	if decoded, err := url.PathUnescape(name); err == nil && utf8.ValidString(decoded) {
+		name = decoded
+	}
+	name = strings.ToValidUTF8(strings.ReplaceAll(name, "\x00", ""), "?")
+	return fmt.Sprintf("%.*s", maxFileNameLength, norm.NFC.String(name))
 }
 
 func wrapReadError(err error) error {
