@@ -2,7 +2,9 @@ package tasks
 
 import (
 	"context"
+	"errors"
 	"fmt"
+	"runtime/debug"
 	"time"
 
 	"github.com/google/uuid"
@@ -43,26 +45,33 @@ func (q *Queue) Run(ctx context.Context) error {
 
 func (q *Queue) buildMux() *asynq.ServeMux {
 	mux := asynq.NewServeMux()
+	mux.Use(q.revokeOnFailure)
 	for _, task := range q.rowTasks {
 		mux.HandleFunc(task.Name, func(ctx context.Context, message *asynq.Task) error {
-			return q.revokeOnError(task.Name, task.Process(ctx, uuid.UUID(message.Payload())))
+			return task.Process(ctx, uuid.UUID(message.Payload()))
 		})
 	}
 	for _, task := range q.periodicTasks {
-		mux.HandleFunc(task.Name, func(ctx context.Context, _ *asynq.Task) error {
-			return q.revokeOnError(task.Name, task.Run(ctx))
-		})
+		mux.HandleFunc(task.Name, func(ctx context.Context, _ *asynq.Task) error { return task.Run(ctx) })
 	}
 	return mux
 }
 
-// revokeOnError leaves the retry to the next sweep. An archived task would keep its id and block that sweep.
-func (q *Queue) revokeOnError(name string, err error) error {
-	if err == nil {
-		return nil
-	}
-	q.logger.Error("process task", "task", name, "error", err)
-	return asynq.RevokeTask
+// revokeOnFailure logs an error or a panic and leaves the retry to the next sweep. asynq would archive the task after
+// its own retries, and an archived task keeps its id, which blocks every later sweep.
+func (q *Queue) revokeOnFailure(next asynq.Handler) asynq.Handler {
+	return asynq.HandlerFunc(func(ctx context.Context, task *asynq.Task) (err error) {
+		defer func() {
+			if value := recover(); value != nil {
+				err = fmt.Errorf("panic: %v\n%s", value, debug.Stack())
+			}
+			if err != nil {
+				q.logger.Error("process task", "task", task.Type(), "error", err)
+				err = asynq.RevokeTask
+			}
+		}()
+		return next.ProcessTask(ctx, task)
+	})
 }
 
 func (q *Queue) enqueueDueWork(ctx context.Context) error {
@@ -74,15 +83,21 @@ func (q *Queue) enqueueDueWork(ctx context.Context) error {
 			return fmt.Errorf("enqueue %s: %w", task.Name, err)
 		}
 	}
+	var failures []error
 	for _, task := range q.rowTasks {
-		ids, err := task.ListDue(ctx, now)
-		if err != nil {
-			return fmt.Errorf("list due rows of %s: %w", task.Name, err)
-		}
-		for _, id := range ids {
-			if err := q.enqueueRow(ctx, task.Name, id); err != nil {
-				return fmt.Errorf("enqueue %s %s: %w", task.Name, id, err)
-			}
+		failures = append(failures, q.enqueueDueRows(ctx, task, now))
+	}
+	return errors.Join(failures...)
+}
+
+func (q *Queue) enqueueDueRows(ctx context.Context, task RowTask, now time.Time) error {
+	ids, err := task.ListDue(ctx, now)
+	if err != nil {
+		return fmt.Errorf("list due rows of %s: %w", task.Name, err)
+	}
+	for _, id := range ids {
+		if err := q.enqueueRow(ctx, task.Name, id); err != nil {
+			return fmt.Errorf("enqueue %s %s: %w", task.Name, id, err)
 		}
 	}
 	return nil
