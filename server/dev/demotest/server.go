@@ -25,8 +25,7 @@ type Server struct {
 	*testutil.Server
 	Demo *seed.Demo
 	// sampleIDs maps each table with an id to some of its rows in the first demo complex.
-	sampleIDs        map[string][]uuid.UUID
-	fingerprintQuery string
+	sampleIDs map[string][]uuid.UUID
 }
 
 // NewServer starts a test server and seeds it.
@@ -45,16 +44,7 @@ func NewServer(t testing.TB, options ...testutil.Option) Server {
 			`SELECT array(SELECT id FROM `+table+` WHERE complex_id = $1 LIMIT 4)`, server.Demo.ComplexID)
 	}
 	require.NotEmpty(t, server.sampleIDs["notices"])
-	// Every write gives a row a new xmin or changes the row count.
-	server.fingerprintQuery = testutil.QueryValue[string](server.Server, `
-		SELECT 'SELECT concat_ws('' '', VARIADIC ARRAY[' || string_agg(
-			format('(SELECT %L || count(*) || '':'' || coalesce(sum(xmin::text::bigint), 0) FROM %I)', tablename || ':', tablename), ', ') || '])'
-		FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'rate_limits'`)
 	return server
-}
-
-func (s Server) getFingerprint() []string {
-	return strings.Fields(testutil.QueryValue[string](s.Server, s.fingerprintQuery))
 }
 
 // ListCandidateIDs returns rows of the tables that the path's resource name suggests, or of every table.
