@@ -49,16 +49,16 @@ func runWithDatabase(ctx context.Context, isTemporary bool) error {
 		if databaseURL, err = database.CreateTemporary(ctx, databaseURL); err != nil {
 			return err
 		}
-		err = runServer(ctx, databaseURL)
+		err = runServer(ctx, databaseURL, isTemporary)
 		return errors.Join(err, database.Drop(context.WithoutCancel(ctx), databaseURL))
 	}
 	if err := database.CreateIfMissing(ctx, databaseURL); err != nil {
 		return err
 	}
-	return runServer(ctx, databaseURL)
+	return runServer(ctx, databaseURL, isTemporary)
 }
 
-func runServer(ctx context.Context, databaseURL string) error {
+func runServer(ctx context.Context, databaseURL string, isTemporary bool) error {
 	variables := map[string]string{
 		"TOKEN_SECRET": "development-only-token-secret-000", "SUPPORT_EMAIL": "support@madang.test", "PASSWORD_COST": "6",
 	}
@@ -87,8 +87,12 @@ func runServer(ctx context.Context, databaseURL string) error {
 	}
 	fakes := &fake.Set{}
 	fakes.Install(&adapters)
-	if err := installLocalMedia(ctx, &adapters); err != nil {
-		return err
+	fakes.Media.Speech.Voice = findVoice()
+	// A temporary database keeps the in-memory bucket, which ends with it.
+	if !isTemporary {
+		if adapters.Media.Bucket, err = openMediaDirectory(adapters.Pool.Config().ConnConfig.Database); err != nil {
+			return err
+		}
 	}
 	server, err := app.New(settings, adapters)
 	if err != nil {

@@ -1,42 +1,35 @@
 package main
 
 import (
-	"context"
 	"fmt"
 	"os"
 	"path/filepath"
 
+	"gocloud.dev/blob"
 	"gocloud.dev/blob/fileblob"
 
-	"madang/server/dev/database"
-	"madang/server/dev/fake"
-	"madang/server/internal/app"
 	"madang/server/internal/speech"
 )
 
-// installLocalMedia gives the fakes the real voice when it is installed, and a directory for files.
-func installLocalMedia(_ context.Context, adapters *app.Adapters) error {
-	if (speech.Espeak{}).CheckPrograms() == nil {
-		adapters.Media.Synthesizer.(*fake.Synthesizer).Voice = speech.Espeak{}
-	} else {
+// findVoice returns the real voice, or nil when its programs are not installed.
+func findVoice() speech.Synthesizer {
+	if (speech.Espeak{}).CheckPrograms() != nil {
 		fmt.Println("Broadcasts use a silent fake voice. Install espeak-ng and lame for real speech.")
-	}
-	databaseURL, err := database.LoadURL()
-	if err != nil {
-		return err
-	}
-	settings := adapters.Pool.Config().ConnConfig
-	// A temporary database keeps the in-memory bucket, which ends with it.
-	if settings.ConnString() != databaseURL {
 		return nil
 	}
+	return speech.Espeak{}
+}
+
+// openMediaDirectory keeps the files of one database in the user's cache directory.
+func openMediaDirectory(databaseName string) (*blob.Bucket, error) {
 	cacheDirectory, err := os.UserCacheDir()
 	if err != nil {
-		return err
+		return nil, err
 	}
-	directory := filepath.Join(cacheDirectory, "madang", "media", settings.Database)
-	if adapters.Media.Bucket, err = fileblob.OpenBucket(directory, &fileblob.Options{CreateDir: true, NoTempDir: true}); err != nil {
-		return fmt.Errorf("open media directory %s: %w", directory, err)
+	directory := filepath.Join(cacheDirectory, "madang", "media", databaseName)
+	bucket, err := fileblob.OpenBucket(directory, &fileblob.Options{CreateDir: true, NoTempDir: true})
+	if err != nil {
+		return nil, fmt.Errorf("open media directory %s: %w", directory, err)
 	}
-	return nil
+	return bucket, nil
 }
