@@ -19,7 +19,7 @@ func openCallAdapters(_ context.Context, adapters *app.Adapters) error {
 		return errors.New("TURN_URLS and TURN_SECRET must be set together")
 	}
 	if len(turn.URLs) == 0 {
-		adapters.Logger.Warn("TURN_URLS is not set: calls connect only within one network")
+		adapters.Logger.Warn("TURN_URLS is not set; calls connect only within one network")
 	}
 	adapters.Calls.TURN = turn
 	return nil

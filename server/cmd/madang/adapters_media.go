@@ -5,8 +5,11 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"net/http"
+	"time"
 
 	"github.com/aws/aws-sdk-go-v2/aws"
+	awshttp "github.com/aws/aws-sdk-go-v2/aws/transport/http"
 	"github.com/aws/aws-sdk-go-v2/credentials"
 	"github.com/aws/aws-sdk-go-v2/service/s3"
 	"github.com/caarlos0/env/v11"
@@ -17,6 +20,9 @@ import (
 	"madang/server/internal/app"
 	"madang/server/internal/speech"
 )
+
+// storageTimeout bounds the wait for the first byte of a response.
+const storageTimeout = 10 * time.Second
 
 type storageSettings struct {
 	Directory       string `env:"MEDIA_DIRECTORY" envDefault:"media"`
@@ -34,6 +40,12 @@ func openMediaAdapters(ctx context.Context, adapters *app.Adapters) error {
 	}
 	if adapters.Media.Bucket, err = openBucket(ctx, settings); err != nil {
 		return fmt.Errorf("open media storage: %w", err)
+	}
+	checkCtx, cancel := context.WithTimeout(ctx, storageTimeout)
+	defer cancel()
+	// A storage outage must not keep a replica from starting and opening doors.
+	if isAccessible, err := adapters.Media.Bucket.IsAccessible(checkCtx); !isAccessible {
+		adapters.Logger.Warn("media storage is not accessible; check the MEDIA_* settings and that the bucket exists", "error", err)
 	}
 	adapters.Media.Synthesizer, err = selectSynthesizer(adapters.Logger)
 	return err
@@ -63,7 +75,10 @@ func openBucket(ctx context.Context, settings storageSettings) (*blob.Bucket, er
 		BaseEndpoint: &settings.Endpoint,
 		Region:       settings.Region,
 		UsePathStyle: true,
-		Credentials:  credentials.NewStaticCredentialsProvider(settings.AccessKeyID, settings.SecretAccessKey, ""),
+		HTTPClient: awshttp.NewBuildableClient().WithTransportOptions(func(transport *http.Transport) {
+			transport.ResponseHeaderTimeout = storageTimeout
+		}),
+		Credentials: credentials.NewStaticCredentialsProvider(settings.AccessKeyID, settings.SecretAccessKey, ""),
 	})
 	// Many S3-compatible servers refuse the SDK's optional checksum trailers.
 	return s3blob.OpenBucket(ctx, client, settings.Bucket, &s3blob.Options{RequestChecksumCalculation: aws.RequestChecksumCalculationWhenRequired})

@@ -13,6 +13,7 @@ import (
 func openPushAdapters(_ context.Context, adapters *app.Adapters) error {
 	relayURL, relaySecret := os.Getenv("PUSH_RELAY_URL"), os.Getenv("PUSH_RELAY_SECRET")
 	if relayURL == "" {
+		adapters.Logger.Warn("PUSH_RELAY_URL is not set; a closed app gets no push")
 		return nil
 	}
 	if relaySecret == "" {

@@ -2,20 +2,28 @@ package main
 
 import (
 	"context"
+	"errors"
 	"fmt"
+	"math"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/spf13/cobra"
 
 	"madang/server/internal/complexes"
 	"madang/server/internal/memberships"
+	"madang/server/internal/platform/postgres"
 	"madang/server/internal/units"
 )
 
-const invitationLine = "Manager invitation code (one use, valid for 7 days): %s\n"
+const (
+	invitationLine         = "Manager invitation code (one use, valid for 7 days): %s\n"
+	sqlStateUndefinedTable = "42P01"
+)
 
 func newCreateComplexCommand() *cobra.Command {
 	var definition complexes.Definition
@@ -57,6 +65,9 @@ func newAddManagerCommand() *cobra.Command {
 			}
 			return printAfterCommit(command, func(ctx context.Context, tx pgx.Tx) (string, error) {
 				code, err := memberships.InviteStaff(ctx, tx, time.Now(), complexID, "manager")
+				if postgres.IsViolation(err, "invitations_complex_id_fkey") {
+					return "", fmt.Errorf("no complex has the id %s", complexID)
+				}
 				return fmt.Sprintf(invitationLine, code), err
 			})
 		},
@@ -64,7 +75,13 @@ func newAddManagerCommand() *cobra.Command {
 }
 
 func createComplex(ctx context.Context, tx pgx.Tx, definition complexes.Definition, grid units.Grid) (string, error) {
+	if err := validateDefinition(definition); err != nil {
+		return "", err
+	}
 	complexID, err := complexes.Create(ctx, tx, time.Now(), definition)
+	if postgres.IsViolation(err, "complexes_name_address_key") {
+		return "", fmt.Errorf("complex %q at %q exists already", definition.Name, definition.Address)
+	}
 	if err != nil {
 		return "", err
 	}
@@ -78,6 +95,16 @@ func createComplex(ctx context.Context, tx pgx.Tx, definition complexes.Definiti
 	return fmt.Sprintf("Complex id: %s\nUnits: %d\n"+invitationLine, complexID, unitCount, code), err
 }
 
+func validateDefinition(definition complexes.Definition) error {
+	if strings.TrimSpace(definition.Name) == "" || strings.TrimSpace(definition.Address) == "" {
+		return errors.New("--name and --address must not be empty")
+	}
+	if math.Abs(definition.Latitude) > 90 || math.Abs(definition.Longitude) > 180 {
+		return fmt.Errorf("--latitude %v must be from -90 to 90, and --longitude %v from -180 to 180", definition.Latitude, definition.Longitude)
+	}
+	return nil
+}
+
 func printAfterCommit(command *cobra.Command, body func(ctx context.Context, tx pgx.Tx) (string, error)) error {
 	ctx := command.Context()
 	return useDatabase(ctx, func(pool *pgxpool.Pool) error {
@@ -86,6 +113,9 @@ func printAfterCommit(command *cobra.Command, body func(ctx context.Context, tx 
 			output, err = body(ctx, tx)
 			return err
 		})
+		if serverError, ok := errors.AsType[*pgconn.PgError](err); ok && serverError.Code == sqlStateUndefinedTable {
+			return fmt.Errorf("the database is not migrated; run `madang migrate`: %w", err)
+		}
 		if err != nil {
 			return err
 		}

@@ -6,6 +6,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -45,11 +46,13 @@ func TestCreateComplexPrintsCodeOfFirstManager(t *testing.T) {
 	assert.Equal(t, "새 단지", redeemPrintedCode(server, output).Membership.Complex.Name)
 }
 
-func TestCreateComplexRejectsUnknownTimeZone(t *testing.T) {
-	_, err := executeCommand(t, testutil.NewServer(t), "create-complex", "--name", "새 단지", "--address", "서울", "--latitude", "37.5", "--longitude", "127",
-		"--timezone", "Asia/Nowhere")
+func TestCreateComplexNamesTheInvalidFlag(t *testing.T) {
+	server := testutil.NewServer(t)
+	for flag, expectedError := range map[string]string{"--timezone=Asia/Nowhere": "Asia/Nowhere", "--name= ": "--name", "--latitude=127": "--latitude 127"} {
+		_, err := executeCommand(t, server, "create-complex", "--name", "새 단지", "--address", "서울", "--latitude", "37.5", "--longitude", "127", flag)
 
-	assert.ErrorContains(t, err, "Asia/Nowhere")
+		assert.ErrorContains(t, err, expectedError)
+	}
 }
 
 func TestAddManagerPrintsCodeThatGrantsManagerAccess(t *testing.T) {
@@ -59,6 +62,12 @@ func TestAddManagerPrintsCodeThatGrantsManagerAccess(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, api.AccessManager, redeemPrintedCode(server, output).Access)
+}
+
+func TestAddManagerNamesAnUnknownComplex(t *testing.T) {
+	_, err := executeCommand(t, testutil.NewServer(t), "add-manager", uuid.Nil.String())
+
+	assert.EqualError(t, err, "no complex has the id "+uuid.Nil.String())
 }
 
 func TestServeRefusesToStartWithoutSecret(t *testing.T) {

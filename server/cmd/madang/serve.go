@@ -3,12 +3,15 @@ package main
 import (
 	"context"
 	"errors"
+	"fmt"
 	"log/slog"
 	"net"
 	"os"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/jonboulle/clockwork"
+	"github.com/redis/go-redis/v9"
 	"github.com/spf13/cobra"
 
 	"madang/server/internal/app"
@@ -20,6 +23,15 @@ import (
 type serviceSettings struct {
 	RedisURL string `env:"REDIS_URL,notEmpty"`
 	SMTP     mail.SMTP
+	// ShutdownDelay gives the proxy's health check time to notice a shutdown.
+	ShutdownDelay time.Duration `env:"SHUTDOWN_DELAY" envDefault:"5s"`
+}
+
+// redisLogger keeps go-redis's messages in the JSON log.
+type redisLogger struct{ logger *slog.Logger }
+
+func (l redisLogger) Printf(ctx context.Context, format string, arguments ...any) {
+	l.logger.WarnContext(ctx, fmt.Sprintf(format, arguments...))
 }
 
 func newServeCommand() *cobra.Command {
@@ -37,6 +49,12 @@ func runServer(ctx context.Context) error {
 	if err := errors.Join(settingsErr, servicesErr); err != nil {
 		return err
 	}
+	if err := services.SMTP.Validate(); err != nil {
+		return err
+	}
+	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
+	slog.SetDefault(logger) // net/http and other libraries log through the log package.
+	redis.SetLogger(redisLogger{logger})
 	pool, err := postgres.Open(ctx, settings.DatabaseURL, settings.PoolSize)
 	if err != nil {
 		return err
@@ -46,8 +64,7 @@ func runServer(ctx context.Context) error {
 		return err
 	}
 	adapters := app.Adapters{
-		Clock: clockwork.NewRealClock(), Logger: slog.New(slog.NewJSONHandler(os.Stdout, nil)),
-		Pool: pool, RedisURL: services.RedisURL, Mailer: services.SMTP,
+		Clock: clockwork.NewRealClock(), Logger: logger, Pool: pool, RedisURL: services.RedisURL, Mailer: services.SMTP,
 	}
 	err = errors.Join(
 		openPushAdapters(ctx, &adapters), openMediaAdapters(ctx, &adapters), openEntryAdapters(ctx, &adapters),
@@ -65,5 +82,6 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	return server.Run(ctx, listener)
+	server.Handler = reportShutdown(ctx, server.Handler)
+	return server.Run(delayCancellation(ctx, services.ShutdownDelay), listener)
 }

@@ -6,10 +6,12 @@ import (
 	"fmt"
 	"io/fs"
 	"net"
+	"net/mail"
 	"strconv"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/joho/godotenv"
+	"golang.org/x/crypto/bcrypt"
 )
 
 const minSecretLength = 32
@@ -43,6 +45,15 @@ func Parse(variables map[string]string) (Config, error) {
 	}
 	if len(settings.TokenSecret) < minSecretLength {
 		return Config{}, fmt.Errorf("TOKEN_SECRET has %d bytes, expected at least %d", len(settings.TokenSecret), minSecretLength)
+	}
+	if settings.PasswordCost < bcrypt.MinCost || settings.PasswordCost > bcrypt.MaxCost {
+		return Config{}, fmt.Errorf("PASSWORD_COST is %d, expected %d to %d", settings.PasswordCost, bcrypt.MinCost, bcrypt.MaxCost)
+	}
+	if settings.PoolSize < 1 {
+		return Config{}, fmt.Errorf("DATABASE_POOL_SIZE is %d, expected at least 1", settings.PoolSize)
+	}
+	if _, err := mail.ParseAddress(settings.SupportEmail); err != nil {
+		return Config{}, fmt.Errorf("SUPPORT_EMAIL %q is not an email address", settings.SupportEmail)
 	}
 	return settings, nil
 }

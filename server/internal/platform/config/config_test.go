@@ -1,6 +1,7 @@
 package config_test
 
 import (
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -8,14 +9,14 @@ import (
 	"madang/server/internal/platform/config"
 )
 
-func TestParseNamesMissingSecret(t *testing.T) {
-	_, err := config.Parse(map[string]string{"DATABASE_URL": "postgres:///madang", "SUPPORT_EMAIL": "support@example.test"})
+func TestParseNamesTheInvalidSetting(t *testing.T) {
+	for _, assignment := range []string{"TOKEN_SECRET=", "TOKEN_SECRET=short", "PASSWORD_COST=32", "DATABASE_POOL_SIZE=0", "SUPPORT_EMAIL=support"} {
+		variables := map[string]string{"DATABASE_URL": "postgres:///madang", "SUPPORT_EMAIL": "support@example.test", "TOKEN_SECRET": strings.Repeat("a", 32)}
+		name, value, _ := strings.Cut(assignment, "=")
+		variables[name] = value
 
-	assert.ErrorContains(t, err, "TOKEN_SECRET")
-}
+		_, err := config.Parse(variables)
 
-func TestParseRejectsShortSecret(t *testing.T) {
-	_, err := config.Parse(map[string]string{"DATABASE_URL": "postgres:///madang", "SUPPORT_EMAIL": "support@example.test", "TOKEN_SECRET": "short"})
-
-	assert.EqualError(t, err, "TOKEN_SECRET has 5 bytes, expected at least 32")
+		assert.ErrorContains(t, err, name, assignment)
+	}
 }

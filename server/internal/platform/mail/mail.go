@@ -32,6 +32,14 @@ type SMTP struct {
 	From     string `env:"MAIL_FROM,notEmpty"`
 }
 
+// Validate reports a sender that would fail every message. It does not connect.
+func (s SMTP) Validate() error {
+	if err := gomail.NewMsg().From(s.From); err != nil {
+		return fmt.Errorf("MAIL_FROM %q is not an email address", s.From)
+	}
+	return nil
+}
+
 // Send delivers message over a new connection.
 func (s SMTP) Send(ctx context.Context, message Message) error {
 	mail := gomail.NewMsg()
