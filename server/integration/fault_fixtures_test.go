@@ -28,11 +28,20 @@ type replicaPair struct {
 }
 
 func startReplicaPair(t *testing.T, settings ...string) replicaPair {
-	running := cluster.New(t, testutil.NewServer(t), settings...)
+	return startReplicaPairOn(t, testutil.NewServer(t), settings...)
+}
+
+func startReplicaPairOn(t *testing.T, server *testutil.Server, settings ...string) replicaPair {
+	running := cluster.New(t, server, settings...)
 	return replicaPair{
 		Cluster: running, first: running.StartReplica(), second: running.StartReplica(),
 		manager: running.NewManager(), resident: running.NewResident("101", "1203"), t: t,
 	}
+}
+
+// selectReplica alternates between the replicas.
+func (p replicaPair) selectReplica(index int) *cluster.Replica {
+	return []*cluster.Replica{p.first, p.second}[index%2]
 }
 
 func (p replicaPair) countRows(fromClause string, arguments ...any) int {
@@ -47,6 +56,13 @@ func (p replicaPair) createSession(capacity int) string {
 		FirstDate: date, LastDate: date, Weekdays: []int{int(date.Weekday())}, StartTime: "10:00", DurationMinutes: 50, Capacity: capacity,
 	}).RequireSuccess()
 	return "/sessions/" + testutil.QueryValue[uuid.UUID](p.Server, `SELECT id FROM facility_sessions`).String() + "/bookings"
+}
+
+// previewFees returns the request that publishes the statements of two households.
+func (p replicaPair) previewFees() (path string, input api.FeePublicationInput) {
+	fields := map[string]string{"month": time.Now().AddDate(0, -2, 0).Format("2006-01"), "dueDate": time.Now().Format(time.DateOnly)}
+	preview := testutil.Decode[api.FeeImport](p.manager.Upload("/fee-imports", "fees.csv", []byte("동,호,일반관리비\n101,1203,1000\n101,101,2000"), fields))
+	return "/fee-imports/" + preview.ID.String() + "/publication", api.FeePublicationInput{HouseholdCount: 2, TotalAmount: 3000}
 }
 
 // sendBroadcast returns the id of a new broadcast to the whole complex.

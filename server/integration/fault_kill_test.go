@@ -6,6 +6,7 @@ import (
 	"net/http"
 	"sync"
 	"sync/atomic"
+	"syscall"
 	"testing"
 	"time"
 
@@ -15,7 +16,6 @@ import (
 
 	"madang/server/internal/api"
 	"madang/server/internal/testutil"
-	"madang/server/internal/testutil/cluster"
 )
 
 // sendWhileKillingReplica spreads one request per client over both replicas, kills the first replica after its tenth
@@ -26,7 +26,7 @@ func sendWhileKillingReplica(pair replicaPair, clients []*testutil.Client, metho
 	var mutex sync.Mutex
 	var group sync.WaitGroup
 	for index, client := range clients {
-		replica := []*cluster.Replica{pair.first, pair.second}[index%2]
+		replica := pair.selectReplica(index)
 		group.Go(func() {
 			if status := replica.TrySend(client, method, path, body); status == 0 || status >= http.StatusMultipleChoices {
 				return
@@ -90,9 +90,7 @@ func TestBroadcastSurvivesKilledReplicas(t *testing.T) {
 func TestReplicaKilledDuringFeePublicationPublishesNothing(t *testing.T) {
 	t.Parallel()
 	pair := startReplicaPair(t)
-	fields := map[string]string{"month": time.Now().AddDate(0, -2, 0).Format("2006-01"), "dueDate": time.Now().Format(time.DateOnly)}
-	preview := testutil.Decode[api.FeeImport](pair.manager.Upload("/fee-imports", "fees.csv", []byte("동,호,일반관리비\n101,1203,1000\n101,101,2000"), fields))
-	path, input := "/fee-imports/"+preview.ID.String()+"/publication", api.FeePublicationInput{HouseholdCount: 2, TotalAmount: 3000}
+	path, input := pair.previewFees()
 	release := pair.blockWrites("audit_entries")
 	var request sync.WaitGroup
 	request.Go(func() { pair.first.TrySend(pair.manager, http.MethodPost, path, input) })
@@ -105,4 +103,21 @@ func TestReplicaKilledDuringFeePublicationPublishesNothing(t *testing.T) {
 	assert.Zero(t, pair.countRows(`fee_statements`))
 	pair.second.Connect(pair.manager).Post(path, input).RequireSuccess()
 	assert.Equal(t, 2, pair.countRows(`fee_statements`))
+}
+
+func TestTerminatedReplicaFinishesItsRunningRequest(t *testing.T) {
+	t.Parallel()
+	pair := startReplicaPair(t)
+	path, input := pair.previewFees()
+	release := pair.blockWrites("audit_entries")
+	status := make(chan int, 1)
+	go func() { status <- pair.first.TrySend(pair.manager, http.MethodPost, path, input) }()
+	pair.waitUntilWriteIsBlocked()
+
+	pair.first.SendSignal(syscall.SIGTERM)
+	testutil.WaitUntil(t, "the replica has stopped listening", func() bool { return !pair.first.IsListening() })
+	release()
+
+	assert.Equal(t, http.StatusOK, <-status)
+	pair.first.WaitForExit()
 }

@@ -3,6 +3,7 @@ package cluster
 import (
 	"bytes"
 	"encoding/json"
+	"fmt"
 	"io"
 	"net/http"
 	"os"
@@ -57,7 +58,7 @@ func New(t testing.TB, server *testutil.Server, settings ...string) *Cluster {
 	config := server.Services.Config
 	cluster.environment = append([]string{
 		"PATH=" + os.Getenv("PATH"), "DATABASE_URL=" + config.DatabaseURL, "DATABASE_POOL_SIZE=6", "TOKEN_SECRET=" + config.TokenSecret,
-		"REDIS_URL=redis://" + cluster.Redis.Address, "MEDIA_DIRECTORY=" + t.TempDir(), "PASSWORD_COST=4",
+		"REDIS_URL=redis://" + cluster.Redis.Address, "MEDIA_DIRECTORY=" + t.TempDir(), "PASSWORD_COST=4", "SHUTDOWN_DELAY=0s",
 		"SMTP_HOST=127.0.0.1", "SMTP_PORT=1", "MAIL_FROM=madang@example.test", "SUPPORT_EMAIL=support@example.test",
 	}, settings...)
 	for _, variable := range os.Environ() {
@@ -69,10 +70,20 @@ func New(t testing.TB, server *testutil.Server, settings ...string) *Cluster {
 }
 
 // StartReplica starts `madang serve`.
-func (c *Cluster) StartReplica() *Replica {
+func (c *Cluster) StartReplica() *Replica { return c.startReplica(c.binaryPath, "serve") }
+
+// StartReplicaWithMemoryLimit starts a replica whose allocations Linux refuses past limitBytes, which crashes it.
+// It has the GOMEMLIMIT that docs/operations.md advises.
+func (c *Cluster) StartReplicaWithMemoryLimit(limitBytes int) *Replica {
+	// Thread stacks count against the limit, so they are small, and their number does not depend on the host.
+	script := fmt.Sprintf(`ulimit -d %d && ulimit -s 1024 && GOMAXPROCS=4 GOMEMLIMIT=%d exec "$0" serve`, limitBytes>>10, limitBytes/2)
+	return c.startReplica("sh", "-c", script, c.binaryPath)
+}
+
+func (c *Cluster) startReplica(program string, arguments ...string) *Replica {
 	metricsAddress := findFreeAddress(c.t)
-	process := startProcess(c.t, func(port string) *exec.Cmd {
-		command := exec.Command(c.binaryPath, "serve")
+	process := StartProcess(c.t, func(port string) *exec.Cmd {
+		command := exec.Command(program, arguments...)
 		command.Env = append([]string{"PORT=" + port, "METRICS_ADDRESS=" + metricsAddress}, c.environment...)
 		command.Stderr = os.Stderr
 		return command

@@ -52,7 +52,7 @@ func IgnoreCommand(*Equipment, Command) {}
 
 // ConnectEquipment connects device with the last will "offline".
 func (b *Broker) ConnectEquipment(device mqtt.Device, respond Responder) *Equipment {
-	connection, err := net.Dial("tcp", b.address)
+	connection, err := net.Dial("tcp", b.process.Address)
 	require.NoError(b.t, err)
 	equipment := &Equipment{broker: b, topic: device.FormatTopic(), connection: connection, commands: make(chan Command, commandCapacity)}
 	b.t.Cleanup(equipment.DropConnection)
