@@ -1973,6 +1973,14 @@ paths:
   /fee-months:
     get:
       operationId: listFeeMonths
+      parameters:
+        - description: Lists only this month.
+          in: query
+          name: month
+          schema:
+            $ref: '#/components/schemas/Month'
+        - $ref: '#/components/parameters/FeeMonthLimit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         "200":
           content:
@@ -1989,13 +1997,16 @@ paths:
   /fee-statements:
     get:
       operationId: getFeeHistory
+      parameters:
+        - $ref: '#/components/parameters/FeeMonthLimit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         "200":
           content:
             application/json:
               schema:
                 $ref: '#/components/schemas/FeeHistory'
-          description: Every statement of the caller's household, in one response so that all are readable offline.
+          description: The statements of the caller's household.
         default:
           $ref: '#/components/responses/Problem'
       tags:
@@ -3858,7 +3869,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ParkingChargeList'
-          description: Each household that had a vehicle in the month.
+          description: Each household that had a vehicle in the month, at the rates of the month's end.
         default:
           $ref: '#/components/responses/Problem'
       tags:
@@ -4099,7 +4110,7 @@ paths:
           name: digits
           required: true
           schema:
-            pattern: ^[0-9]{4}$
+            pattern: ^[0-9]{3,4}$
             type: string
       responses:
         "200":
@@ -4107,7 +4118,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PlateCandidateList'
-          description: Known plates that end in the digits.
+          description: Known plates that contain the digits.
         default:
           $ref: '#/components/responses/Problem'
       tags:
@@ -4901,7 +4912,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/VisitorPass'
-          description: A pass from today, with its entry recorded.
+          description: A pass from today, or the household's own that covers the stay, with the entry recorded.
         default:
           $ref: '#/components/responses/Problem'
       tags:
@@ -4941,13 +4952,15 @@ paths:
           schema:
             maxLength: 30
             type: string
+        - $ref: '#/components/parameters/FeeMonthLimit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         "200":
           content:
             application/json:
               schema:
                 $ref: '#/components/schemas/UnitFees'
-          description: Every statement of a unit, and the households that occupied it.
+          description: The statements of a unit, and the households that occupied it.
         default:
           $ref: '#/components/responses/Problem'
       tags:
@@ -5606,6 +5619,14 @@ components:
       schema:
         maxLength: 300
         type: string
+    FeeMonthLimit:
+      description: Every month by default.
+      in: query
+      name: limit
+      schema:
+        maximum: 100
+        minimum: 1
+        type: integer
     ID:
       in: path
       name: id
@@ -7557,6 +7578,9 @@ components:
       properties:
         bankAccount:
           $ref: '#/components/schemas/FeeBankAccount'
+        nextCursor:
+          nullable: true
+          type: string
         statements:
           description: Highest month first.
           items:
@@ -7564,6 +7588,7 @@ components:
           type: array
       required:
         - statements
+        - nextCursor
       type: object
     FeeHousehold:
       properties:
@@ -7613,6 +7638,9 @@ components:
           type: array
         fileName:
           type: string
+        highestMonth:
+          description: Only the highest month announces new statements.
+          type: boolean
         householdCount:
           description: The rows that have no error and are not excluded.
           type: integer
@@ -7622,7 +7650,7 @@ components:
         month:
           $ref: '#/components/schemas/Month'
         notifies:
-          description: False when a higher month is already published.
+          description: Whether publication notifies any household. Corrections always do.
           type: boolean
         percentTenths:
           description: The change of the households that also have a statement for the previous month.
@@ -7659,6 +7687,7 @@ components:
         - addedCount
         - correctedCount
         - notifies
+        - highestMonth
       type: object
     FeeImportSettings:
       additionalProperties: false
@@ -7719,8 +7748,12 @@ components:
           items:
             $ref: '#/components/schemas/FeeMonth'
           type: array
+        nextCursor:
+          nullable: true
+          type: string
       required:
         - items
+        - nextCursor
       type: object
     FeePublicationInput:
       additionalProperties: false
@@ -10737,6 +10770,9 @@ components:
           items:
             $ref: '#/components/schemas/FeeHousehold'
           type: array
+        nextCursor:
+          nullable: true
+          type: string
         statements:
           description: Highest month first.
           items:
@@ -10747,6 +10783,7 @@ components:
       required:
         - unit
         - statements
+        - nextCursor
         - households
       type: object
     UnitFilter:

@@ -54,6 +54,10 @@ paths:
     get:
       operationId: listFeeMonths
       x-access: [manager]
+      parameters:
+        - { name: month, in: query, description: Lists only this month., schema: { $ref: '#/components/schemas/Month' } }
+        - $ref: '#/components/parameters/FeeMonthLimit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
           description: The published months, highest first.
@@ -126,6 +130,7 @@ components:
         - addedCount
         - correctedCount
         - notifies
+        - highestMonth
       properties:
         id: { type: string, format: uuid }
         month: { $ref: '#/components/schemas/Month' }
@@ -147,7 +152,8 @@ components:
         revisionNumber: { type: integer, description: 1 for a month that is not published yet. }
         addedCount: { type: integer }
         correctedCount: { type: integer }
-        notifies: { type: boolean, description: False when a higher month is already published. }
+        notifies: { type: boolean, description: Whether publication notifies any household. Corrections always do. }
+        highestMonth: { type: boolean, description: Only the highest month announces new statements. }
     FeePublicationInput:
       description: The figures that the manager has seen. Publication is refused when they no longer hold.
       type: object
@@ -185,6 +191,7 @@ components:
         revisions: { type: array, description: Newest first., items: { $ref: '#/components/schemas/FeeRevision' } }
     FeeMonthList:
       type: object
-      required: [items]
+      required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/FeeMonth' } }
+        nextCursor: { type: string, nullable: true }

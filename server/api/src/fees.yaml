@@ -3,9 +3,12 @@ paths:
     get:
       operationId: getFeeHistory
       x-access: [resident]
+      parameters:
+        - $ref: '#/components/parameters/FeeMonthLimit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
-          description: Every statement of the caller's household, in one response so that all are readable offline.
+          description: The statements of the caller's household.
           content: { application/json: { schema: { $ref: '#/components/schemas/FeeHistory' } } }
   /fee-certificate:
     get:
@@ -31,11 +34,16 @@ paths:
       parameters:
         - { name: building, in: query, required: true, schema: { type: string, maxLength: 30 } }
         - { name: number, in: query, required: true, schema: { type: string, maxLength: 30 } }
+        - $ref: '#/components/parameters/FeeMonthLimit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
-          description: Every statement of a unit, and the households that occupied it.
+          description: The statements of a unit, and the households that occupied it.
           content: { application/json: { schema: { $ref: '#/components/schemas/UnitFees' } } }
 components:
+  parameters:
+    FeeMonthLimit:
+      { name: limit, in: query, description: Every month by default., schema: { type: integer, minimum: 1, maximum: 100 } }
   schemas:
     FeeSummary:
       type: object
@@ -82,9 +90,10 @@ components:
         holder: { type: string }
     FeeHistory:
       type: object
-      required: [statements]
+      required: [statements, nextCursor]
       properties:
         statements: { type: array, description: Highest month first., items: { $ref: '#/components/schemas/FeeStatement' } }
+        nextCursor: { type: string, nullable: true }
         bankAccount: { $ref: '#/components/schemas/FeeBankAccount' }
     FeeHousehold:
       type: object
@@ -96,10 +105,11 @@ components:
         moveOutDate: { type: string, format: date }
     UnitFees:
       type: object
-      required: [unit, statements, households]
+      required: [unit, statements, nextCursor, households]
       properties:
         unit: { $ref: '#/components/schemas/UnitAddress' }
         statements: { type: array, description: Highest month first., items: { $ref: '#/components/schemas/FeeStatement' } }
+        nextCursor: { type: string, nullable: true }
         households: { type: array, items: { $ref: '#/components/schemas/FeeHousehold' } }
     RepairReserveMonth:
       type: object

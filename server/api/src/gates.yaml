@@ -74,10 +74,10 @@ paths:
     get:
       operationId: listPlateCandidates
       x-access: [guard, manager]
-      parameters: [{ name: digits, in: query, required: true, schema: { type: string, pattern: '^[0-9]{4}$' } }]
+      parameters: [{ name: digits, in: query, required: true, schema: { type: string, pattern: '^[0-9]{3,4}$' } }]
       responses:
         '200':
-          description: Known plates that end in the digits.
+          description: Known plates that contain the digits.
           content: { application/json: { schema: { $ref: '#/components/schemas/PlateCandidateList' } } }
   /move-car-requests:
     post:

@@ -119,7 +119,7 @@ paths:
       parameters: [{ name: month, in: query, required: true, schema: { $ref: '#/components/schemas/Month' } }]
       responses:
         '200':
-          description: Each household that had a vehicle in the month.
+          description: Each household that had a vehicle in the month, at the rates of the month's end.
           content: { application/json: { schema: { $ref: '#/components/schemas/ParkingChargeList' } } }
   /parking-charges/export:
     get:

@@ -63,7 +63,7 @@ paths:
         content: { application/json: { schema: { $ref: '#/components/schemas/UnannouncedVisitorInput' } } }
       responses:
         '201':
-          description: A pass from today, with its entry recorded.
+          description: A pass from today, or the household's own that covers the stay, with the entry recorded.
           content: { application/json: { schema: { $ref: '#/components/schemas/VisitorPass' } } }
 components:
   schemas:

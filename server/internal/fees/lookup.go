@@ -33,16 +33,17 @@ func (h Handler) GetUnitFees(ctx context.Context, request api.GetUnitFeesRequest
 	if err != nil {
 		return nil, fmt.Errorf("query unit %s-%s: %w", building, number, err)
 	}
-	rows, err := queries.ListStatements(ctx, db.ListStatementsParams{ComplexID: complexID, UnitID: unitID, RowLimit: maxListedMonths})
+	selection := db.ListStatementsParams{ComplexID: complexID, UnitID: unitID}
+	statements, nextCursor, err := listStatementPage(ctx, queries, selection, request.Params.Limit, request.Params.Cursor)
 	if err != nil {
-		return nil, fmt.Errorf("list statements of unit %s: %w", unitID, err)
+		return nil, err
 	}
 	households, err := queries.ListUnitHouseholds(ctx, db.ListUnitHouseholdsParams{ComplexID: complexID, UnitID: unitID})
 	if err != nil {
 		return nil, fmt.Errorf("list households of unit %s: %w", unitID, err)
 	}
 	return api.GetUnitFees200JSONResponse{
-		Unit: api.UnitAddress{Building: building, Number: number}, Statements: toStatements(rows),
+		Unit: api.UnitAddress{Building: building, Number: number}, Statements: statements, NextCursor: nextCursor,
 		Households: convert.Slice(households, func(row db.ListUnitHouseholdsRow) api.FeeHousehold {
 			return api.FeeHousehold{ID: row.ID, Current: row.Status == "current", MoveInDate: dates.ToAPI(row.MoveInDate), MoveOutDate: dates.ToAPI(row.MoveOutDate)}
 		}),

@@ -16,6 +16,7 @@ import (
 	"madang/server/internal/platform/apperror"
 	"madang/server/internal/platform/convert"
 	"madang/server/internal/platform/dates"
+	"madang/server/internal/platform/pagination"
 	"madang/server/internal/platform/principal"
 	"madang/server/internal/platform/spreadsheet"
 )
@@ -28,12 +29,25 @@ var templateLabels = []string{
 }
 
 // ListFeeMonths returns the published months with their revisions.
-func (h Handler) ListFeeMonths(ctx context.Context, _ api.ListFeeMonthsRequestObject) (api.ListFeeMonthsResponseObject, error) {
+func (h Handler) ListFeeMonths(ctx context.Context, request api.ListFeeMonthsRequestObject) (api.ListFeeMonthsResponseObject, error) {
 	complexID, queries := principal.FromContext(ctx).ComplexID, db.New(h.Pool)
-	months, err := queries.ListMonths(ctx, db.ListMonthsParams{ComplexID: complexID, RowLimit: maxListedMonths})
+	page, err := parseMonthPage(request.Params.Limit, request.Params.Cursor)
+	if err != nil {
+		return nil, err
+	}
+	params := db.ListMonthsParams{ComplexID: complexID, BeforeMonth: page.After.Time, FetchCount: page.FetchCount}
+	if request.Params.Month != nil {
+		month, err := dates.ParseMonth(*request.Params.Month)
+		if err != nil {
+			return nil, err
+		}
+		params.Month = &month
+	}
+	months, err := queries.ListMonths(ctx, params)
 	if err != nil {
 		return nil, fmt.Errorf("list fee months: %w", err)
 	}
+	months, nextCursor := pagination.Trim(page, months, func(row db.FeeMonth) pagination.Key { return getMonthKey(row.Month) })
 	revisions, err := queries.ListRevisions(ctx, db.ListRevisionsParams{
 		ComplexID: complexID, Months: convert.Slice(months, func(row db.FeeMonth) time.Time { return row.Month }),
 	})
@@ -49,7 +63,7 @@ func (h Handler) ListFeeMonths(ctx context.Context, _ api.ListFeeMonthsRequestOb
 		}
 		return item
 	})
-	return api.ListFeeMonths200JSONResponse{Items: items}, nil
+	return api.ListFeeMonths200JSONResponse{Items: items, NextCursor: nextCursor}, nil
 }
 
 // WithdrawFeeMonth deletes a month that was published by mistake, with its notifications.

@@ -41,7 +41,10 @@ SELECT household_id FROM household_fee_months
 WHERE complex_id = @complex_id AND month = @month AND unit_id = ANY(@unit_ids::uuid[]) AND NOT is_move_out_month;
 
 -- name: ListMonths :many
-SELECT * FROM fee_months WHERE complex_id = @complex_id ORDER BY month DESC LIMIT @row_limit::int;
+SELECT * FROM fee_months
+WHERE complex_id = @complex_id AND month < @before_month::date AND month = coalesce(sqlc.narg(month)::date, month)
+ORDER BY month DESC
+LIMIT @fetch_count::int;
 
 -- name: ListRevisions :many
 SELECT * FROM fee_revisions WHERE complex_id = @complex_id AND month = ANY(@months::date[]) ORDER BY number DESC;

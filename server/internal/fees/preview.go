@@ -42,7 +42,7 @@ func (h Handler) buildPreview(ctx context.Context, queries *db.Queries, current 
 		ErrorRows: listErrorRows(changes.Errors, current.table.HeaderRowNumber), ExcludedRows: current.excludedRows,
 		Warnings: takeFirst(warnings, maxListedProblems), WarningCount: len(warnings),
 		RevisionNumber: changes.revisionNumber, AddedCount: len(changes.added), CorrectedCount: len(changes.corrected),
-		Notifies: changes.isHighestMonth,
+		Notifies: changes.isHighestMonth || len(changes.corrected) > 0, HighestMonth: changes.isHighestMonth,
 	}
 	for index, label := range current.table.Labels {
 		preview.Columns = append(preview.Columns, api.FeeColumn{Label: label, Role: current.roles[index], Sample: current.table.GetSample(index)})

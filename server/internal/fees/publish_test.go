@@ -39,6 +39,44 @@ func TestImportingHistoryIsSilent(t *testing.T) {
 	assert.Equal(t, []string{"/fees/2027-02"}, resident.ListNotificationLinks())
 }
 
+func TestCorrectionOfAnEarlierMonthNotifiesOnlyCorrectedHouseholds(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	manager, corrected, added := server.NewManager(), server.NewResident("101", "101"), server.NewResident("101", "102")
+	publishFile(manager, "2027-02", header+"101,201,1000")
+	publishFile(manager, "2027-01", header+"101,101,900")
+
+	publishFile(manager, "2027-01", header+"101,101,800\n101,102,700")
+
+	assert.Equal(t, []string{"/fees/2027-01"}, corrected.ListNotificationLinks())
+	assert.Empty(t, added.ListNotificationLinks())
+}
+
+func TestMonthCursorContinuesWithEarlierMonths(t *testing.T) {
+	t.Parallel()
+	manager := testutil.NewServer(t).NewManager()
+	publishFile(manager, "2027-01", header+"101,101,900")
+	publishFile(manager, "2027-02", header+"101,101,1000")
+	first := testutil.Decode[api.FeeMonthList](manager.Get("/fee-months?limit=1"))
+
+	second := testutil.Decode[api.FeeMonthList](manager.Get("/fee-months?limit=1&cursor=" + *first.NextCursor))
+
+	require.Len(t, second.Items, 1)
+	assert.Equal(t, "2027-01", second.Items[0].Month)
+}
+
+func TestMonthFilterListsOnlyThatMonth(t *testing.T) {
+	t.Parallel()
+	manager := testutil.NewServer(t).NewManager()
+	publishFile(manager, "2027-01", header+"101,101,900")
+	publishFile(manager, "2027-02", header+"101,101,1000")
+
+	list := testutil.Decode[api.FeeMonthList](manager.Get("/fee-months?month=2027-01"))
+
+	require.Len(t, list.Items, 1)
+	assert.EqualValues(t, 900, list.Items[0].TotalAmount)
+}
+
 func TestRepeatedPublicationCreatesOneRevision(t *testing.T) {
 	t.Parallel()
 	manager := testutil.NewServer(t).NewManager()

@@ -14,30 +14,28 @@ import (
 	"madang/server/internal/fees/db"
 	"madang/server/internal/platform/convert"
 	"madang/server/internal/platform/dates"
+	"madang/server/internal/platform/pagination"
 	"madang/server/internal/platform/principal"
 	"madang/server/internal/platform/spreadsheet"
 )
 
-const (
-	liveTopic = "fees"
-	// maxListedMonths is twice the retention period.
-	maxListedMonths = 2 * 12 * retentionYears
-)
+const liveTopic = "fees"
 
 // Handler implements the fee operations.
 type Handler struct{ backend.Services }
 
 // GetFeeHistory returns the statements of the months whose last day the caller's household occupied the unit.
-func (h Handler) GetFeeHistory(ctx context.Context, _ api.GetFeeHistoryRequestObject) (api.GetFeeHistoryResponseObject, error) {
-	rows, err := h.listOwnStatements(ctx, maxListedMonths)
+func (h Handler) GetFeeHistory(ctx context.Context, request api.GetFeeHistoryRequestObject) (api.GetFeeHistoryResponseObject, error) {
+	caller, queries := principal.FromContext(ctx), db.New(h.Pool)
+	statements, nextCursor, err := listStatementPage(ctx, queries, selectOwnStatements(caller), request.Params.Limit, request.Params.Cursor)
 	if err != nil {
 		return nil, err
 	}
-	account, err := db.New(h.Pool).GetBankAccount(ctx, principal.FromContext(ctx).ComplexID)
+	account, err := queries.GetBankAccount(ctx, caller.ComplexID)
 	if err != nil {
 		return nil, fmt.Errorf("query bank account: %w", err)
 	}
-	history := api.GetFeeHistory200JSONResponse{Statements: toStatements(rows)}
+	history := api.GetFeeHistory200JSONResponse{Statements: statements, NextCursor: nextCursor}
 	if account.BankAccountNumber != "" {
 		history.BankAccount = &api.FeeBankAccount{BankName: account.BankName, Number: account.BankAccountNumber, Holder: account.BankAccountHolder}
 	}
@@ -47,12 +45,18 @@ func (h Handler) GetFeeHistory(ctx context.Context, _ api.GetFeeHistoryRequestOb
 // LoadLatestSummary returns the caller's statement with the highest billing month.
 // It returns nil when there is none, or when the caller is not a resident.
 func (h Handler) LoadLatestSummary(ctx context.Context) (*api.FeeSummary, error) {
-	if principal.FromContext(ctx).Access != principal.Resident {
+	caller := principal.FromContext(ctx)
+	if caller.Access != principal.Resident {
 		return nil, nil
 	}
-	rows, err := h.listOwnStatements(ctx, 2)
-	if err != nil || len(rows) == 0 {
-		return nil, err
+	params := selectOwnStatements(caller)
+	params.BeforeMonth, params.RowLimit = pagination.Descending.Time, 2
+	rows, err := db.New(h.Pool).ListStatements(ctx, params)
+	if err != nil {
+		return nil, fmt.Errorf("list statements of household %s: %w", caller.HouseholdID, err)
+	}
+	if len(rows) == 0 {
+		return nil, nil
 	}
 	return new(toSummary(rows[0], findMonth(rows, rows[0].Month.AddDate(0, -1, 0)))), nil
 }
@@ -74,24 +78,18 @@ func (h Handler) ListFeeDueDates(ctx context.Context, firstDay, endDay time.Time
 	}), nil
 }
 
-func (h Handler) listOwnStatements(ctx context.Context, rowLimit int) ([]db.ListStatementsRow, error) {
-	caller := principal.FromContext(ctx)
-	rows, err := db.New(h.Pool).ListStatements(ctx, db.ListStatementsParams{
-		ComplexID: caller.ComplexID, UnitID: caller.UnitID, HouseholdID: &caller.HouseholdID, RowLimit: rowLimit,
-	})
-	if err != nil {
-		return nil, fmt.Errorf("list statements of household %s: %w", caller.HouseholdID, err)
-	}
-	return rows, nil
+func selectOwnStatements(caller principal.Principal) db.ListStatementsParams {
+	return db.ListStatementsParams{ComplexID: caller.ComplexID, UnitID: caller.UnitID, HouseholdID: &caller.HouseholdID}
 }
 
-// toStatements compares only within rows, so a difference never reveals a month that the caller may not read.
-func toStatements(rows []db.ListStatementsRow) []api.FeeStatement {
-	lineSets := make(map[time.Time]*lineSet, len(rows))
-	for _, row := range rows {
+// toStatements converts pageRows, a prefix of rows. It compares only within rows, so a difference never reveals
+// a month that the caller may not read.
+func toStatements(pageRows, rows []db.ListStatementsRow) []api.FeeStatement {
+	lineSets := make(map[time.Time]*lineSet, len(pageRows)+1)
+	for _, row := range rows[:min(len(rows), len(pageRows)+1)] {
 		lineSets[row.Month] = &lineSet{labels: row.Labels, keys: convert.Slice(row.Labels, spreadsheet.NormalizeLabel), amounts: row.Amounts}
 	}
-	return convert.Slice(rows, func(row db.ListStatementsRow) api.FeeStatement {
+	return convert.Slice(pageRows, func(row db.ListStatementsRow) api.FeeStatement {
 		previousMonth := row.Month.AddDate(0, -1, 0)
 		statement := api.FeeStatement{
 			Summary: toSummary(row, findMonth(rows, previousMonth)), Lines: compareLines(*lineSets[row.Month], lineSets[previousMonth]),

@@ -8,10 +8,14 @@ JOIN fee_revisions revision ON revision.id = statement.revision_id
 JOIN units unit ON unit.id = statement.unit_id
 LEFT JOIN fee_area_averages average
     ON average.complex_id = statement.complex_id AND average.month = statement.month AND average.area = unit.area
-LEFT JOIN household_fee_months occupancy
-    ON occupancy.household_id = sqlc.narg(household_id)::uuid AND occupancy.unit_id = statement.unit_id AND occupancy.month = statement.month
-WHERE statement.complex_id = @complex_id AND statement.unit_id = @unit_id
-    AND (sqlc.narg(household_id)::uuid IS NULL OR NOT occupancy.is_move_out_month)
+LEFT JOIN (
+    SELECT readable.month, readable.is_move_in_month FROM household_fee_months readable
+    WHERE readable.household_id = sqlc.narg(household_id)::uuid AND readable.unit_id = @unit_id::uuid
+        AND readable.month < @before_month::date AND NOT readable.is_move_out_month
+    ORDER BY readable.month DESC
+    LIMIT @row_limit::int) occupancy ON occupancy.month = statement.month
+WHERE statement.complex_id = @complex_id AND statement.unit_id = @unit_id::uuid AND statement.month < @before_month::date
+    AND (sqlc.narg(household_id)::uuid IS NULL OR occupancy.month IS NOT NULL)
 ORDER BY statement.month DESC
 LIMIT @row_limit::int;
 
@@ -49,8 +53,6 @@ JOIN complexes complex ON complex.id = household.complex_id
 WHERE household.complex_id = @complex_id AND household.id = @id;
 
 -- name: ListRepairReserves :many
-SELECT occupancy.month, statement.repair_reserve::bigint AS amount, occupancy.is_move_in_month, occupancy.is_move_out_month
-FROM household_fee_months occupancy
-JOIN fee_statements statement ON statement.unit_id = occupancy.unit_id AND statement.month = occupancy.month
-WHERE occupancy.complex_id = @complex_id AND occupancy.household_id = @household_id AND statement.repair_reserve IS NOT NULL
-ORDER BY occupancy.month;
+SELECT month, repair_reserve::bigint AS amount, is_move_in_month, is_move_out_month FROM household_fee_months
+WHERE complex_id = @complex_id AND household_id = @household_id AND repair_reserve IS NOT NULL
+ORDER BY month;

@@ -1,6 +1,7 @@
 package fees_test
 
 import (
+	"fmt"
 	"net/http"
 	"testing"
 
@@ -107,4 +108,44 @@ func TestUnitLookupStaysInTheManagersComplex(t *testing.T) {
 func TestUnitLookupRefusesAnUnknownUnit(t *testing.T) {
 	t.Parallel()
 	testutil.NewServer(t).NewManager().Get("/unit-fees?building=101&number=9901").RequireProblem(http.StatusBadRequest, "unknown_unit")
+}
+
+func TestStatementPageComparesWithMonthsOfLaterPages(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	manager := server.NewManager()
+	publishFile(manager, "2026-02", header+"101,101,800")
+	publishFile(manager, "2027-01", header+"101,101,900")
+	publishFile(manager, "2027-02", header+"101,101,1000")
+
+	page := testutil.Decode[api.FeeHistory](server.NewResident("101", "101").Get("/fee-statements?limit=1"))
+
+	require.Len(t, page.Statements, 1)
+	assert.Equal(t, new(int64(100)), page.Statements[0].Lines[0].Difference)
+	assert.Equal(t, new(int64(800)), page.Statements[0].LastYearTotal)
+}
+
+func TestStatementCursorContinuesWithEarlierMonths(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	manager, resident := server.NewManager(), server.NewResident("101", "101")
+	publishFile(manager, "2027-01", header+"101,101,900")
+	publishFile(manager, "2027-02", header+"101,101,1000")
+	first := testutil.Decode[api.FeeHistory](resident.Get("/fee-statements?limit=1"))
+
+	second := testutil.Decode[api.FeeHistory](resident.Get("/fee-statements?limit=1&cursor=" + *first.NextCursor))
+
+	assert.Equal(t, []string{"2027-01"}, listMonths(second.Statements))
+	assert.Nil(t, second.NextCursor)
+}
+
+func TestHistoryWithoutALimitHasEveryMonth(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	manager := server.NewManager()
+	for index := range 24 {
+		publishFile(manager, fmt.Sprintf("%d-%02d", 2025+index/12, 1+index%12), header+"101,101,1000")
+	}
+
+	assert.Len(t, listStatements(server.NewResident("101", "101")), 24)
 }
