@@ -48,28 +48,35 @@ func (h Handler) ExportParkingCharges(ctx context.Context, request api.ExportPar
 	}, err
 }
 
-// calculateCharges applies the current rates to each household's highest simultaneous vehicle count in month.
+// calculateCharges applies the rates at the end of month to each household's highest simultaneous vehicle count in it.
 func calculateCharges(ctx context.Context, queries *db.Queries, month string) ([]charge, error) {
 	caller := principal.FromContext(ctx)
 	firstDay, err := dates.ParseMonth(month)
 	if err != nil {
 		return nil, err
 	}
-	settings, err := loadSettings(ctx, queries)
+	rates, err := loadMonthRates(ctx, queries, firstDay)
+	if err != nil {
+		return nil, err
+	}
+	pastTerms, err := loadPastTerms(ctx, queries, firstDay)
 	if err != nil {
 		return nil, err
 	}
 	rows, err := queries.ListPeakVehicleCounts(ctx, db.ListPeakVehicleCountsParams{
-		ComplexID: caller.ComplexID, MonthStart: dates.GetStartOfDay(firstDay, caller.Location),
+		ComplexID: caller.ComplexID, Month: firstDay, MonthStart: dates.GetStartOfDay(firstDay, caller.Location),
 		MonthEnd: dates.GetStartOfDay(firstDay.AddDate(0, 1, 0), caller.Location),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("count vehicles in %s: %w", month, err)
 	}
 	return convert.Slice(rows, func(row db.ListPeakVehicleCountsRow) charge {
+		if past, isReplaced := pastTerms[row.ID]; isReplaced {
+			row.Allowance, row.ExtraVehicleFee = past.Allowance, past.ExtraVehicleFee
+		}
 		return charge{moveOutDate: row.MoveOutDate, HouseholdParkingSummary: api.HouseholdParkingSummary{
 			ID: row.ID, Unit: api.UnitAddress{Building: row.Building, Number: row.Number}, VehicleCount: row.VehicleCount,
-			HasOwnTerms: row.Allowance != nil, MonthlyFee: selectTariff(settings, row.Allowance, row.ExtraVehicleFee).calculateFee(row.VehicleCount),
+			HasOwnTerms: row.Allowance != nil, MonthlyFee: selectTariff(rates, row.Allowance, row.ExtraVehicleFee).calculateFee(row.VehicleCount),
 		}}
 	}), nil
 }

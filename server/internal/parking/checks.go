@@ -65,7 +65,7 @@ func (h Handler) CheckPlate(ctx context.Context, request api.CheckPlateRequestOb
 	})
 }
 
-// ListPlateCandidates returns the plates of vehicles, unexpired passes, overstays and unknown results that end in the digits.
+// ListPlateCandidates returns the plates of vehicles, unexpired passes, overstays and unknown results that contain the digits.
 func (h Handler) ListPlateCandidates(ctx context.Context, request api.ListPlateCandidatesRequestObject) (api.ListPlateCandidatesResponseObject, error) {
 	candidates, err := db.New(h.Pool).ListPlateCandidates(ctx, db.ListPlateCandidatesParams{
 		ComplexID: principal.FromContext(ctx).ComplexID, Digits: request.Params.Digits, Now: h.Clock.Now(),
@@ -113,7 +113,7 @@ func (h Handler) lookUpPlate(ctx context.Context, text string, residentLimit rat
 	}
 	lookup.passes, err = listPlatePasses(ctx, queries, plate, h.Clock.Now())
 	for _, pass := range lookup.passes {
-		if !pass.Overstaying && isOpen(pass.Status) {
+		if !pass.Overstaying && !isFinished(pass.Status) {
 			lookup.result, lookup.householdIDs = api.PlateCheckResultVisitor, append(lookup.householdIDs, pass.VisitorPass.HouseholdID)
 		}
 	}

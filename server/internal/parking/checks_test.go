@@ -123,6 +123,16 @@ func TestLastFourDigitsListCandidatesOfTheComplex(t *testing.T) {
 	assert.Equal(t, []string{plate, "77허3456"}, candidates.Items)
 }
 
+func TestThreeDigitsListPlatesThatContainThem(t *testing.T) {
+	server, resident := newServer(t)
+	addVehicle(resident, plate)
+	addVehicle(resident, "48너2091")
+
+	candidates := testutil.Decode[api.PlateCandidateList](server.NewGuard().Get("/plate-candidates?digits=345"))
+
+	assert.Equal(t, []string{plate}, candidates.Items)
+}
+
 func TestRepeatedMoveRequestsNotifyTheOwnerOnce(t *testing.T) {
 	server, owner := newServer(t)
 	addVehicle(owner, plate)

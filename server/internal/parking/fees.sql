@@ -32,18 +32,3 @@ WHERE household.complex_id = @complex_id AND unit.complex_id = @complex_id AND h
             WHERE vehicle.complex_id = @complex_id AND vehicle.removed_at IS NULL AND strpos(vehicle.plate, @plate_part::text) > 0))
 ORDER BY (get_sort_key(unit.building) || ' ' || get_sort_key(unit.number)) COLLATE "C"
 LIMIT @fetch_count::int;
-
--- A household's count can only rise at the start of the month or of a registration, so only those instants are counted.
--- name: ListPeakVehicleCounts :many
-SELECT household.id, unit.building, unit.number, terms.allowance, terms.extra_vehicle_fee, household.move_out_date,
-    max((SELECT count(*) FROM vehicles other
-        WHERE other.household_id = vehicle.household_id AND other.added_at <= greatest(vehicle.added_at, @month_start::timestamptz)
-            AND coalesce(other.removed_at, 'infinity') > greatest(vehicle.added_at, @month_start::timestamptz)))::int AS vehicle_count
-FROM vehicles vehicle
-JOIN households household ON household.id = vehicle.household_id
-JOIN units unit ON unit.id = household.unit_id
-LEFT JOIN household_parking_terms terms ON terms.household_id = household.id
-WHERE vehicle.complex_id = @complex_id AND vehicle.added_at < @month_end::timestamptz
-    AND coalesce(vehicle.removed_at, 'infinity') > greatest(vehicle.added_at, @month_start::timestamptz)
-GROUP BY household.id, unit.id, terms.household_id
-ORDER BY get_sort_key(unit.building), get_sort_key(unit.number), household.move_out_date;

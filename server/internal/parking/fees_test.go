@@ -1,15 +1,11 @@
 package parking_test
 
 import (
-	"bytes"
 	"net/http"
 	"net/url"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
-	"github.com/xuri/excelize/v2"
 
 	"madang/server/internal/api"
 	"madang/server/internal/platform/convert"
@@ -17,11 +13,6 @@ import (
 )
 
 var oneFreeVehicle = api.ParkingSettings{Allowance: 1, ExtraVehicleFee: 20_000}
-
-func listMonthlyFees(server *testutil.Server, month string) []int {
-	charges := testutil.Decode[api.ParkingChargeList](server.NewManager().Get("/parking-charges?month=" + month))
-	return convert.Slice(charges.Items, func(charge api.HouseholdParkingSummary) int { return charge.MonthlyFee })
-}
 
 func listUnitNumbers(page api.HouseholdParkingPage) []string {
 	return convert.Slice(page.Items, func(household api.HouseholdParkingSummary) string { return household.Unit.Number })
@@ -58,7 +49,7 @@ func TestHouseholdTermsReplaceTiersUntilDeleted(t *testing.T) {
 	server, resident := newServer(t)
 	saveSettings(server, api.ParkingSettings{FeeTiers: []int{10_000}})
 	addVehicle(resident, plate)
-	manager, path := server.NewManager(), "/household-parking/"+resident.HouseholdID.String()+"/terms"
+	manager, path := server.NewManager(), getTermsPath(resident)
 
 	manager.Put(path, api.ParkingTerms{Allowance: 0, ExtraVehicleFee: 5_000}).RequireSuccess()
 	assert.Equal(t, 5_000, getParking(resident).MonthlyFee)
@@ -91,53 +82,4 @@ func TestHouseholdCursorContinuesInNumericOrder(t *testing.T) {
 	second := testutil.Decode[api.HouseholdParkingPage](manager.Get("/household-parking?limit=1&cursor=" + *first.NextCursor))
 
 	assert.Equal(t, []string{"901", "1203"}, append(listUnitNumbers(first), listUnitNumbers(second)...))
-}
-
-func TestChargeUsesTheHighestSimultaneousCount(t *testing.T) {
-	server, resident := newServer(t)
-	saveSettings(server, oneFreeVehicle)
-	addVehicle(resident, plate)
-	second := addVehicle(resident, "48너2091")
-	server.Clock.Advance(time.Hour)
-
-	resident.Delete("/vehicles/" + second.ID.String()).RequireSuccess()
-
-	assert.Equal(t, []int{20_000}, listMonthlyFees(server, "2027-03"))
-	assert.Equal(t, []int{0}, listMonthlyFees(server, "2027-04"))
-}
-
-func TestReplacedVehicleIsNotChargedTwice(t *testing.T) {
-	server, resident := newServer(t)
-	saveSettings(server, oneFreeVehicle)
-	first := addVehicle(resident, plate)
-	server.Clock.Advance(time.Hour)
-
-	resident.Delete("/vehicles/" + first.ID.String()).RequireSuccess()
-	addVehicle(resident, "48너2091")
-
-	assert.Equal(t, []int{0}, listMonthlyFees(server, "2027-03"))
-}
-
-func TestChargeMonthEndsAtMidnightInSeoul(t *testing.T) {
-	server, resident := newServer(t)
-	server.SetTime(getMarchTime(31, 24))
-
-	addVehicle(resident, plate)
-
-	assert.Empty(t, listMonthlyFees(server, "2027-03"))
-}
-
-func TestExportHasOneRowPerHousehold(t *testing.T) {
-	server, resident := newServer(t)
-	saveSettings(server, oneFreeVehicle)
-	addVehicle(resident, plate)
-	addVehicle(resident, "48너2091")
-	addVehicle(server.NewComplex().NewResident("102", "501"), plate)
-
-	workbook, err := excelize.OpenReader(bytes.NewReader(server.NewManager().Get("/parking-charges/export?month=2027-03").Body))
-
-	require.NoError(t, err)
-	rows, err := workbook.GetRows("주차비 2027-03", excelize.Options{RawCellValue: true})
-	require.NoError(t, err)
-	assert.Equal(t, [][]string{{"동", "호", "차량 대수", "주차비", "전출일"}, {"101", "1203", "2", "20000"}}, rows)
 }

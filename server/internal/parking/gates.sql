@@ -72,12 +72,12 @@ ON CONFLICT DO NOTHING;
 
 -- name: ListPlateCandidates :many
 SELECT vehicle.plate FROM vehicles vehicle
-WHERE vehicle.complex_id = @complex_id::uuid AND right(vehicle.plate, 4) = @digits::text AND vehicle.removed_at IS NULL
+WHERE vehicle.complex_id = @complex_id::uuid AND strpos(vehicle.plate, @digits::text) > 0 AND vehicle.removed_at IS NULL
 UNION
 SELECT pass.plate FROM visitor_passes pass
-WHERE pass.complex_id = @complex_id::uuid AND right(pass.plate, 4) = @digits::text AND (pass.ends_at > @now::timestamptz OR pass.awaits_exit)
+WHERE pass.complex_id = @complex_id::uuid AND strpos(pass.plate, @digits::text) > 0 AND (pass.ends_at > @now::timestamptz OR pass.awaits_exit)
 UNION
 SELECT earlier.plate FROM unknown_plate_checks earlier
-WHERE earlier.complex_id = @complex_id::uuid AND right(earlier.plate, 4) = @digits::text
+WHERE earlier.complex_id = @complex_id::uuid AND strpos(earlier.plate, @digits::text) > 0
 ORDER BY 1
 LIMIT 50;

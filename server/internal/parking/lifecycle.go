@@ -15,15 +15,15 @@ import (
 
 const (
 	recordRetentionDays = 180
-	// Ended registrations are the basis of past charges, so they are kept as long as fee records.
-	vehicleRetentionYears = 5
+	// Ended registrations and replaced rates are the basis of past charges, so they are kept as long as fee records.
+	chargeRetentionYears = 5
 )
 
 // EndHouseholdParking ends the registrations and passes of a household that moves out, or hands them to its successor.
 func (h Handler) EndHouseholdParking(ctx context.Context, tx pgx.Tx, household backend.EndedHousehold) error {
 	queries, now := db.New(tx), h.Clock.Now()
 	if household.SuccessorID != nil {
-		if err := transferRecords(ctx, queries, household.HouseholdID, *household.SuccessorID); err != nil {
+		if err := transferRecords(ctx, queries, household.HouseholdID, *household.SuccessorID, now); err != nil {
 			return err
 		}
 	}
@@ -41,14 +41,21 @@ func (h Handler) EndHouseholdParking(ctx context.Context, tx pgx.Tx, household b
 	return h.endPasses(principal.NewContext(ctx, principal.Principal{ComplexID: household.ComplexID}), tx, passes, now)
 }
 
-// DeleteExpired removes the gate events, passes, unknown results and ended registrations that are past retention.
+// DeleteExpired removes the gate events, passes, unknown results, ended registrations and replaced rates that are past retention.
 func DeleteExpired(ctx context.Context, tx pgx.Tx, now time.Time) error {
 	return db.New(tx).DeleteExpiredRecords(ctx, db.DeleteExpiredRecordsParams{
-		RecordCutoff: now.AddDate(0, 0, -recordRetentionDays), VehicleCutoff: now.AddDate(-vehicleRetentionYears, 0, 0),
+		RecordCutoff: now.AddDate(0, 0, -recordRetentionDays), ChargeCutoff: now.AddDate(-chargeRetentionYears, 0, 0),
 	})
 }
 
-func transferRecords(ctx context.Context, queries *db.Queries, householdID, successorID uuid.UUID) error {
+// transferRecords leaves the charges of the months that have ended with the previous unit. A transfer always has a caller.
+func transferRecords(ctx context.Context, queries *db.Queries, householdID, successorID uuid.UUID, now time.Time) error {
+	if err := archiveTerms(ctx, queries, householdID, now); err != nil {
+		return err
+	}
+	if err := queries.TransferPastTerms(ctx, db.TransferPastTermsParams{HouseholdID: householdID, SuccessorID: successorID}); err != nil {
+		return fmt.Errorf("transfer past parking terms: %w", err)
+	}
 	if err := queries.TransferVehicles(ctx, db.TransferVehiclesParams{HouseholdID: householdID, SuccessorID: successorID}); err != nil {
 		return fmt.Errorf("transfer vehicles: %w", err)
 	}

@@ -7,6 +7,9 @@ DELETE FROM vehicle_claims WHERE household_id = @household_id;
 -- name: TransferVehicles :exec
 UPDATE vehicles SET household_id = @successor_id WHERE household_id = @household_id;
 
+-- name: TransferPastTerms :exec
+UPDATE past_household_parking_terms SET household_id = @successor_id WHERE household_id = @household_id;
+
 -- name: TransferPasses :exec
 UPDATE visitor_passes SET household_id = @successor_id WHERE household_id = @household_id;
 
@@ -25,5 +28,7 @@ ON CONFLICT DO NOTHING;
 -- name: DeleteExpiredRecords :exec
 WITH events AS (DELETE FROM gate_events WHERE occurred_at < @record_cutoff::timestamptz),
     passes AS (DELETE FROM visitor_passes WHERE ends_at < @record_cutoff::timestamptz),
-    checks AS (DELETE FROM unknown_plate_checks WHERE checked_at < @record_cutoff::timestamptz)
-DELETE FROM vehicles WHERE removed_at < @vehicle_cutoff::timestamptz;
+    checks AS (DELETE FROM unknown_plate_checks WHERE checked_at < @record_cutoff::timestamptz),
+    rates AS (DELETE FROM past_parking_rates WHERE last_month + interval '1 month' < @charge_cutoff::timestamptz),
+    terms AS (DELETE FROM past_household_parking_terms WHERE last_month + interval '1 month' < @charge_cutoff::timestamptz)
+DELETE FROM vehicles WHERE removed_at < @charge_cutoff::timestamptz;

@@ -47,7 +47,7 @@ func TestHouseholdIsChargedForTheMonthOfItsMoveOut(t *testing.T) {
 
 func TestTransferKeepsVehiclesPassesAndTerms(t *testing.T) {
 	server, resident := newServer(t)
-	server.NewManager().Put("/household-parking/"+resident.HouseholdID.String()+"/terms", api.ParkingTerms{ExtraVehicleFee: 5_000}).RequireSuccess()
+	server.NewManager().Put(getTermsPath(resident), api.ParkingTerms{ExtraVehicleFee: 5_000}).RequireSuccess()
 	addVehicle(resident, "48너2091")
 	createPass(resident, buildPassInput(plate, 10))
 	server.Clock.Advance(time.Hour)

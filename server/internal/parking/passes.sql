@@ -6,15 +6,26 @@ JOIN households household ON household.id = pass.household_id
 JOIN units unit ON unit.id = household.unit_id
 WHERE pass.complex_id = @complex_id AND pass.id = @id AND (@is_staff::boolean OR pass.household_id = @household_id);
 
+-- Only an unexpired pass can be open, which bounds the first branch. The second reads one page from its index.
 -- name: ListHouseholdPasses :many
 SELECT sqlc.embed(pass), unit.building, unit.number, get_pass_status(pass, @now)::text AS status, false AS overstaying
-FROM visitor_passes pass
-JOIN households household ON household.id = pass.household_id
+FROM (
+    SELECT candidate.id, true AS is_open FROM visitor_passes candidate
+    WHERE candidate.household_id = @household_id::uuid AND candidate.ends_at > @now::timestamptz
+        AND get_pass_status(candidate, @now) = ANY(@open_statuses::text[])
+    UNION ALL
+    (SELECT finished.id, false FROM visitor_passes finished
+    WHERE @includes_finished::boolean AND finished.household_id = @household_id::uuid
+        AND get_pass_status(finished, @now) NOT IN ('inside', 'scheduled')
+        AND (coalesce(finished.entry_at, finished.created_at), finished.id) < (@finished_after_time::timestamptz, @after_id::uuid)
+    ORDER BY coalesce(finished.entry_at, finished.created_at) DESC, finished.id DESC
+    LIMIT @fetch_count::int)
+) listed
+JOIN visitor_passes pass ON pass.id = listed.id
+JOIN households household ON household.id = @household_id::uuid
 JOIN units unit ON unit.id = household.unit_id
-WHERE pass.household_id = @household_id AND get_pass_status(pass, @now) = ANY(@statuses::text[])
-    AND (get_pass_status(pass, @now) IN ('inside', 'scheduled'), coalesce(pass.entry_at, pass.created_at), pass.id)
-        < (@after_flag::boolean, @after_time::timestamptz, @after_id::uuid)
-ORDER BY get_pass_status(pass, @now) IN ('inside', 'scheduled') DESC, coalesce(pass.entry_at, pass.created_at) DESC, pass.id DESC
+WHERE (listed.is_open, coalesce(pass.entry_at, pass.created_at), pass.id) < (@after_flag::boolean, @after_time::timestamptz, @after_id::uuid)
+ORDER BY listed.is_open DESC, coalesce(pass.entry_at, pass.created_at) DESC, pass.id DESC
 LIMIT @fetch_count::int;
 
 -- name: ListComplexPasses :many
@@ -40,9 +51,12 @@ JOIN units unit ON unit.id = household.unit_id
 WHERE pass.complex_id = @complex_id AND pass.plate = @plate AND (is_pass_valid(pass, @now) OR is_overstaying(pass, @now))
 ORDER BY pass.created_at DESC;
 
+-- Passes past their end are counted from the index alone, all as expired: the filters do not tell that from done.
 -- name: CountHouseholdPasses :many
 SELECT get_pass_status(pass, @now)::text AS status, count(*)::int AS pass_count
-FROM visitor_passes pass WHERE pass.household_id = @household_id GROUP BY 1;
+FROM visitor_passes pass WHERE pass.household_id = @household_id::uuid AND pass.ends_at > @now::timestamptz GROUP BY 1
+UNION ALL
+SELECT 'expired', count(*)::int FROM visitor_passes ended WHERE ended.household_id = @household_id::uuid AND ended.ends_at <= @now::timestamptz;
 
 -- name: CountValidPasses :many
 SELECT get_pass_status(pass, @now)::text AS status, count(*)::int AS pass_count
@@ -51,15 +65,17 @@ FROM visitor_passes pass WHERE pass.complex_id = @complex_id AND is_pass_valid(p
 -- name: CountOverstays :one
 SELECT count(*)::int FROM visitor_passes pass WHERE pass.complex_id = @complex_id AND is_overstaying(pass, @now);
 
+-- The bound on ends_at is for the index, with a margin that covers any two time zones.
 -- name: CountPassesInMonth :one
 SELECT count(*)::int FROM visitor_passes
-WHERE household_id = @household_id AND NOT unannounced
+WHERE household_id = @household_id AND NOT unannounced AND ends_at > sqlc.arg(month)::date - 2
     AND visit_date < @next_month::date AND coalesce(repeat_until, visit_date) >= @month::date;
 
 -- name: ListRecentVisitors :many
 SELECT plate, memo, nights FROM (
     SELECT DISTINCT ON (plate) plate, memo, coalesce(nights, 1)::int AS nights, ends_at
-    FROM visitor_passes WHERE household_id = @household_id ORDER BY plate, ends_at DESC
+    FROM (SELECT plate, memo, nights, ends_at FROM visitor_passes WHERE household_id = @household_id ORDER BY ends_at DESC LIMIT 50) recent
+    ORDER BY plate, ends_at DESC
 ) latest
 WHERE ends_at <= @now::timestamptz
 ORDER BY ends_at DESC

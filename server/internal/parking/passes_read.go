@@ -1,6 +1,7 @@
 package parking
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"slices"
@@ -32,34 +33,50 @@ type passRow interface {
 
 // ListVisitorPasses returns the household's passes, open ones first, or for staff today's passes, overstays first.
 func (h Handler) ListVisitorPasses(ctx context.Context, request api.ListVisitorPassesRequestObject) (api.ListVisitorPassesResponseObject, error) {
-	caller, queries, now := principal.FromContext(ctx), db.New(h.Pool), h.Clock.Now()
 	page, err := pagination.Parse(request.Params.Limit, request.Params.Cursor, pagination.Descending)
 	if err != nil {
 		return nil, err
 	}
-	filter := api.VisitorFilterAll
-	if request.Params.Filter != nil {
-		filter = *request.Params.Filter
+	listPasses := h.listHouseholdPasses
+	if principal.FromContext(ctx).IsStaff() {
+		listPasses = h.listComplexPasses
 	}
-	if caller.IsStaff() {
-		rows, err := queries.ListComplexPasses(ctx, db.ListComplexPassesParams{
-			ComplexID: caller.ComplexID, Now: now, Statuses: filterStatuses[filter],
-			IncludesOverstays: filter == api.VisitorFilterAll || filter == api.VisitorFilterOverstay,
-			AfterFlag:         page.After.Flag, AfterTime: page.After.Time, AfterID: page.After.ID, FetchCount: page.FetchCount,
-		})
-		rows, nextCursor := pagination.Trim(page, rows, func(row db.ListComplexPassesRow) pagination.Key {
-			return getPassKey(row.VisitorPass, row.Overstaying)
-		})
-		return api.ListVisitorPasses200JSONResponse{Items: toPasses(rows, caller, now), NextCursor: nextCursor}, err
+	passes, err := listPasses(ctx, cmp.Or(convert.ValueOrZero(request.Params.Filter), api.VisitorFilterAll), page)
+	if err != nil {
+		return nil, fmt.Errorf("list visitor passes: %w", err)
 	}
-	rows, err := queries.ListHouseholdPasses(ctx, db.ListHouseholdPassesParams{
-		HouseholdID: caller.HouseholdID, Now: now, Statuses: filterStatuses[filter],
-		AfterFlag: page.After.Flag, AfterTime: page.After.Time, AfterID: page.After.ID, FetchCount: page.FetchCount,
+	return api.ListVisitorPasses200JSONResponse(passes), nil
+}
+
+func (h Handler) listComplexPasses(ctx context.Context, filter api.VisitorFilter, page pagination.Page) (api.VisitorPassPage, error) {
+	caller, now := principal.FromContext(ctx), h.Clock.Now()
+	rows, err := db.New(h.Pool).ListComplexPasses(ctx, db.ListComplexPassesParams{
+		ComplexID: caller.ComplexID, Now: now, Statuses: filterStatuses[filter],
+		IncludesOverstays: filter == api.VisitorFilterAll || filter == api.VisitorFilterOverstay,
+		AfterFlag:         page.After.Flag, AfterTime: page.After.Time, AfterID: page.After.ID, FetchCount: page.FetchCount,
 	})
+	rows, nextCursor := pagination.Trim(page, rows, func(row db.ListComplexPassesRow) pagination.Key {
+		return getPassKey(row.VisitorPass, row.Overstaying)
+	})
+	return api.VisitorPassPage{Items: toPasses(rows, caller, now), NextCursor: nextCursor}, err
+}
+
+func (h Handler) listHouseholdPasses(ctx context.Context, filter api.VisitorFilter, page pagination.Page) (api.VisitorPassPage, error) {
+	caller, now := principal.FromContext(ctx), h.Clock.Now()
+	params := db.ListHouseholdPassesParams{
+		HouseholdID: caller.HouseholdID, Now: now, OpenStatuses: slices.DeleteFunc(slices.Clone(filterStatuses[filter]), isFinished),
+		IncludesFinished: slices.ContainsFunc(filterStatuses[filter], isFinished), FetchCount: page.FetchCount,
+		AfterFlag: page.After.Flag, AfterTime: page.After.Time, AfterID: page.After.ID, FinishedAfterTime: page.After.Time,
+	}
+	if page.After.Flag {
+		// The cursor is among the open passes, so every finished pass follows it.
+		params.FinishedAfterTime = pagination.Descending.Time
+	}
+	rows, err := db.New(h.Pool).ListHouseholdPasses(ctx, params)
 	rows, nextCursor := pagination.Trim(page, rows, func(row db.ListHouseholdPassesRow) pagination.Key {
-		return getPassKey(row.VisitorPass, isOpen(row.Status))
+		return getPassKey(row.VisitorPass, !isFinished(row.Status))
 	})
-	return api.ListVisitorPasses200JSONResponse{Items: toPasses(rows, caller, now), NextCursor: nextCursor}, err
+	return api.VisitorPassPage{Items: toPasses(rows, caller, now), NextCursor: nextCursor}, err
 }
 
 // GetVisitorPass returns one pass of the caller's household, or for staff of the complex.
@@ -87,8 +104,8 @@ func listPlatePasses(ctx context.Context, queries *db.Queries, plate string, now
 	return rows, nil
 }
 
-func isOpen(status string) bool {
-	return !slices.Contains(filterStatuses[api.VisitorFilterFinished], status)
+func isFinished(status string) bool {
+	return slices.Contains(filterStatuses[api.VisitorFilterFinished], status)
 }
 
 func getPassKey(pass db.VisitorPass, sortsFirst bool) pagination.Key {

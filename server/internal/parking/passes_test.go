@@ -164,6 +164,40 @@ func TestPassCursorContinuesFromOpenToFinishedPasses(t *testing.T) {
 	assert.Equal(t, []string{plate}, listPassPlates(resident, "?cursor="+*first.NextCursor))
 }
 
+func TestPassCursorContinuesAmongFinishedPasses(t *testing.T) {
+	server, resident := newServer(t)
+	createPass(resident, buildPassInput("48너2091", 10))
+	server.Clock.Advance(time.Hour)
+	createPass(resident, buildPassInput(plate, 10))
+	createPass(resident, buildPassInput("77허3456", 20))
+	server.SetTime(getMarchTime(15, 9))
+
+	first := testutil.Decode[api.VisitorPassPage](resident.Get("/visitor-passes?limit=2"))
+
+	assert.Equal(t, []string{"48너2091"}, listPassPlates(resident, "?cursor="+*first.NextCursor))
+}
+
+func TestSummaryCountsOpenAndFinishedPasses(t *testing.T) {
+	server, resident := newServer(t)
+	createPass(resident, buildPassInput("48너2091", 10))
+	createPass(resident, buildPassInput(plate, 15))
+	createPass(resident, buildPassInput("77허3456", 20))
+
+	newGate(server).recordExit(getMarchTime(15, 9))
+
+	assert.Equal(t, map[string]int{"all": 3, "inside": 0, "scheduled": 1, "finished": 2, "overstay": 0}, getSummary(resident).Counts)
+}
+
+func TestAdmittingAnAnnouncedVisitorUsesTheHouseholdsPass(t *testing.T) {
+	server, resident := newServer(t)
+	pass := createPass(resident, buildPassInput(plate, 10))
+
+	server.NewGuard().Post("/unannounced-visitors", api.UnannouncedVisitorInput{Plate: plate, Building: "101", Number: "1203", Nights: 1}).RequireSuccess()
+
+	assert.Len(t, listPassPlates(resident, ""), 1)
+	assert.Equal(t, api.VisitorStatusInside, reloadPass(resident, pass).Status)
+}
+
 func TestUnannouncedVisitorIsInsideAndNotifiesTheUnit(t *testing.T) {
 	server, resident := newServer(t)
 	input := api.UnannouncedVisitorInput{Plate: plate, Building: "101동", Number: "1203호", Nights: 1}

@@ -58,6 +58,7 @@ func (h Handler) CancelVisitorPass(ctx context.Context, request api.CancelVisito
 }
 
 // CreateUnannouncedVisitor lets staff admit a visitor for a unit. It records the entry, which notifies the household.
+// When the household already has a pass that covers the stay, the entry is recorded on that pass.
 func (h Handler) CreateUnannouncedVisitor(ctx context.Context, request api.CreateUnannouncedVisitorRequestObject) (api.CreateUnannouncedVisitorResponseObject, error) {
 	caller, input, now := principal.FromContext(ctx), request.Body, h.Clock.Now()
 	today := types.Date{Time: dates.GetLocalDate(now, caller.Location)}
@@ -70,8 +71,9 @@ func (h Handler) CreateUnannouncedVisitor(ctx context.Context, request api.Creat
 		return nil, err
 	}
 	params.ID, params.HouseholdID, params.Unannounced = uuid.New(), unit.HouseholdID, true
-	err = h.RunTransaction(ctx, func(tx pgx.Tx) error {
-		if err := h.savePass(ctx, tx, params); err != nil {
+	var passID uuid.UUID
+	err = h.RunTransaction(ctx, func(tx pgx.Tx) (err error) {
+		if passID, err = h.findOrCreatePass(ctx, tx, params); err != nil {
 			return err
 		}
 		if err := h.recordEvent(ctx, tx, db.CreateEventParams{Plate: params.Plate, Direction: string(api.GateDirectionEntry), OccurredAt: now}); err != nil {
@@ -82,8 +84,21 @@ func (h Handler) CreateUnannouncedVisitor(ctx context.Context, request api.Creat
 	if err != nil {
 		return nil, err
 	}
-	pass, err := h.loadPass(ctx, params.ID)
+	pass, err := h.loadPass(ctx, passID)
 	return api.CreateUnannouncedVisitor201JSONResponse(pass), err
+}
+
+func (h Handler) findOrCreatePass(ctx context.Context, tx pgx.Tx, params db.SavePassParams) (uuid.UUID, error) {
+	rows, err := listPlatePasses(ctx, db.New(tx), params.Plate, params.Now)
+	if err != nil {
+		return uuid.Nil, err
+	}
+	for _, row := range rows {
+		if pass := row.VisitorPass; pass.HouseholdID == params.HouseholdID && pass.RepeatUntil == nil && !pass.EndsAt.Before(params.EndsAt) {
+			return pass.ID, nil
+		}
+	}
+	return params.ID, h.savePass(ctx, tx, params)
 }
 
 func (h Handler) saveOwnPass(ctx context.Context, id uuid.UUID, input api.VisitorPassInput) (api.VisitorPass, error) {

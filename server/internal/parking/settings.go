@@ -24,7 +24,7 @@ func (h Handler) GetParkingSettings(ctx context.Context, _ api.GetParkingSetting
 	}, err
 }
 
-// UpdateParkingSettings replaces the complex's rules. Vehicles and passes above a lowered limit remain.
+// UpdateParkingSettings replaces the complex's rules from the current month on. Vehicles and passes above a lowered limit remain.
 func (h Handler) UpdateParkingSettings(ctx context.Context, request api.UpdateParkingSettingsRequestObject) (api.UpdateParkingSettingsResponseObject, error) {
 	complexID, input := principal.FromContext(ctx).ComplexID, request.Body
 	if !slices.IsSorted(input.FeeTiers) {
@@ -35,6 +35,9 @@ func (h Handler) UpdateParkingSettings(ctx context.Context, request api.UpdatePa
 		subject = fmt.Sprintf("대수별 요금 %v원", input.FeeTiers)
 	}
 	return api.UpdateParkingSettings204Response{}, h.RunTransaction(ctx, func(tx pgx.Tx) error {
+		if err := archiveRates(ctx, db.New(tx), h.Clock.Now()); err != nil {
+			return err
+		}
 		err := db.New(tx).SaveSettings(ctx, db.SaveSettingsParams{
 			ComplexID: complexID, Allowance: input.Allowance, ExtraVehicleFee: input.ExtraVehicleFee, FeeTiers: input.FeeTiers,
 			MaxVehicleCount: input.MaxVehicleCount, MonthlyPassLimit: input.MonthlyPassLimit,
@@ -55,6 +58,9 @@ func (h Handler) SetHouseholdParkingTerms(ctx context.Context, request api.SetHo
 		if err != nil {
 			return err
 		}
+		if err := archiveTerms(ctx, db.New(tx), request.ID, h.Clock.Now()); err != nil {
+			return err
+		}
 		err = db.New(tx).SaveTerms(ctx, db.SaveTermsParams{
 			HouseholdID: request.ID, ComplexID: principal.FromContext(ctx).ComplexID,
 			Allowance: input.Allowance, ExtraVehicleFee: input.ExtraVehicleFee,
@@ -72,6 +78,9 @@ func (h Handler) DeleteHouseholdParkingTerms(ctx context.Context, request api.De
 	return api.DeleteHouseholdParkingTerms204Response{}, h.RunTransaction(ctx, func(tx pgx.Tx) error {
 		address, err := lockHousehold(ctx, db.New(tx), request.ID)
 		if err != nil {
+			return err
+		}
+		if err := archiveTerms(ctx, db.New(tx), request.ID, h.Clock.Now()); err != nil {
 			return err
 		}
 		if err := db.New(tx).DeleteTerms(ctx, request.ID); err != nil {
