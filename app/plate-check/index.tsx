@@ -6,27 +6,28 @@ import { Keyboard } from 'react-native';
 
 import { FormScreen, useSchemaForm } from '@/components/form';
 import { PlateField } from '@/components/parking/ParkingFields';
-import { PlateCandidates } from '@/components/parking/PlateCandidates';
+import { PlateCandidates, SimilarPlates } from '@/components/parking/PlateCandidates';
 import { PlateCheckActions } from '@/components/parking/PlateCheckActions';
 import { PlateVerdict } from '@/components/parking/PlateVerdict';
-import { Card, IconButton } from '@/components/ui';
+import { Card } from '@/components/ui';
 import { useCheckPlate } from '@/lib/hooks/use-gates';
 import { useProfile } from '@/lib/hooks/use-profile';
 import { playHaptic } from '@/lib/utils/haptics';
+import { findSearchDigits, getVerdict } from '@/lib/utils/parking';
 import { plateSchema } from '@/lib/validations/parking';
-
-const LAST_DIGITS_PATTERN = /^\d{4}$/;
 
 export default function PlateCheckRoute(): ReactElement {
   const { t } = useTranslation();
   const { plate: linkedPlate } = useLocalSearchParams<{ plate?: string }>();
   const isStaff = useProfile().access !== 'resident';
-  const { data, variables, mutate, mutateAsync, reset } = useCheckPlate();
+  const { data, variables, isPending, mutate, mutateAsync, reset } = useCheckPlate();
   const form = useSchemaForm(plateSchema, { plate: linkedPlate ?? '' });
   const text = useWatch({ control: form.control, name: 'plate' }).trim();
-  const searchesByDigits = isStaff && LAST_DIGITS_PATTERN.test(text);
+  const digits = isStaff ? findSearchDigits(text) : undefined;
+  const searchesByDigits = digits === text;
   // A result never stands beside the text of another plate.
   const check = variables?.plate === text ? data : undefined;
+  const mayBeMisread = check ? getVerdict(check) === 'unknown' : !isPending && !searchesByDigits;
 
   useEffect(() => {
     if (linkedPlate) mutate({ plate: linkedPlate });
@@ -41,11 +42,12 @@ export default function PlateCheckRoute(): ReactElement {
 
   function selectCandidate(plate: string): void {
     Keyboard.dismiss();
+    form.clearErrors();
     form.setValue('plate', plate);
     mutate({ plate });
   }
 
-  function startNextCheck(): void {
+  async function startNextCheck(): Promise<void> {
     reset();
     form.setValue('plate', '');
     form.setFocus('plate');
@@ -56,9 +58,8 @@ export default function PlateCheckRoute(): ReactElement {
       form={form}
       confirmsDiscard={false}
       title={t('parking.check.title')}
-      actions={check && <IconButton icon="refresh" label={t('parking.check.next')} onPress={startNextCheck} />}
-      submitLabel={t('parking.check.submit')}
-      onSubmit={submitPlate}
+      submitLabel={t(check ? 'parking.check.next' : 'parking.check.submit')}
+      onSubmit={check ? startNextCheck : submitPlate}
     >
       <Card>
         <PlateField
@@ -67,12 +68,11 @@ export default function PlateCheckRoute(): ReactElement {
         />
       </Card>
       {searchesByDigits && <PlateCandidates digits={text} onSelect={selectCandidate} />}
-      {check && (
-        <>
-          <PlateVerdict check={check} />
-          <PlateCheckActions check={check} onChanged={() => mutate({ plate: text })} />
-        </>
+      {check && <PlateVerdict check={check} />}
+      {digits && mayBeMisread && (
+        <SimilarPlates digits={digits} checkedPlate={check?.plate} onSelect={selectCandidate} />
       )}
+      {check && <PlateCheckActions check={check} onChanged={() => mutate({ plate: text })} />}
     </FormScreen>
   );
 }

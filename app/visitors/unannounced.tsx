@@ -19,10 +19,10 @@ export default function UnannouncedVisitorRoute(): ReactElement {
     <AccessGate access={['guard', 'manager']}>
       <FormScreen
         form={form}
-        title={t('parking.unannounced.title')}
-        subtitle={t('parking.unannounced.subtitle')}
-        summary={t('parking.unannounced.summary')}
-        submitLabel={t('parking.unannounced.submit')}
+        title={t('parkingStaff.unannounced.title')}
+        subtitle={t('parkingStaff.unannounced.subtitle')}
+        summary={t('parkingStaff.unannounced.summary')}
+        submitLabel={t('parkingStaff.unannounced.submit')}
         onSubmit={(input) => admit.mutateAsync(input).then(navigateBack)}
       >
         <Card>

@@ -11,6 +11,7 @@ import { showBanner } from '@/lib/utils/banner';
 import { buildCertificateDocument, formatCertificatePeriod } from '@/lib/utils/fee-certificate';
 
 import { AmountRow } from './AmountRow';
+import { FeeSkeleton } from './FeeSkeleton';
 
 type CertificateProps = { certificate: RepairReserveCertificate };
 
@@ -76,6 +77,9 @@ function CertificateContent({ certificate }: CertificateProps): ReactElement {
             </AmountRow>
           ))}
         </RowGroup>
+        <Text variant="caption" className="px-1">
+          {t('fees.certificate.coverageNote')}
+        </Text>
       </Section>
     </>
   );
@@ -94,7 +98,9 @@ export function CertificateScreen({ householdId }: { householdId?: string }): Re
       footer={data && data.months.length > 0 && <ShareButton certificate={data} />}
       onRefresh={query.refetch}
     >
-      <QueryState query={query}>{(certificate) => <CertificateContent certificate={certificate} />}</QueryState>
+      <QueryState query={query} skeleton={<FeeSkeleton />}>
+        {(certificate) => <CertificateContent certificate={certificate} />}
+      </QueryState>
     </Screen>
   );
 }

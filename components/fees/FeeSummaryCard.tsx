@@ -5,12 +5,14 @@ import { View } from 'react-native';
 
 import { Badge, Card, Icon, Text } from '@/components/ui';
 import type { FeeSummary } from '@/lib/api/generated/madang.schemas';
+import { usePrefetchFeeHistory } from '@/lib/hooks/use-fees';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { formatDifference, getDifferenceTone } from '@/lib/utils/fees';
 
 export function FeeSummaryCard({ summary }: { summary: FeeSummary }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  usePrefetchFeeHistory(summary);
   const captions = [
     t('fees.monthTitle', { month: formatter.formatMonth(summary.month, 'monthName') }),
     t('fees.dueBy', { date: formatter.formatDate(summary.dueDate, 'short') }),

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Badge, Button, Icon, Row, RowGroup, Screen, Text, useDialogs } from '@/components/ui';
 import { FeeColumnRole, type FeeColumn, type FeeImport } from '@/lib/api/generated/madang.schemas';
@@ -64,10 +65,10 @@ export function ImportColumns({ preview }: { preview: FeeImport }): ReactElement
             title={column.label}
             subtitle={column.sample && t('feeImports.sample', { value: column.sample })}
             trailing={
-              <>
+              <View className="flex-row items-center gap-2">
                 <Badge label={t(`feeImports.roles.${column.role}.label`)} tone={roleTones[column.role]} />
                 <Icon name="chevron-down" color="textSecondary" />
-              </>
+              </View>
             }
             onPress={() => chooseRole(column)}
           />

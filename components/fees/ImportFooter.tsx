@@ -48,7 +48,8 @@ export function ImportFooter({ preview }: { preview: FeeImport }): ReactElement 
   function getHint(): string {
     if (errorCount > 0) return t('feeImports.blocked', { count: errorCount });
     if (!canPublish) return t('feeImports.errors.fee_no_changes');
-    return t(preview.notifies ? 'feeImports.willNotify' : 'feeImports.willNotNotify');
+    if (preview.highestMonth) return t('feeImports.willNotify');
+    return t(preview.notifies ? 'feeImports.willNotifyCorrected' : 'feeImports.willNotNotify');
   }
 
   return (

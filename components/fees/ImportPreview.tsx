@@ -2,14 +2,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ProblemList } from '@/components/spreadsheet/ProblemList';
 import { Callout, Row, RowGroup, Screen } from '@/components/ui';
 import type { FeeImport } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { formatPercentTenths } from '@/lib/utils/fees';
 
 import { GrandTotalCard } from './GrandTotalCard';
-import { ImportExclusions } from './ImportExclusions';
+import { ImportErrors } from './ImportErrors';
 import { ImportFooter } from './ImportFooter';
 import { ImportWarnings } from './ImportWarnings';
 
@@ -60,8 +59,7 @@ export function ImportPreview({ preview, onRefresh }: Props): ReactElement {
           onPress={() => router.push(`/manager/fees/imports/${preview.id}/columns`)}
         />
       </RowGroup>
-      <ProblemList problems={preview.errors} totalCount={errorCount} />
-      <ImportExclusions preview={preview} />
+      <ImportErrors preview={preview} />
       <ImportWarnings preview={preview} />
     </Screen>
   );

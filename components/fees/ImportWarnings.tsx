@@ -1,11 +1,11 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row, RowGroup, Section } from '@/components/ui';
+import { ExpandableRows } from '@/components/spreadsheet/ExpandableRows';
+import { Row, Section } from '@/components/ui';
 import type { FeeImport, FeeWarning } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 
-const PAGE_SIZE = 10;
 const LISTED_UNIT_COUNT = 6;
 
 function WarningRow({ warning }: { warning: FeeWarning }): ReactElement {
@@ -32,19 +32,10 @@ function WarningRow({ warning }: { warning: FeeWarning }): ReactElement {
 
 export function ImportWarnings({ preview: { warnings, warningCount } }: { preview: FeeImport }): ReactElement | null {
   const { t } = useTranslation();
-  const [isExpanded, setExpanded] = useState(false);
   if (warnings.length === 0) return null;
-  const visibleWarnings = isExpanded ? warnings : warnings.slice(0, PAGE_SIZE);
   return (
     <Section title={t('feeImports.warningCount', { count: warningCount })}>
-      <RowGroup>
-        {visibleWarnings.map((warning, index) => (
-          <WarningRow key={index} warning={warning} />
-        ))}
-      </RowGroup>
-      {visibleWarnings.length < warnings.length && (
-        <Button variant="neutral" label={t('common.loadMore')} onPress={() => setExpanded(true)} />
-      )}
+      <ExpandableRows items={warnings} renderRow={(warning, index) => <WarningRow key={index} warning={warning} />} />
     </Section>
   );
 }

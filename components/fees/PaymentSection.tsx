@@ -1,18 +1,14 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, KeyValueRow, Row, RowGroup, Section, Text } from '@/components/ui';
 import type { FeeBankAccount, FeeStatement } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
-import { showBanner } from '@/lib/utils/banner';
+import { copyText } from '@/lib/utils/clipboard';
 
 function BankAccountRow({ account }: { account: FeeBankAccount }): ReactElement {
   const { t } = useTranslation();
-  async function copyNumber(): Promise<void> {
-    const isCopied = await setStringAsync(account.number).catch(() => false);
-    showBanner(isCopied ? 'success' : 'danger', t(isCopied ? 'fees.accountCopied' : 'fees.copyFailed'));
-  }
+  const copyNumber = (): Promise<void> => copyText(account.number, t('fees.accountCopied'));
   return (
     <Row
       icon="bank-outline"

@@ -35,7 +35,9 @@ function RevisionRow({ revision }: { revision: FeeRevision }): ReactElement {
   );
 }
 
-export function PublishedMonth({ feeMonth }: { feeMonth: FeeMonth }): ReactElement {
+type Props = { feeMonth: FeeMonth; onRefresh: () => Promise<unknown> };
+
+export function PublishedMonth({ feeMonth, onRefresh }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { promptText } = useDialogs();
@@ -62,6 +64,7 @@ export function PublishedMonth({ feeMonth }: { feeMonth: FeeMonth }): ReactEleme
   return (
     <Screen
       title={t('fees.monthTitle', { month: formatter.formatMonth(month) })}
+      onRefresh={onRefresh}
       footer={
         <Button
           label={t('feeImports.revise')}

@@ -1,46 +1,53 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  Card,
-  IconButton,
-  MonthSelector,
-  QueryState,
-  Screen,
-  Skeleton,
-  SkeletonRows,
-  StateCard,
-  useDialogs,
-} from '@/components/ui';
-import type { QueryLike } from '@/components/ui/QueryState';
+import { IconButton, MonthSelector, QueryState, Screen, StateCard, useDialogs } from '@/components/ui';
 import type { FeeHistory } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
-import { isMonth } from '@/lib/utils/fees';
+import { shiftMonth } from '@/lib/utils/dates';
+import { CHART_MONTH_COUNT, isMonth, isMonthLoaded } from '@/lib/utils/fees';
 
+import { FeeSkeleton } from './FeeSkeleton';
 import { StatementView } from './StatementView';
 
-const SKELETON_BAR_CLASSES = ['h-16', 'h-24', 'h-20', 'h-14', 'h-16', 'h-20'];
+type HistoryQuery = UseInfiniteQueryResult<FeeHistory>;
 
-function StatementSkeleton(): ReactElement {
-  return (
-    <>
-      <Card>
-        <Skeleton className="h-4 w-24" />
-        <Skeleton className="h-9 w-44" />
-        <View className="flex-row items-end justify-around pt-6">
-          {SKELETON_BAR_CLASSES.map((heightClass, index) => (
-            <Skeleton key={index} className={`w-8 ${heightClass}`} />
-          ))}
-        </View>
-      </Card>
-      <SkeletonRows />
-    </>
-  );
+/** Loads earlier pages until they include `month` and the months of its chart. */
+function useLoadChartMonths({ data, fetchStatus, isError, fetchNextPage }: HistoryQuery, month?: string): void {
+  useEffect(() => {
+    if (!data || !month || fetchStatus !== 'idle' || isError) return;
+    if (!isMonthLoaded(data, shiftMonth(month, 1 - CHART_MONTH_COUNT))) void fetchNextPage();
+  }, [data, month, fetchStatus, isError, fetchNextPage]);
+}
+
+type MonthProps = { history: FeeHistory; month: string; onMonthChange: (month: string) => void };
+
+function MonthListButton({ history: { statements, nextCursor }, month, onMonthChange }: MonthProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { showActions } = useDialogs();
+
+  function showMonths(): void {
+    const months = statements.map(({ summary }) => ({
+      label: formatter.formatMonth(summary.month),
+      description: formatter.formatAmount(summary.total),
+      isSelected: summary.month === month,
+      onPress: () => onMonthChange(summary.month),
+    }));
+    const earlier = {
+      label: t('fees.earlierMonths'),
+      onPress: () => onMonthChange(shiftMonth(statements.at(-1)?.summary.month ?? month, -1)),
+    };
+    showActions({ title: t('fees.chooseMonth'), actions: nextCursor ? [...months, earlier] : months });
+  }
+
+  return <IconButton icon="calendar-month-outline" label={t('fees.chooseMonth')} onPress={showMonths} />;
 }
 
 type Props = {
-  query: QueryLike<FeeHistory>;
+  query: HistoryQuery;
   /** A route parameter. The latest month is shown when it is not a month. */
   month?: string;
   onMonthChange: (month: string) => void;
@@ -52,38 +59,23 @@ type Props = {
   children: ReactNode;
 };
 
-export function StatementScreen({
-  query,
-  month: requestedMonth,
-  onMonthChange,
-  title,
-  showsTitle,
-  empty,
-  children,
-}: Props): ReactElement {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const { showActions } = useDialogs();
-  const summaries = query.data?.statements.map(({ summary }) => summary) ?? [];
-  const latestMonth = summaries[0]?.month;
-  const month = isMonth(requestedMonth) ? requestedMonth : latestMonth;
+export function StatementScreen(props: Props): ReactElement {
+  const { query, onMonthChange, title, showsTitle, empty, children } = props;
+  const history = query.data;
+  const latestMonth = history?.statements[0]?.summary.month;
+  const month = isMonth(props.month) ? props.month : latestMonth;
+  useLoadChartMonths(query, month);
 
-  if (!query.data || !latestMonth || !month) {
+  if (!history || !latestMonth || !month) {
     return (
       <Screen title={title} onRefresh={query.refetch}>
-        <QueryState query={query} skeleton={<StatementSkeleton />}>
+        <QueryState query={query} skeleton={<FeeSkeleton hasChart />}>
           {() => <StateCard icon="receipt-text-outline" tone="warning" {...empty} />}
         </QueryState>
       </Screen>
     );
   }
 
-  const monthActions = summaries.map((summary) => ({
-    label: formatter.formatMonth(summary.month),
-    description: formatter.formatAmount(summary.total),
-    isSelected: summary.month === month,
-    onPress: () => onMonthChange(summary.month),
-  }));
   return (
     <Screen
       title={showsTitle ? title : undefined}
@@ -93,20 +85,19 @@ export function StatementScreen({
           <MonthSelector
             month={month}
             onMonthChange={onMonthChange}
-            minMonth={summaries.at(-1)?.month}
+            minMonth={history.nextCursor ? undefined : history.statements.at(-1)?.summary.month}
             maxMonth={latestMonth}
           />
         </View>
       }
-      actions={
-        <IconButton
-          icon="calendar-month-outline"
-          label={t('fees.chooseMonth')}
-          onPress={() => showActions({ title: t('fees.chooseMonth'), actions: monthActions })}
-        />
-      }
+      actions={<MonthListButton history={history} month={month} onMonthChange={onMonthChange} />}
     >
-      <StatementView history={query.data} month={month} onMonthChange={onMonthChange} />
+      <QueryState
+        query={{ ...query, data: isMonthLoaded(history, month) ? history : undefined }}
+        skeleton={<FeeSkeleton hasChart />}
+      >
+        {() => <StatementView history={history} month={month} onMonthChange={onMonthChange} />}
+      </QueryState>
       {children}
     </Screen>
   );

@@ -5,7 +5,7 @@ import { Callout, RowGroup, Section, StateCard, Text } from '@/components/ui';
 import type { FeeHistory } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { toneColors } from '@/lib/theme';
-import { findStatement, formatSigned, getDifferenceTone, listChartMonths } from '@/lib/utils/fees';
+import { findStatement, formatSigned, getDifferenceTone, isMonthLoaded, listChartMonths } from '@/lib/utils/fees';
 
 import { AmountRow } from './AmountRow';
 import { MainChanges } from './MainChanges';
@@ -15,9 +15,10 @@ import { TotalCard } from './TotalCard';
 type Props = { history: FeeHistory; month: string; onMonthChange: (month: string) => void };
 
 /** One month of a history that has at least one statement. */
-export function StatementView({ history: { statements, bankAccount }, month, onMonthChange }: Props): ReactElement {
+export function StatementView({ history, month, onMonthChange }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { statements, bankAccount } = history;
   const statement = findStatement(statements, month);
   if (!statement) {
     const action = { label: t('fees.showLatest'), onPress: () => onMonthChange(statements[0]?.summary.month ?? month) };
@@ -32,12 +33,13 @@ export function StatementView({ history: { statements, bankAccount }, month, onM
     );
   }
   const { summary, lines, correctionReason, moveInMonth, arrears = 0 } = statement;
+  const chartMonths = listChartMonths(statements, month).filter((bar) => isMonthLoaded(history, bar.month));
   return (
     <>
       {summary.corrected && (
         <Callout icon="pencil-outline" message={t('fees.correctedNotice', { reason: correctionReason })} />
       )}
-      <TotalCard statement={statement} chartMonths={listChartMonths(statements, month)} onMonthChange={onMonthChange} />
+      <TotalCard statement={statement} chartMonths={chartMonths} onMonthChange={onMonthChange} />
       {arrears > 0 && (
         <Callout
           tone="danger"

@@ -1,22 +1,23 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Callout, Card, Screen, Text } from '@/components/ui';
-import { httpClient } from '@/lib/api/client';
-import { showBanner } from '@/lib/utils/banner';
+import { buildApiUrl } from '@/lib/api/client';
+import { copyText } from '@/lib/utils/clipboard';
 
 function CopyCard({ title, value, copyLabel }: { title: string; value: string; copyLabel: string }): ReactElement {
   const { t } = useTranslation();
-  async function copyValue(): Promise<void> {
-    if (await setStringAsync(value)) showBanner('success', t('parking.cameras.copied'));
-  }
   return (
     <Card title={title}>
       <Text selectable tabular variant="secondary" color="text" className="rounded-control bg-surfaceMuted p-3">
         {value}
       </Text>
-      <Button variant="soft" icon="content-copy" label={copyLabel} onPress={copyValue} />
+      <Button
+        variant="soft"
+        icon="content-copy"
+        label={copyLabel}
+        onPress={() => copyText(value, t('parkingStaff.cameras.copied'))}
+      />
     </Card>
   );
 }
@@ -25,17 +26,21 @@ export function CameraSecretScreen({ secret, onClose }: { secret: string; onClos
   const { t } = useTranslation();
   return (
     <Screen
-      title={t('parking.cameras.secretTitle')}
-      subtitle={t('parking.cameras.secretSubtitle')}
+      title={t('parkingStaff.cameras.secretTitle')}
+      subtitle={t('parkingStaff.cameras.secretSubtitle')}
       onBack={onClose}
-      footer={<Button label={t('parking.cameras.done')} onPress={onClose} />}
+      footer={<Button label={t('parkingStaff.cameras.done')} onPress={onClose} />}
     >
-      <Callout tone="warning" icon="key-outline" message={t('parking.cameras.secretWarning')} />
-      <CopyCard title={t('parking.cameras.secret')} value={secret} copyLabel={t('parking.cameras.copySecret')} />
+      <Callout tone="warning" icon="key-outline" message={t('parkingStaff.cameras.secretWarning')} />
       <CopyCard
-        title={t('parking.cameras.address')}
-        value={httpClient.getUri({ url: '/gate-events' })}
-        copyLabel={t('parking.cameras.copyAddress')}
+        title={t('parkingStaff.cameras.secret')}
+        value={secret}
+        copyLabel={t('parkingStaff.cameras.copySecret')}
+      />
+      <CopyCard
+        title={t('parkingStaff.cameras.address')}
+        value={buildApiUrl('/gate-events')}
+        copyLabel={t('parkingStaff.cameras.copyAddress')}
       />
     </Screen>
   );

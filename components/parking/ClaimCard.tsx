@@ -18,9 +18,9 @@ export function ClaimCard({ claim }: { claim: VehicleClaim }): ReactElement {
 
   async function confirmDecision(decision: 'approve' | 'reject'): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: t(`parking.claims.${decision}.title`, { unit }),
-      message: t(`parking.claims.${decision}.message`),
-      confirmLabel: t(`parking.claims.${decision}.action`),
+      title: t(`parkingStaff.claims.${decision}.title`, { unit }),
+      message: t(`parkingStaff.claims.${decision}.message`),
+      confirmLabel: t(`parkingStaff.claims.${decision}.action`),
       destructive: decision === 'reject',
     });
     if (isConfirmed) decide.mutate(decision === 'approve');
@@ -34,17 +34,17 @@ export function ClaimCard({ claim }: { claim: VehicleClaim }): ReactElement {
       </View>
       <View>
         <KeyValueRow
-          label={t('parking.claims.holder')}
-          value={claim.holder ? formatter.formatUnit(claim.holder) : t('parking.claims.noHolder')}
+          label={t('parkingStaff.claims.holder')}
+          value={claim.holder ? formatter.formatUnit(claim.holder) : t('parkingStaff.claims.noHolder')}
         />
-        <KeyValueRow label={t('parking.claims.claimant')} value={unit} color="primary" />
+        <KeyValueRow label={t('parkingStaff.claims.claimant')} value={unit} color="primary" />
       </View>
       <View className="flex-row gap-2">
         {(['reject', 'approve'] as const).map((decision) => (
           <Button
             key={decision}
             variant={decision === 'approve' ? 'soft' : 'neutral'}
-            label={t(`parking.claims.${decision}.action`)}
+            label={t(`parkingStaff.claims.${decision}.action`)}
             disabled={decide.isPending}
             onPress={() => confirmDecision(decision)}
             className="flex-1"

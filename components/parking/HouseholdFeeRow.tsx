@@ -17,7 +17,7 @@ export function HouseholdFeeRow({
   const { unit, vehicleCount, hasOwnTerms, monthlyFee } = household;
   const description = [
     t('parking.vehicleCount', { count: vehicleCount }),
-    hasOwnTerms && t('parking.households.ownTerms'),
+    hasOwnTerms && t('parkingStaff.households.ownTerms'),
   ];
   return (
     <Row

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button, useDialogs } from '@/components/ui';
 import { GateDirection } from '@/lib/api/generated/madang.schemas';
 import { useRecordGateEvent } from '@/lib/hooks/use-gates';
+import { useLargeText } from '@/lib/hooks/use-large-text';
 import { formatPlate } from '@/lib/utils/parking';
 
 import { directionAppearances } from './appearance';
@@ -13,6 +14,7 @@ export function ManualGateButtons({ plate, onRecorded }: { plate: string; onReco
   const { t } = useTranslation();
   const { confirmAction } = useDialogs();
   const record = useRecordGateEvent();
+  const isLargeText = useLargeText();
 
   async function confirmRecord(direction: GateDirection): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -33,7 +35,7 @@ export function ManualGateButtons({ plate, onRecorded }: { plate: string; onReco
           label={t(`parking.records.record.${direction}`)}
           loading={record.isPending && record.variables.direction === direction}
           onPress={() => confirmRecord(direction)}
-          className="grow basis-36"
+          className={isLargeText ? 'basis-full' : 'flex-1'}
         />
       ))}
     </View>

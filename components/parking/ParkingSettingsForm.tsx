@@ -22,22 +22,22 @@ function TierFields({ tiers, onChange }: { tiers: Tiers; onChange: (tiers: Tiers
         <NumberField
           key={index}
           name={`feeTiers.${index}`}
-          label={t('parking.settings.tier', { count: index + 1 })}
+          label={t('parkingStaff.settings.tier', { count: index + 1 })}
           suffix={t('parking.fields.currency')}
         />
       ))}
-      <Text variant="caption">{t('parking.settings.tiersHint')}</Text>
+      <Text variant="caption">{t('parkingStaff.settings.tiersHint')}</Text>
       <View className="flex-row gap-2">
         <Button
           variant="neutral"
-          label={t('parking.settings.removeTier')}
+          label={t('parkingStaff.settings.removeTier')}
           disabled={tiers.length === 1}
           onPress={() => onChange(tiers.slice(0, -1))}
           className="flex-1"
         />
         <Button
           variant="soft"
-          label={t('parking.settings.addTier')}
+          label={t('parkingStaff.settings.addTier')}
           disabled={tiers.length === MAX_FEE_TIER_COUNT}
           onPress={() => onChange([...tiers, null])}
           className="flex-1"
@@ -61,32 +61,36 @@ export function ParkingSettingsForm({ settings }: { settings: ParkingSettings })
   const [mode, tiers] = useWatch({ control: form.control, name: ['mode', 'feeTiers'] });
   const modes = (['formula', 'tiers'] as const).map((value) => ({
     value,
-    label: t(`parking.settings.modes.${value}.label`),
-    description: t(`parking.settings.modes.${value}.description`),
+    label: t(`parkingStaff.settings.modes.${value}.label`),
+    description: t(`parkingStaff.settings.modes.${value}.description`),
   }));
-  const unlimited = t('parking.settings.unlimited');
+  const unlimited = t('parkingStaff.settings.unlimited');
   return (
     <FormScreen
       form={form}
-      title={t('parking.settings.title')}
-      summary={t('parking.settings.summary')}
+      title={t('parkingStaff.settings.title')}
+      summary={t('parkingStaff.settings.summary')}
       submitLabel={t('common.save')}
       onSubmit={(input) => save.mutateAsync(input).then(navigateBack)}
     >
       <Card>
-        <OptionField name="mode" label={t('parking.settings.mode')} options={modes} />
+        <OptionField name="mode" label={t('parkingStaff.settings.mode')} options={modes} />
         {mode === 'formula' ? (
           <TermsFields />
         ) : (
           <TierFields tiers={tiers} onChange={(next) => form.setValue('feeTiers', next, { shouldDirty: true })} />
         )}
       </Card>
-      <Card title={t('parking.settings.limits')}>
-        <NumberField name="maxVehicleCount" label={t('parking.settings.maxVehicleCount')} placeholder={unlimited} />
+      <Card title={t('parkingStaff.settings.limits')}>
+        <NumberField
+          name="maxVehicleCount"
+          label={t('parkingStaff.settings.maxVehicleCount')}
+          placeholder={unlimited}
+        />
         <NumberField
           name="monthlyPassLimit"
-          label={t('parking.settings.monthlyPassLimit')}
-          hint={t('parking.settings.monthlyPassLimitHint')}
+          label={t('parkingStaff.settings.monthlyPassLimit')}
+          hint={t('parkingStaff.settings.monthlyPassLimitHint')}
           placeholder={unlimited}
         />
       </Card>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Badge, Card, Icon, Text } from '@/components/ui';
 import type { GateDirection, VisitorPass } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
+import { useLargeText } from '@/lib/hooks/use-large-text';
 import { useProfile } from '@/lib/hooks/use-profile';
 import { toneColors } from '@/lib/theme';
 
@@ -36,6 +37,7 @@ export function PassCard({ pass }: { pass: VisitorPass }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isStaff = useProfile().access !== 'resident';
+  const separator = useLargeText() ? '\n' : ' · ';
   const description = [isStaff && formatter.formatUnit(pass.unit), pass.memo, describeSchedule(pass, formatter)];
   return (
     <Card flush className="gap-2 p-4" onPress={() => router.push(`/visitors/${pass.id}`)}>
@@ -43,7 +45,7 @@ export function PassCard({ pass }: { pass: VisitorPass }): ReactElement {
         <Plate plate={pass.plate} />
         <PassBadge pass={pass} />
       </View>
-      <Text variant="secondary">{description.filter(Boolean).join(' · ')}</Text>
+      <Text variant="secondary">{description.filter(Boolean).join(separator)}</Text>
       {(pass.entryAt ?? pass.exitAt) && (
         <View className="flex-row flex-wrap items-end justify-between gap-x-3">
           <View className="shrink gap-1">

@@ -9,6 +9,7 @@ import { useProfile } from '@/lib/hooks/use-profile';
 import { useCancelVisitorPass } from '@/lib/hooks/use-visitors';
 import { navigateBack } from '@/lib/utils/navigation';
 
+import { HouseholdCallRow } from './HouseholdCallRow';
 import { ManualGateButtons } from './ManualGateButtons';
 import { describeSchedule } from './pass-text';
 import { PassBadge } from './PassCard';
@@ -56,7 +57,13 @@ function HouseholdActions({ pass }: { pass: VisitorPass }): ReactElement {
   );
 }
 
-export function PassDetail({ pass }: { pass: VisitorPass }): ReactElement {
+export function PassDetail({
+  pass,
+  onRefresh,
+}: {
+  pass: VisitorPass;
+  onRefresh: () => Promise<unknown>;
+}): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isStaff = useProfile().access !== 'resident';
@@ -67,6 +74,8 @@ export function PassDetail({ pass }: { pass: VisitorPass }): ReactElement {
     <Screen
       title={t('parking.visitors.detailTitle')}
       subtitle={pass.unannounced ? t('parking.visitors.byGuard') : undefined}
+      onRefresh={onRefresh}
+      footer={isStaff && <ManualGateButtons plate={plate} />}
     >
       <Card flush className="items-center gap-3 px-4 py-6">
         <Plate large plate={plate} />
@@ -84,7 +93,7 @@ export function PassDetail({ pass }: { pass: VisitorPass }): ReactElement {
         <Callout message={t('parking.visitors.canReturn')} />
       )}
       <RowGroup>
-        {isStaff && <KeyValueRow label={t('parking.visitors.host')} value={formatter.formatUnit(pass.unit)} />}
+        {isStaff && <HouseholdCallRow unit={pass.unit} subtitle={t('parking.visitors.host')} />}
         <KeyValueRow label={t('parking.visitors.schedule')} value={describeSchedule(pass, formatter)} />
         <KeyValueRow label={t('parking.visitors.lastDate')} value={formatter.formatDate(pass.lastDate)} />
         <KeyValueRow label={t('parking.directions.entry')} value={formatGateTime(entryAt)} />
@@ -94,7 +103,7 @@ export function PassDetail({ pass }: { pass: VisitorPass }): ReactElement {
           onPress={() => router.push({ pathname: '/gate-records', params: { plate } })}
         />
       </RowGroup>
-      {isStaff ? <ManualGateButtons plate={plate} /> : <HouseholdActions pass={pass} />}
+      {!isStaff && <HouseholdActions pass={pass} />}
     </Screen>
   );
 }

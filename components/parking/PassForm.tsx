@@ -29,6 +29,16 @@ function BalanceCard({ balance }: { balance: VisitorPassBalance }): ReactElement
   );
 }
 
+function VisitorSummaryCards(): ReactElement {
+  const { balance, recentVisitors = [] } = useVisitorSummary().data ?? {};
+  return (
+    <>
+      {balance && <BalanceCard balance={balance} />}
+      <RecentVisitors visitors={recentVisitors} />
+    </>
+  );
+}
+
 function RepeatFields({ visitDate }: { visitDate: string }): ReactElement {
   const { t } = useTranslation();
   const weekdays = listWeekdayNames(useFormatter()).map((label, value) => ({ label, value }));
@@ -50,7 +60,6 @@ export function PassForm({ pass }: { pass?: VisitorPass }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = formatter.getToday();
-  const summary = useVisitorSummary().data;
   const save = useSaveVisitorPass(pass?.id);
   const form = useSchemaForm(visitorPassSchema, {
     plate: pass?.plate ?? '',
@@ -73,8 +82,7 @@ export function PassForm({ pass }: { pass?: VisitorPass }): ReactElement {
       submitLabel={t(pass ? 'common.save' : 'parking.visitors.register')}
       onSubmit={(input) => save.mutateAsync(input).then(navigateBack)}
     >
-      {!pass && summary?.balance && <BalanceCard balance={summary.balance} />}
-      {!pass && summary && <RecentVisitors visitors={summary.recentVisitors} />}
+      {!pass && <VisitorSummaryCards />}
       <Card>
         <PlateField />
         <MemoField />

@@ -7,6 +7,7 @@ import type { VisitorFilter } from '@/lib/api/generated/madang.schemas';
 import { invalidateTopics } from '@/lib/api/query-client';
 import { useVisitorPasses, useVisitorSummary } from '@/lib/hooks/use-visitors';
 
+import { PlateCardsSkeleton } from './ParkingSkeletons';
 import { PassCard } from './PassCard';
 
 type Props = PropsWithChildren<{
@@ -52,6 +53,7 @@ export function PassListTab({
       }
       query={{ ...passes, refetch: () => invalidateTopics(['parking']) }}
       renderItem={(pass) => <PassCard pass={pass} />}
+      skeleton={<PlateCardsSkeleton />}
       empty={{
         icon: 'car-clock',
         tone: 'info',

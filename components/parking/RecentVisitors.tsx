@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import { Button, Card, Text } from '@/components/ui';
 import type { RecentVisitor } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
+import { useLargeText } from '@/lib/hooks/use-large-text';
 import { useSaveVisitorPass } from '@/lib/hooks/use-visitors';
+import { joinClasses } from '@/lib/utils/class-names';
 import { navigateBack } from '@/lib/utils/navigation';
 
 import { Plate } from './Plate';
@@ -25,18 +27,27 @@ export function RegisterAgainButton({ visitor, ...props }: ButtonProps): ReactEl
 
 export function RecentVisitors({ visitors }: { visitors: RecentVisitor[] }): ReactElement | null {
   const { t } = useTranslation();
+  const isLargeText = useLargeText();
   if (visitors.length === 0) return null;
   return (
-    <Card flush className="px-4 pb-1 pt-3">
+    <Card flush className="px-4 pt-3">
       <Text strong role="heading" variant="secondary" color="text">
         {t('parking.visitors.recent')}
       </Text>
-      {visitors.map((visitor) => (
-        <View key={visitor.plate} className="flex-row flex-wrap items-center gap-x-2.5 py-0.5">
-          <Plate plate={visitor.plate} />
-          <Text variant="caption" numberOfLines={1} className="flex-1">
-            {[t('parking.nightCount', { count: visitor.nights }), visitor.memo].filter(Boolean).join(' · ')}
-          </Text>
+      {visitors.map((visitor, index) => (
+        <View
+          key={visitor.plate}
+          className={joinClasses(
+            'flex-row flex-wrap items-center justify-between gap-x-3 py-2.5',
+            index > 0 && 'border-t border-border',
+          )}
+        >
+          <View className={joinClasses('items-start gap-1', isLargeText ? 'basis-full' : 'flex-1')}>
+            <Plate plate={visitor.plate} />
+            <Text variant="caption">
+              {[visitor.memo, t('parking.nightCount', { count: visitor.nights })].filter(Boolean).join(' · ')}
+            </Text>
+          </View>
           <RegisterAgainButton visitor={visitor} variant="link" label={t('parking.visitors.registerToday')} />
         </View>
       ))}

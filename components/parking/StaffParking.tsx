@@ -26,7 +26,7 @@ export function StaffParking(): ReactElement {
         isManager && (
           <IconButton
             icon="cog-outline"
-            label={t('parking.manage.title')}
+            label={t('parkingStaff.manage.title')}
             onPress={() => router.push('/manager/parking')}
           />
         )
@@ -36,7 +36,7 @@ export function StaffParking(): ReactElement {
       <Button
         variant="soft"
         icon="plus"
-        label={t('parking.unannounced.title')}
+        label={t('parkingStaff.unannounced.title')}
         onPress={() => router.push('/visitors/unannounced')}
       />
     </PassListTab>

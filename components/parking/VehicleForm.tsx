@@ -65,7 +65,7 @@ function VehicleFields({ household, nextMonthlyFee, householdId }: FieldsProps):
         <KeyValueRow label={t('parking.vehicles.currentFee')} value={formatter.formatAmount(household.monthlyFee)} />
         <KeyValueRow label={t('parking.vehicles.newFee')} value={amount} color={raisesFee ? 'warning' : 'success'} />
       </RowGroup>
-      <Text variant="caption">{t('parking.charges.rule')}</Text>
+      <Text variant="caption">{t('parking.vehicles.chargeRule')}</Text>
     </FormScreen>
   );
 }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Badge, Button, Card, StatStrip, Text, Touchable, useDialogs } from '@/components/ui';
 import type { HouseholdParking, Vehicle } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
+import { useLargeText } from '@/lib/hooks/use-large-text';
 import { useDeleteVehicle } from '@/lib/hooks/use-vehicles';
 import { formatPlate } from '@/lib/utils/parking';
 
@@ -18,6 +19,7 @@ function VehicleRow({ vehicle, feeAfterDeletion }: { vehicle: Vehicle; feeAfterD
   const formatter = useFormatter();
   const { showActions, confirmAction } = useDialogs();
   const remove = useDeleteVehicle();
+  const isLargeText = useLargeText();
   const { plate, monthlyFee } = vehicle;
 
   async function confirmDeletion(): Promise<void> {
@@ -47,7 +49,7 @@ function VehicleRow({ vehicle, feeAfterDeletion }: { vehicle: Vehicle; feeAfterD
   return (
     <Touchable onPress={showVehicleActions} className={ROW_CLASSES}>
       <Plate plate={plate} />
-      <Text variant="caption" numberOfLines={1} className="flex-1">
+      <Text variant="caption" numberOfLines={1} className={isLargeText ? 'max-w-full grow' : 'flex-1'}>
         {vehicle.model}
       </Text>
       {monthlyFee > 0 ? (

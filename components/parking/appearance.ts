@@ -1,6 +1,7 @@
 import type { IconName } from '@/components/ui';
-import type { GateDirection, PlateCheckResult, VisitorStatus } from '@/lib/api/generated/madang.schemas';
+import type { GateDirection, VisitorStatus } from '@/lib/api/generated/madang.schemas';
 import type { Tone } from '@/lib/theme';
+import type { Verdict } from '@/lib/utils/parking';
 
 type Appearance = { icon: IconName; tone: Tone };
 
@@ -17,8 +18,10 @@ export const directionAppearances: Record<GateDirection, Appearance> = {
   exit: { icon: 'logout', tone: 'neutral' },
 };
 
-export const resultAppearances: Record<PlateCheckResult, Appearance> = {
+export const verdictAppearances: Record<Verdict, Appearance> = {
   registered: { icon: 'check-circle', tone: 'success' },
   visitor: { icon: 'account-clock', tone: 'info' },
   unknown: { icon: 'alert', tone: 'danger' },
+  left: { icon: 'logout', tone: 'warning' },
+  overstay: { icon: 'clock-alert', tone: 'danger' },
 };

@@ -1,13 +1,13 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row, RowGroup, Section } from '@/components/ui';
+import { Row, Section } from '@/components/ui';
 import type { SpreadsheetProblem } from '@/lib/api/generated/madang.schemas';
 import { findTranslation } from '@/lib/i18n';
 
-const PAGE_SIZE = 10;
+import { ExpandableRows } from './ExpandableRows';
 
-function ProblemRow({ problem }: { problem: SpreadsheetProblem }): ReactElement {
+function ProblemRow({ problem, action }: { problem: SpreadsheetProblem; action?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { row, column, code, value, expected } = problem;
   const details = [
@@ -21,6 +21,7 @@ function ProblemRow({ problem }: { problem: SpreadsheetProblem }): ReactElement 
       tone="danger"
       title={[t('spreadsheet.row', { row }), column].filter(Boolean).join(' · ')}
       subtitle={details.filter(Boolean).join('\n')}
+      trailing={action}
     />
   );
 }
@@ -30,26 +31,18 @@ type Props = {
   problems: SpreadsheetProblem[];
   /** The number of problems in the file, when the server sent only the first ones. */
   totalCount?: number;
+  renderAction?: (problem: SpreadsheetProblem) => ReactNode;
 };
 
-export function ProblemList({ problems, totalCount = problems.length }: Props): ReactElement | null {
+export function ProblemList({ problems, totalCount = problems.length, renderAction }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (problems.length === 0) return null;
   return (
     <Section title={t('spreadsheet.problemCount', { count: totalCount })}>
-      <RowGroup>
-        {problems.slice(0, visibleCount).map((problem, index) => (
-          <ProblemRow key={index} problem={problem} />
-        ))}
-      </RowGroup>
-      {visibleCount < problems.length && (
-        <Button
-          variant="neutral"
-          label={t('common.loadMore')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      <ExpandableRows
+        items={problems}
+        renderRow={(problem, index) => <ProblemRow key={index} problem={problem} action={renderAction?.(problem)} />}
+      />
     </Section>
   );
 }

@@ -34,7 +34,6 @@ test('a manager excludes a bad row and publishes the rest', async ({ page }) => 
   await page.getByRole('button', { name: 'Preview' }).click();
 
   await expect(getVisibleText(page, 'Row 3 · 호')).toBeVisible();
-  await page.getByRole('button', { name: 'Exclude the row with an error' }).click();
   await page.getByRole('button', { name: 'Exclude', exact: true }).click();
   await page.getByRole('button', { name: 'Publish' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Publish' }).click();
@@ -48,8 +47,7 @@ test('a manager excludes a bad row and publishes the rest', async ({ page }) => 
 test('a manager corrects a published month with a reason', async ({ page }) => {
   const [manager, resident, month] = [await logIn('manager'), await createResident('105', '1103'), getEarlyMonth(8)];
   await publishFees(manager, month, buildFeeFile([['1103', 50_000]]));
-  await openApp(page, manager, '/manager/fees');
-  await getVisibleText(page, `August ${month.slice(0, 4)}`).click();
+  await openApp(page, manager, `/manager/fees/months/${month}`);
   await page.getByRole('button', { name: 'Upload a correction' }).click();
   await chooseFeeFile(page, getVisibleText(page, 'Choose a file'), buildFeeFile([['1103', 40_000]]));
   await page.getByRole('button', { name: 'Preview' }).click();
@@ -87,4 +85,16 @@ test('earlier statements are readable offline', async ({ page }) => {
   await page.getByRole('button', { name: 'Previous month' }).click();
 
   await expect(getVisibleText(page, '₩200,000').first()).toBeVisible();
+});
+
+test('a statement older than the first twelve opens from the month list', async ({ page }) => {
+  const { summary } = (await (await logIn('resident')).get('/fee-statements')).statements[12];
+  await openApp(page, 'resident', '/fees');
+  await expect(page).toHaveURL(/\/fees\/\d{4}-\d{2}$/);
+
+  await page.getByRole('button', { name: 'Choose a month' }).click();
+  await page.getByRole('button', { name: 'Earlier months' }).click();
+
+  await expect(getVisibleText(page, `₩${summary.total.toLocaleString('en-US')}`).first()).toBeVisible();
+  await expect(page).toHaveURL(`/fees/${summary.month}`);
 });

@@ -127,7 +127,22 @@ test('an unknown result opens the complaint route with the normalised plate', as
   await openApp(page, 'guard', '/plate-check');
   await submitPlate(page, '107아 0204', 'Check');
 
-  await pressButton(page, 'Report illegal parking');
+  await page.getByRole('button', { name: /Report illegal parking/ }).click();
 
   await expect(page).toHaveURL(`/complaints/new?plate=${encodeURIComponent('107아0204')}`);
+});
+
+test('a guard finds a visitor by three digits and records the entry and the exit', async ({ page }) => {
+  await createPassForToday(await createResident('107', '205'), '107자8642');
+  await openApp(page, 'guard', '/plate-check');
+  await page.getByRole('textbox', { name: 'Plate number' }).fill('864');
+  await page.getByRole('button', { name: /107자 8642/ }).click();
+
+  await pressButton(page, 'Log entry');
+  await pressButton(page, 'Record');
+  await expect(getVisibleText(page, 'Inside')).toBeVisible();
+  await pressButton(page, 'Log exit');
+  await pressButton(page, 'Record');
+
+  await expect(page.getByRole('status').getByText('Visitor, left')).toBeVisible();
 });

@@ -10,10 +10,8 @@ async function findItem(user, listPath, predicate = Boolean) {
 }
 
 async function fromFeeMonth(user, route) {
-  return route.replace(
-    '[month]',
-    (await findItem(user, route.startsWith('/manager') ? '/fee-months' : '/fee-statements')).month,
-  );
+  const { month } = route.startsWith('/manager') ? await findItem(user, '/fee-months') : (await user.get('/home')).fee;
+  return route.replace('[month]', month);
 }
 
 async function fromFeeImport(manager, route) {

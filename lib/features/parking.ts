@@ -39,7 +39,7 @@ export const parking: Feature = {
     {
       name: 'vehicleClaims',
       href: '/manager/parking/claims',
-      label: 'parking.claims.title',
+      label: 'parkingStaff.claims.title',
       icon: 'car-multiple',
       tone: 'warning',
       access: ['manager'],
@@ -48,8 +48,8 @@ export const parking: Feature = {
   consoleRows: [
     {
       href: '/visitors/unannounced',
-      label: 'parking.unannounced.title',
-      description: 'parking.unannounced.subtitle',
+      label: 'parkingStaff.unannounced.title',
+      description: 'parkingStaff.unannounced.subtitle',
       icon: 'car-arrow-right',
       tone: 'info',
       group: 'daily',
@@ -58,8 +58,8 @@ export const parking: Feature = {
     { ...gateRecords, description: 'parking.records.staffSubtitle', group: 'daily', access: staff },
     {
       href: '/manager/parking',
-      label: 'parking.manage.title',
-      description: 'parking.manage.subtitle',
+      label: 'parkingStaff.manage.title',
+      description: 'parkingStaff.manage.subtitle',
       icon: 'parking',
       tone: 'info',
       group: 'residents',

@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/lib/adapters';
+import { downloadBytes } from '@/lib/api/download';
 import {
   createFeeImport,
   getFeeImport,
@@ -19,10 +20,12 @@ import type {
   FeeWithdrawalInput,
 } from '@/lib/api/generated/madang.schemas';
 import { invalidateTopics, queryClient } from '@/lib/api/query-client';
+import { FEE_PAGE_SIZE } from '@/lib/utils/fees';
 import type { FeeUpload } from '@/lib/validations/fees';
 import { XLSX_MIME_TYPE } from '@/lib/validations/spreadsheet';
 
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
+import { type PagedQuery, usePagedQuery } from './use-paged-query';
 
 /** These requests evaluate the whole file again. The value is the server's own timeout. */
 const EVALUATION_OPTIONS = { timeout: 30_000 };
@@ -32,8 +35,22 @@ function cachePreview(preview: FeeImport): FeeImport {
   return preview;
 }
 
-export function useFeeMonths(): UseQueryResult<FeeMonth[]> {
-  return useQuery({ queryKey: ['fees', 'months'], queryFn: async () => (await listFeeMonths()).items });
+export function useFeeMonths(): PagedQuery<FeeMonth & { id: string }> {
+  return usePagedQuery({
+    queryKey: ['fees', 'months'],
+    fetchPage: async (cursor) => {
+      const { items, nextCursor } = await listFeeMonths({ limit: FEE_PAGE_SIZE, cursor });
+      return { items: items.map((item) => ({ ...item, id: item.month })), nextCursor };
+    },
+  });
+}
+
+/** The data is null for a month that is not published. */
+export function useFeeMonth(month: string): UseQueryResult<FeeMonth | null> {
+  return useQuery({
+    queryKey: ['fees', 'month', month],
+    queryFn: async () => (await listFeeMonths({ month })).items[0] ?? null,
+  });
 }
 
 export function useFeeImport(id: string): UseQueryResult<FeeImport> {
@@ -93,8 +110,7 @@ export function useShareFeeTemplate(): ApiMutation<void> {
   const { files } = useAdapters();
   return useApiMutation({
     mutationFn: async () => {
-      // The generated type does not follow responseType.
-      const content = (await getFeeTemplate({ responseType: 'arraybuffer' })) as unknown as ArrayBuffer;
+      const content = await downloadBytes(getFeeTemplate);
       await files.shareFile({ name: `${t('feeImports.templateFileName')}.xlsx`, mimeType: XLSX_MIME_TYPE, content });
     },
   });

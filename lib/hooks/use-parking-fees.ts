@@ -2,10 +2,11 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/lib/adapters';
-import { sendRequest } from '@/lib/api/client';
+import { downloadBytes } from '@/lib/api/download';
 import type { HouseholdParkingSummary, ParkingSettings, ParkingTerms } from '@/lib/api/generated/madang.schemas';
 import {
   deleteHouseholdParkingTerms,
+  exportParkingCharges,
   getParkingCharges,
   getParkingSettings,
   listHouseholdParking,
@@ -59,13 +60,7 @@ export function useExportParkingCharges(): ApiMutation<void, string> {
   const { files } = useAdapters();
   return useApiMutation({
     mutationFn: async (month: string) => {
-      // The generated function is typed as a Blob, which React Native cannot read as bytes.
-      const content = await sendRequest<ArrayBuffer>({
-        method: 'GET',
-        url: '/parking-charges/export',
-        params: { month },
-        responseType: 'arraybuffer',
-      });
+      const content = await downloadBytes((options) => exportParkingCharges({ month }, options));
       await files.shareFile({ name: `parking-${month}.xlsx`, mimeType: XLSX_MIME_TYPE, content });
     },
   });

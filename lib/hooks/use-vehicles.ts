@@ -57,6 +57,6 @@ export function useDecideVehicleClaim(id: string): ApiMutation<void, boolean> {
   return useApiMutation({
     mutationFn: (approved: boolean) => decideVehicleClaim(id, { approved }),
     invalidates: ['parking'],
-    successMessage: t('parking.claims.decided'),
+    successMessage: t('parkingStaff.claims.decided'),
   });
 }

@@ -60,6 +60,6 @@ export function useAdmitUnannouncedVisitor(): ApiMutation<VisitorPass, Unannounc
   return useApiMutation({
     mutationFn: createUnannouncedVisitor,
     invalidates: ['parking', 'gate-events'],
-    successMessage: t('parking.unannounced.created'),
+    successMessage: t('parkingStaff.unannounced.created'),
   });
 }

@@ -1,12 +1,14 @@
-import type { FeeLine, FeeStatement, FeeSummary } from '@/lib/api/generated/madang.schemas';
+import type { FeeHistory, FeeLine, FeeStatement, FeeSummary } from '@/lib/api/generated/madang.schemas';
 import type { Tone } from '@/lib/theme';
 
 import { shiftDate, shiftMonth } from './dates';
 import type { Formatter } from './format';
 
 export const NO_VALUE = '—';
+/** The months that one request returns. */
+export const FEE_PAGE_SIZE = 12;
+export const CHART_MONTH_COUNT = 6;
 
-const CHART_MONTH_COUNT = 6;
 const MAIN_CHANGE_COUNT = 3;
 
 function getSign(value: number): string {
@@ -42,6 +44,11 @@ export function formatCompactAmount(amount: number, formatter: Formatter): strin
 
 export function findStatement(statements: FeeStatement[], month: string): FeeStatement | undefined {
   return statements.find(({ summary }) => summary.month === month);
+}
+
+/** False when `month` lies before the loaded pages and more pages exist. */
+export function isMonthLoaded({ statements, nextCursor }: FeeHistory, month: string): boolean {
+  return !nextCursor || statements.some(({ summary }) => summary.month <= month);
 }
 
 export type ChartMonth = { month: string; total?: number };

@@ -12,6 +12,7 @@ export default {
   areaAverage: 'Same-size average',
   lastYear: '{{month}} last year',
   chooseMonth: 'Choose a month',
+  earlierMonths: 'Earlier months',
   empty: 'No statements yet',
   emptyHint: 'You will be notified when the office publishes one.',
   noStatement: 'No statement',
@@ -43,6 +44,8 @@ export default {
     partial: 'Partial',
     billedNote: 'This lists billed amounts. It does not prove that they were paid.',
     partialNote: 'A partial month is one in which the household moved in or out. Its amount is for the whole month.',
+    coverageNote:
+      'It covers the statements in the app, which are kept for five years. Ask the office about earlier months.',
     share: 'Share as PDF',
     shareFailed: 'The PDF could not be created. Please try again.',
     empty: 'No repair reserve has been billed',
@@ -50,15 +53,14 @@ export default {
   },
   document: {
     complex: 'Complex',
+    address: 'Address',
     unit: 'Unit',
     residents: 'Residents',
-    month: 'Billing month',
-    amount: 'Amount billed',
-    remarks: 'Remarks',
+    month: 'Month',
     billedNote:
       'This certificate lists the repair reserve amounts that were billed. It does not prove that they were paid.',
-    partialNote:
-      'A partial month is one in which the household moved in or out. The amount for the whole month is listed.',
+    partialNote: 'The household moved in or out during this month. The amount for the whole month is listed.',
+    coverageNote: 'Ask the office about months before this period.',
     issuer: '{{complex}} management office',
   },
 } satisfies Translation<typeof ko>;

@@ -32,6 +32,7 @@ import notifications from './notifications';
 import office from './office';
 import parcels from './parcels';
 import parking from './parking';
+import parkingStaff from './parkingStaff';
 import removal from './removal';
 import shop from './shop';
 import shortcuts from './shortcuts';
@@ -74,6 +75,7 @@ export default {
   office,
   parcels,
   parking,
+  parkingStaff,
   removal,
   shop,
   shortcuts,

@@ -24,6 +24,7 @@ const preview = {
   addedCount: 1,
   correctedCount: 0,
   notifies: true,
+  highestMonth: true,
 };
 
 function createApi(overrides = {}) {
@@ -39,6 +40,35 @@ it('names the row and column of an error and offers no publication', async () =>
 
   expect(await screen.findByText('Row 5 · 청소비')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Publish' })).toBeNull();
+});
+
+it('excludes one of two conflicting rows', async () => {
+  const errors = [5, 9].map((row) => ({ row, column: '동호수', code: 'fee_conflicting_unit' }));
+  const api = createApi({ errors, errorCount: 2, errorRows: [5, 9] });
+  await renderApp(api, '/manager/fees/imports/import-1');
+  const buttons = await screen.findAllByRole('button', { name: 'Exclude' });
+
+  await act(async () => fireEvent.press(buttons[1]));
+
+  expect(api.getRequests('PUT /fee-imports/:id')[0].body.excludedRows).toEqual([9]);
+});
+
+it('restores one excluded row', async () => {
+  const api = createApi({ excludedRows: [5, 9] });
+  await renderApp(api, '/manager/fees/imports/import-1');
+  const buttons = await screen.findAllByRole('button', { name: 'Undo' });
+
+  await act(async () => fireEvent.press(buttons[0]));
+
+  expect(api.getRequests('PUT /fee-imports/:id')[0].body.excludedRows).toEqual([9]);
+});
+
+it('says that a correction of an earlier month notifies the corrected households', async () => {
+  const api = createApi({ highestMonth: false, revisionNumber: 2, correctedCount: 1 });
+
+  await renderApp(api, '/manager/fees/imports/import-1');
+
+  expect(await screen.findByText('Only corrected households are notified')).toBeOnTheScreen();
 });
 
 it('sends a corrected role with the other roles unchanged', async () => {

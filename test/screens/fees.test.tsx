@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
-import { FakeApi } from '../fake-api/server';
+import { FakeApi, Refusal } from '../fake-api/server';
 import { renderApp, setOnline } from '../support/render-app';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -47,6 +47,40 @@ it('shows an earlier month offline', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Previous month' }));
 
   expect(await screen.findByText('Jan fee')).toBeOnTheScreen();
+});
+
+function createPagedApi() {
+  return new FakeApi().on('GET /fee-statements', ({ query }) =>
+    query.cursor ? { statements: [january], nextCursor: null } : { statements: [february], nextCursor: 'page-2' },
+  );
+}
+
+it('loads the page of an earlier month that a link opens', async () => {
+  await renderApp(createPagedApi(), '/fees/2027-01');
+
+  expect(await screen.findByText('Jan fee')).toBeOnTheScreen();
+});
+
+it('reports a failed earlier page instead of a missing statement', async () => {
+  const api = new FakeApi().on('GET /fee-statements', ({ query }) =>
+    query.cursor ? Promise.reject(new Refusal(500, 'internal')) : { statements: [february], nextCursor: 'page-2' },
+  );
+
+  await renderApp(api, '/fees/2027-01');
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+it('shows the statement offline after only Home was opened', async () => {
+  const api = createApi([february, january]);
+  api.home.fee = february.summary;
+  await renderApp(api, '/');
+  await waitFor(() => expect(api.getRequests('GET /fee-statements')).not.toHaveLength(0));
+  await setOnline(false);
+
+  fireEvent.press(screen.getByText('₩230,000'));
+
+  expect(await screen.findByText('Breakdown')).toBeOnTheScreen();
 });
 
 it('describes a larger discount as an increase of that line', async () => {
@@ -105,6 +139,6 @@ it('shares a certificate that says it lists billed amounts', async () => {
   await act(async () => fireEvent.press(button));
 
   expect(shareHtmlAsPdf.mock.calls[0][0].html).toMatch(
-    /푸른숲 &lt;1단지&gt;.*₩24,300.*Partial.*amounts that were billed/s,
+    /푸른숲 &lt;1단지&gt;.*\*₩24,300.*moved in or out.*amounts that were billed/s,
   );
 });

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, QueryState, Row, RowGroup, Screen, Section } from '@/components/ui';
+import { Button, ListScreen, Row, RowGroup, Text } from '@/components/ui';
 import type { FeeMonth } from '@/lib/api/generated/madang.schemas';
 import { useFeeMonths } from '@/lib/hooks/use-fee-imports';
 import { useFormatter } from '@/lib/hooks/use-formatter';
@@ -30,12 +30,26 @@ function MonthRow({
 
 export default function FeeMonthsScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = useFeeMonths();
   return (
-    <Screen
+    <ListScreen
       title={t('fees.title')}
       subtitle={t('feeImports.subtitle')}
-      onRefresh={query.refetch}
+      header={
+        <>
+          <RowGroup>
+            <Row
+              icon="home-search-outline"
+              tone="info"
+              title={t('feeImports.lookup')}
+              subtitle={t('feeImports.lookupHint')}
+              onPress={() => router.push('/manager/fees/lookup')}
+            />
+          </RowGroup>
+          <Text role="heading" variant="section" className="pt-3">
+            {t('feeImports.published')}
+          </Text>
+        </>
+      }
       footer={
         <Button
           icon="tray-arrow-up"
@@ -43,35 +57,14 @@ export default function FeeMonthsScreen(): ReactElement {
           onPress={() => router.push('/manager/fees/upload')}
         />
       }
-    >
-      <RowGroup>
-        <Row
-          icon="home-search-outline"
-          tone="info"
-          title={t('feeImports.lookup')}
-          subtitle={t('feeImports.lookupHint')}
-          onPress={() => router.push('/manager/fees/lookup')}
-        />
-      </RowGroup>
-      <Section title={t('feeImports.published')}>
-        <QueryState
-          query={query}
-          empty={{
-            icon: 'receipt-text-outline',
-            tone: 'warning',
-            title: t('feeImports.empty'),
-            message: t('feeImports.emptyHint'),
-          }}
-        >
-          {(feeMonths) => (
-            <RowGroup>
-              {feeMonths.map((feeMonth) => (
-                <MonthRow key={feeMonth.month} feeMonth={feeMonth} />
-              ))}
-            </RowGroup>
-          )}
-        </QueryState>
-      </Section>
-    </Screen>
+      query={useFeeMonths()}
+      renderItem={(feeMonth) => <MonthRow feeMonth={feeMonth} />}
+      empty={{
+        icon: 'receipt-text-outline',
+        tone: 'warning',
+        title: t('feeImports.empty'),
+        message: t('feeImports.emptyHint'),
+      }}
+    />
   );
 }

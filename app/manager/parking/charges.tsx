@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FeeSkeleton } from '@/components/fees/FeeSkeleton';
 import { HouseholdFeeRow } from '@/components/parking/HouseholdFeeRow';
 import { Button, Card, ListScreen, MonthSelector, StatStrip, Text } from '@/components/ui';
 import type { HouseholdParkingSummary } from '@/lib/api/generated/madang.schemas';
@@ -22,16 +23,18 @@ function ChargeTotals({
   return (
     <Card flush>
       <View className="gap-1 p-4">
-        <Text variant="caption">{t(isMonthOpen ? 'parking.charges.totalSoFar' : 'parking.charges.total')}</Text>
+        <Text variant="caption">
+          {t(isMonthOpen ? 'parkingStaff.charges.totalSoFar' : 'parkingStaff.charges.total')}
+        </Text>
         <Text tabular variant="figure">
           {formatter.formatAmount(charges.reduce((total, charge) => total + charge.monthlyFee, 0))}
         </Text>
-        <Text variant="caption">{t('parking.charges.basis')}</Text>
+        <Text variant="caption">{t('parkingStaff.charges.basis')}</Text>
       </View>
       <StatStrip
         stats={[
-          { label: t('parking.charges.householdCount'), value: formatter.formatNumber(charges.length) },
-          { label: t('parking.charges.chargedCount'), value: formatter.formatNumber(chargedCount) },
+          { label: t('parkingStaff.charges.householdCount'), value: formatter.formatNumber(charges.length) },
+          { label: t('parkingStaff.charges.chargedCount'), value: formatter.formatNumber(chargedCount) },
         ]}
       />
     </Card>
@@ -47,13 +50,13 @@ export default function ParkingChargesRoute(): ReactElement {
   const charges = query.data ?? [];
   return (
     <ListScreen
-      title={t('parking.charges.title')}
+      title={t('parkingStaff.charges.title')}
       headerCenter={<MonthSelector month={month} onMonthChange={setMonth} maxMonth={currentMonth} />}
       header={charges.length > 0 && <ChargeTotals charges={charges} isMonthOpen={month === currentMonth} />}
       footer={
         <Button
           icon="export-variant"
-          label={t('parking.charges.export')}
+          label={t('parkingStaff.charges.export')}
           disabled={charges.length === 0}
           loading={exportCharges.isPending}
           onPress={() => exportCharges.mutate(month)}
@@ -61,11 +64,16 @@ export default function ParkingChargesRoute(): ReactElement {
       }
       query={query}
       renderItem={(charge) => <HouseholdFeeRow household={charge} />}
+      skeleton={
+        <View className="gap-3">
+          <FeeSkeleton />
+        </View>
+      }
       empty={{
         icon: 'car-off',
         tone: 'neutral',
-        title: t('parking.charges.empty'),
-        message: t('parking.charges.emptyHint'),
+        title: t('parkingStaff.charges.empty'),
+        message: t('parkingStaff.charges.emptyHint'),
       }}
     />
   );

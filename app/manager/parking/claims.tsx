@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClaimCard } from '@/components/parking/ClaimCard';
+import { PlateCardsSkeleton } from '@/components/parking/ParkingSkeletons';
 import { ListScreen } from '@/components/ui';
 import { useVehicleClaims } from '@/lib/hooks/use-vehicles';
 
@@ -10,11 +11,12 @@ export default function VehicleClaimsRoute(): ReactElement {
   return (
     <ListScreen
       layout="cards"
-      title={t('parking.claims.title')}
-      subtitle={t('parking.claims.subtitle')}
+      title={t('parkingStaff.claims.title')}
+      subtitle={t('parkingStaff.claims.subtitle')}
       query={useVehicleClaims()}
       renderItem={(claim) => <ClaimCard claim={claim} />}
-      empty={{ icon: 'check-all', title: t('parking.claims.empty'), message: t('parking.claims.emptyHint') }}
+      skeleton={<PlateCardsSkeleton />}
+      empty={{ icon: 'check-all', title: t('parkingStaff.claims.empty'), message: t('parkingStaff.claims.emptyHint') }}
     />
   );
 }

@@ -15,15 +15,15 @@ const sections = [
 export default function ParkingManagementRoute(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen title={t('parking.manage.title')}>
+    <Screen title={t('parkingStaff.manage.title')}>
       <RowGroup>
         {sections.map(({ name, icon, tone }) => (
           <Row
             key={name}
             icon={icon}
             tone={tone}
-            title={t(`parking.${name}.title`)}
-            subtitle={t(`parking.${name}.subtitle`)}
+            title={t(`parkingStaff.${name}.title`)}
+            subtitle={t(`parkingStaff.${name}.subtitle`)}
             onPress={() => router.push(`/manager/parking/${name}`)}
           />
         ))}

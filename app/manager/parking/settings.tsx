@@ -8,7 +8,7 @@ import { useParkingSettings } from '@/lib/hooks/use-parking-fees';
 export default function ParkingSettingsRoute(): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useParkingSettings()} title={t('parking.settings.title')}>
+    <QueryGate query={useParkingSettings()} title={t('parkingStaff.settings.title')}>
       {(settings) => <ParkingSettingsForm settings={settings} />}
     </QueryGate>
   );

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PassSkeleton } from '@/components/parking/ParkingSkeletons';
 import { PassDetail } from '@/components/parking/PassDetail';
 import { QueryGate } from '@/components/ui';
 import { useVisitorPass } from '@/lib/hooks/use-visitors';
@@ -9,9 +10,10 @@ import { useVisitorPass } from '@/lib/hooks/use-visitors';
 export default function VisitorRoute(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useVisitorPass(id);
   return (
-    <QueryGate query={useVisitorPass(id)} title={t('parking.visitors.detailTitle')}>
-      {(pass) => <PassDetail pass={pass} />}
+    <QueryGate query={query} title={t('parking.visitors.detailTitle')} skeleton={<PassSkeleton />}>
+      {(pass) => <PassDetail pass={pass} onRefresh={query.refetch} />}
     </QueryGate>
   );
 }

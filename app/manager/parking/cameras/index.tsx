@@ -15,13 +15,16 @@ export default function GateCamerasRoute(): ReactElement {
   const { showActions, confirmAction } = useDialogs();
   const query = useGateCameras();
   const mutations = { rotate: useRotateGateCameraSecret(), delete: useDeleteGateCamera() };
-  const addAction = { label: t('parking.cameras.add'), onPress: () => router.push('/manager/parking/cameras/new') };
+  const addAction = {
+    label: t('parkingStaff.cameras.add'),
+    onPress: () => router.push('/manager/parking/cameras/new'),
+  };
 
   async function confirmChange({ id, name }: GateCamera, change: keyof typeof mutations): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: t(`parking.cameras.${change}.title`, { name }),
-      message: t(`parking.cameras.${change}.message`),
-      confirmLabel: t(`parking.cameras.${change}.action`),
+      title: t(`parkingStaff.cameras.${change}.title`, { name }),
+      message: t(`parkingStaff.cameras.${change}.message`),
+      confirmLabel: t(`parkingStaff.cameras.${change}.action`),
       destructive: true,
     });
     if (isConfirmed) mutations[change].mutate(id);
@@ -32,12 +35,12 @@ export default function GateCamerasRoute(): ReactElement {
       title: camera.name,
       actions: [
         {
-          label: t('parking.cameras.rotate.action'),
+          label: t('parkingStaff.cameras.rotate.action'),
           icon: 'key-change',
           onPress: () => confirmChange(camera, 'rotate'),
         },
         {
-          label: t('parking.cameras.delete.action'),
+          label: t('parkingStaff.cameras.delete.action'),
           icon: 'trash-can-outline',
           destructive: true,
           onPress: () => confirmChange(camera, 'delete'),
@@ -50,8 +53,8 @@ export default function GateCamerasRoute(): ReactElement {
     return <CameraSecretScreen secret={mutations.rotate.data.secret} onClose={mutations.rotate.reset} />;
   return (
     <ListScreen
-      title={t('parking.cameras.title')}
-      subtitle={t('parking.cameras.subtitle')}
+      title={t('parkingStaff.cameras.title')}
+      subtitle={t('parkingStaff.cameras.subtitle')}
       actions={<IconButton icon="plus" {...addAction} />}
       query={query}
       renderItem={(camera) => (
@@ -61,8 +64,8 @@ export default function GateCamerasRoute(): ReactElement {
           title={camera.name}
           subtitle={
             camera.lastEventAt
-              ? t('parking.cameras.lastEvent', { age: formatter.formatAge(camera.lastEventAt) })
-              : t('parking.cameras.noEvents')
+              ? t('parkingStaff.cameras.lastEvent', { age: formatter.formatAge(camera.lastEventAt) })
+              : t('parkingStaff.cameras.noEvents')
           }
           trailing={
             <Badge
@@ -75,8 +78,8 @@ export default function GateCamerasRoute(): ReactElement {
       )}
       empty={{
         icon: 'cctv',
-        title: t('parking.cameras.empty'),
-        message: t('parking.cameras.emptyHint'),
+        title: t('parkingStaff.cameras.empty'),
+        message: t('parkingStaff.cameras.emptyHint'),
         action: addAction,
       }}
     />

@@ -18,21 +18,21 @@ export default function NewGateCameraRoute(): ReactElement {
   return (
     <FormScreen
       form={form}
-      title={t('parking.cameras.add')}
-      submitLabel={t('parking.cameras.submit')}
+      title={t('parkingStaff.cameras.add')}
+      submitLabel={t('parkingStaff.cameras.submit')}
       onSubmit={(input) => create.mutateAsync(input)}
     >
       <Card>
         <TextField
           name="name"
-          label={t('parking.cameras.name')}
-          placeholder={t('parking.cameras.namePlaceholder')}
+          label={t('parkingStaff.cameras.name')}
+          placeholder={t('parkingStaff.cameras.namePlaceholder')}
           maxLength={40}
         />
         <ChipsField
           name="direction"
-          label={t('parking.cameras.direction')}
-          hint={t('parking.cameras.directionHint')}
+          label={t('parkingStaff.cameras.direction')}
+          hint={t('parkingStaff.cameras.directionHint')}
           options={directions}
         />
       </Card>

@@ -11,9 +11,10 @@ export default function ParkingHouseholdsRoute(): ReactElement {
   const [search, setSearch] = useState('');
   return (
     <ListScreen
-      title={t('parking.households.title')}
-      subtitle={t('parking.households.subtitle')}
-      header={<SearchBar placeholder={t('parking.households.search')} onSearch={setSearch} />}
+      title={t('parkingStaff.households.title')}
+      subtitle={t('parkingStaff.households.subtitle')}
+      header={<SearchBar placeholder={t('parkingStaff.households.search')} onSearch={setSearch} />}
+      search={search}
       query={useParkingHouseholds(search)}
       renderItem={(household) => (
         <HouseholdFeeRow
@@ -23,8 +24,8 @@ export default function ParkingHouseholdsRoute(): ReactElement {
       )}
       empty={{
         icon: 'home-search-outline',
-        title: t(search ? 'common.noResults' : 'parking.households.empty'),
-        message: t('parking.households.emptyHint'),
+        title: t('parkingStaff.households.empty'),
+        message: t('parkingStaff.households.emptyHint'),
       }}
     />
   );

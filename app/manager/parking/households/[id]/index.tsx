@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { VehiclesSkeleton } from '@/components/parking/ParkingSkeletons';
 import { VehiclesCard } from '@/components/parking/VehiclesCard';
 import { Button, KeyValueRow, QueryGate, RowGroup, Screen, Section, useDialogs } from '@/components/ui';
 import { useFormatter } from '@/lib/hooks/use-formatter';
@@ -19,26 +20,28 @@ export default function ParkingHouseholdRoute(): ReactElement {
 
   async function confirmReset(): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: t('parking.households.resetTitle'),
-      message: t('parking.households.resetMessage'),
-      confirmLabel: t('parking.households.resetConfirm'),
+      title: t('parkingStaff.households.resetTitle'),
+      message: t('parkingStaff.households.resetMessage'),
+      confirmLabel: t('parkingStaff.households.resetConfirm'),
       destructive: true,
     });
     if (isConfirmed) saveTerms.mutate(null);
   }
 
   return (
-    <QueryGate query={query} title={t('parking.households.title')}>
+    <QueryGate query={query} title={t('parkingStaff.households.title')} skeleton={<VehiclesSkeleton />}>
       {(household) => (
         <Screen title={formatter.formatUnit(household.unit)} onRefresh={query.refetch}>
           <VehiclesCard
             household={household}
-            title={t('parking.households.vehicles')}
+            title={t('parkingStaff.households.vehicles')}
             onAdd={() => router.push(`${path}/vehicle`)}
           />
           <Section
-            title={t(household.hasOwnTerms ? 'parking.households.ownTerms' : 'parking.households.defaultTerms')}
-            action={{ label: t('parking.households.changeTerms'), onPress: () => router.push(`${path}/terms`) }}
+            title={t(
+              household.hasOwnTerms ? 'parkingStaff.households.ownTerms' : 'parkingStaff.households.defaultTerms',
+            )}
+            action={{ label: t('parkingStaff.households.changeTerms'), onPress: () => router.push(`${path}/terms`) }}
           >
             <RowGroup>
               <KeyValueRow
@@ -46,14 +49,14 @@ export default function ParkingHouseholdRoute(): ReactElement {
                 value={t('parking.vehicleCount', { count: household.allowance })}
               />
               <KeyValueRow
-                label={t('parking.households.firstExtraFee')}
+                label={t('parkingStaff.households.firstExtraFee')}
                 value={formatter.formatAmount(household.extraVehicleFee)}
               />
             </RowGroup>
             {household.hasOwnTerms && (
               <Button
                 variant="neutral"
-                label={t('parking.households.reset')}
+                label={t('parkingStaff.households.reset')}
                 loading={saveTerms.isPending}
                 onPress={confirmReset}
               />

@@ -22,9 +22,9 @@ function TermsForm({ household }: { household: HouseholdParking }): ReactElement
   return (
     <FormScreen
       form={form}
-      title={t('parking.households.ownTerms')}
+      title={t('parkingStaff.households.ownTerms')}
       subtitle={useFormatter().formatUnit(household.unit)}
-      summary={t('parking.households.termsSummary')}
+      summary={t('parkingStaff.households.termsSummary')}
       submitLabel={t('common.save')}
       onSubmit={(terms) => save.mutateAsync(terms).then(navigateBack)}
     >
@@ -39,7 +39,7 @@ export default function ParkingTermsRoute(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <QueryGate query={useHouseholdParking(id)} title={t('parking.households.ownTerms')}>
+    <QueryGate query={useHouseholdParking(id)} title={t('parkingStaff.households.ownTerms')}>
       {(household) => <TermsForm household={household} />}
     </QueryGate>
   );
