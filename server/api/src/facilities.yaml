@@ -278,12 +278,13 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/FacilitySession' } }
     SessionAttendee:
       type: object
-      required: [id, status, unit]
+      required: [id, status, unit, byOffice]
       properties:
         id: { type: string, format: uuid }
         status: { $ref: '#/components/schemas/FacilityBookingStatus' }
         unit: { $ref: '#/components/schemas/UnitAddress' }
-        name: { type: string, description: Absent for a booking that the office made. }
+        name: { type: string, description: Absent when the office booked or the resident has left the household. }
+        byOffice: { type: boolean }
     SessionRoster:
       type: object
       required: [facilityName, session, attendanceOpensAt, attendees]

@@ -33,7 +33,7 @@ func (h *handlers) wireCommunity(services backend.Services, _ Adapters) {
 	hooks.WorkQueues = append(hooks.WorkQueues, h.CountOpenComplaints, h.CountOpenReportCases)
 	hooks.MembershipEnd = append(hooks.MembershipEnd, h.WithdrawListingsOfMember, complaints.UnassignMember)
 	hooks.HouseholdEnd = append(hooks.HouseholdEnd, complaints.TransferToSuccessor)
-	hooks.AccountDeletion = append(hooks.AccountDeletion, board.DeleteAccountContent, market.DeleteAccountMessages)
+	hooks.AccountDeletion = append(hooks.AccountDeletion, board.DeleteAccountContent, market.DeleteAccountContent)
 	hooks.Retention = append(hooks.Retention,
 		board.DeleteRemovedPosts, market.DeleteWithdrawnListings, moderation.DeleteResolvedCases, complaints.DeleteClosedComplaints)
 }

@@ -6,6 +6,7 @@ import (
 	"strings"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"madang/server/internal/api"
@@ -63,13 +64,16 @@ func (h Handler) CreateComment(ctx context.Context, request api.CreateCommentReq
 			return fmt.Errorf("create comment %s: %w", input.ID, err)
 		}
 		if createdCount == 1 {
-			return h.notifyPostAuthor(ctx, tx, post, input.Text)
+			return h.notifyPostAuthor(ctx, tx, post, *input)
 		}
-		isRetry, err := queries.HasOwnComment(ctx, db.HasOwnCommentParams{ID: input.ID, PostID: post.ID, AuthorID: caller.UserID})
-		if err != nil || isRetry {
-			return err
+		storedText, err := queries.GetOwnCommentText(ctx, db.GetOwnCommentTextParams{ID: input.ID, PostID: post.ID, AuthorID: caller.UserID})
+		if postgres.IsNoRows(err) {
+			return community.NewIDConflict("comment", input.ID)
 		}
-		return community.NewIDConflict("comment", input.ID)
+		if err != nil {
+			return fmt.Errorf("query comment %s: %w", input.ID, err)
+		}
+		return community.RequireSameText("comment", input.ID, storedText, input.Text)
 	})
 }
 
@@ -87,15 +91,34 @@ func (h Handler) UpdateComment(ctx context.Context, request api.UpdateCommentReq
 
 // DeleteComment deletes the caller's comment.
 func (h Handler) DeleteComment(ctx context.Context, request api.DeleteCommentRequestObject) (api.DeleteCommentResponseObject, error) {
-	caller := principal.FromContext(ctx)
-	_, err := db.New(h.Pool).DeleteComment(ctx, db.DeleteCommentParams{ComplexID: caller.ComplexID, ID: request.ID, AuthorID: &caller.UserID})
-	if err != nil {
-		return nil, postgres.WrapLookupError(err, "comment", request.ID)
-	}
-	return api.DeleteComment204Response{}, nil
+	return api.DeleteComment204Response{}, h.RunTransaction(ctx, func(tx pgx.Tx) error {
+		_, err := deleteComment(ctx, tx, request.ID, new(principal.FromContext(ctx).UserID))
+		return err
+	})
 }
 
-func (h Handler) notifyPostAuthor(ctx context.Context, tx pgx.Tx, post db.Post, commentText string) error {
+// deleteComment deletes a comment of authorID, or of any author for nil.
+func deleteComment(ctx context.Context, tx pgx.Tx, id uuid.UUID, authorID *uuid.UUID) (db.Comment, error) {
+	comment, err := db.New(tx).DeleteComment(ctx, db.DeleteCommentParams{ComplexID: principal.FromContext(ctx).ComplexID, ID: id, AuthorID: authorID})
+	if err != nil {
+		return comment, postgres.WrapLookupError(err, "comment", id)
+	}
+	return comment, withdrawNotifications(ctx, tx, comment)
+}
+
+// withdrawNotifications removes the excerpts of deleted comments from the inboxes of the posts' authors.
+func withdrawNotifications(ctx context.Context, tx pgx.Tx, comments ...db.Comment) error {
+	for _, comment := range comments {
+		if err := notifications.DeleteByKey(ctx, tx, comment.ComplexID, buildCommentKey(comment.ID)); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func buildCommentKey(id uuid.UUID) string { return "comment:" + id.String() }
+
+func (h Handler) notifyPostAuthor(ctx context.Context, tx pgx.Tx, post db.Post, comment api.NewReply) error {
 	commenterID := principal.FromContext(ctx).UserID
 	if post.AuthorID == nil || *post.AuthorID == commenterID {
 		return nil
@@ -107,9 +130,9 @@ func (h Handler) notifyPostAuthor(ctx context.Context, tx pgx.Tx, post db.Post, 
 	author := community.SelectUser(post.ComplexID, post.AuthorID)
 	h.PublishAfterCommit(tx, author, LiveTopic)
 	return notifications.Send(ctx, tx, h.Services, author, notifications.Message{
-		Category: notifications.Community, Link: buildPostLink(post.ID),
+		Category: notifications.Community, Link: buildPostLink(post.ID), DeduplicationKey: new(buildCommentKey(comment.ID)),
 		Title: notifications.Text{Korean: "내 글에 댓글이 달렸어요", English: "New comment on your post"},
-		Body:  notifications.NewVerbatimText(community.BuildExcerpt(commentText)),
+		Body:  notifications.NewVerbatimText(community.BuildExcerpt(comment.Text)),
 	})
 }
 

@@ -15,8 +15,8 @@ INSERT INTO comments (id, complex_id, post_id, author_id, is_official, text, cre
 VALUES (@id, @complex_id, @post_id, @author_id::uuid, @is_official, @text, @now)
 ON CONFLICT (id) DO NOTHING;
 
--- name: HasOwnComment :one
-SELECT EXISTS (SELECT FROM comments WHERE id = @id AND post_id = @post_id AND author_id = @author_id::uuid);
+-- name: GetOwnCommentText :one
+SELECT text FROM comments WHERE id = @id AND post_id = @post_id AND author_id = @author_id::uuid;
 
 -- name: UpdateComment :one
 UPDATE comments SET text = @text, edited = true
@@ -29,8 +29,8 @@ DELETE FROM comments
 WHERE complex_id = @complex_id AND id = @id AND (sqlc.narg(author_id)::uuid IS NULL OR author_id = sqlc.narg(author_id))
 RETURNING *;
 
--- name: DeleteCommentsOfAuthor :exec
-DELETE FROM comments WHERE author_id = @author_id::uuid;
+-- name: DeleteCommentsOfAuthor :many
+DELETE FROM comments WHERE author_id = @author_id::uuid RETURNING *;
 
 -- name: IsBlocked :one
 SELECT EXISTS (SELECT FROM user_blocks WHERE blocker_id = @blocker_id AND blocked_id = @blocked_id);

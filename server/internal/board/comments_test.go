@@ -81,3 +81,32 @@ func TestPostAuthorCannotChangeOthersComment(t *testing.T) {
 	author.Put(path, api.CommentInput{Text: "수정"}).RequireNotFound()
 	author.Delete(path).RequireNotFound()
 }
+
+func TestRewordedRetryOfCommentIsRefused(t *testing.T) {
+	_, author, reader := newBoard(t)
+	postID := author.CreatePost("글")
+	input := api.NewReply{ID: reader.CreateComment(postID, "댓글"), Text: "고친 댓글"}
+
+	reader.Post("/posts/"+postID.String()+"/comments", input).RequireProblem(http.StatusConflict, "id_in_use")
+
+	assert.Equal(t, []string{"댓글"}, listCommentTexts(author, postID))
+}
+
+func TestDeletedCommentWithdrawsOnlyItsNotification(t *testing.T) {
+	_, author, reader := newBoard(t)
+	postID := author.CreatePost("글")
+	reader.CreateComment(postID, "남는 댓글")
+
+	reader.Delete("/comments/" + reader.CreateComment(postID, "지울 댓글").String()).RequireSuccess()
+
+	assert.Len(t, author.ListNotificationLinks(), 1)
+}
+
+func TestAccountDeletionWithdrawsNotificationsOfDeletedComments(t *testing.T) {
+	_, author, reader := newBoard(t)
+	reader.CreateComment(author.CreatePost("글"), "댓글")
+
+	reader.DeleteAccount(true)
+
+	assert.Empty(t, author.ListNotificationLinks())
+}

@@ -19,8 +19,12 @@ func DeleteAccountContent(ctx context.Context, tx pgx.Tx, account backend.Delete
 		return nil
 	}
 	queries := db.New(tx)
-	if err := queries.DeleteCommentsOfAuthor(ctx, account.UserID); err != nil {
+	comments, err := queries.DeleteCommentsOfAuthor(ctx, account.UserID)
+	if err != nil {
 		return fmt.Errorf("delete comments of user %s: %w", account.UserID, err)
+	}
+	if err := withdrawNotifications(ctx, tx, comments...); err != nil {
+		return err
 	}
 	posts, err := queries.DeletePostsOfAuthor(ctx, account.UserID)
 	if err != nil {

@@ -48,11 +48,8 @@ func RemovePost(ctx context.Context, tx pgx.Tx, id uuid.UUID, reason string, now
 
 // RemoveComment deletes a comment of any author.
 func RemoveComment(ctx context.Context, tx pgx.Tx, id uuid.UUID) (community.Content, error) {
-	comment, err := db.New(tx).DeleteComment(ctx, db.DeleteCommentParams{ComplexID: principal.FromContext(ctx).ComplexID, ID: id})
-	if err != nil {
-		return community.Content{}, postgres.WrapLookupError(err, "comment", id)
-	}
-	return toCommentContent(comment), nil
+	comment, err := deleteComment(ctx, tx, id, nil)
+	return toCommentContent(comment), err
 }
 
 func changePostStatus(ctx context.Context, tx pgx.Tx, change db.ChangePostStatusParams) (community.Content, error) {

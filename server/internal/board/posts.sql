@@ -46,6 +46,7 @@ VALUES (@id, @complex_id, @author_id::uuid, @is_official, @topic, @text, @photo_
 ON CONFLICT (id) DO UPDATE SET topic = excluded.topic, text = excluded.text, photo_urls = excluded.photo_urls,
     edited = posts.edited OR posts.text <> excluded.text
 WHERE posts.complex_id = excluded.complex_id AND posts.author_id = excluded.author_id AND posts.status = 'visible'
+    AND (posts.text = excluded.text OR posts.created_at >= @correction_cutoff)
 RETURNING *;
 
 -- name: UpdatePost :one

@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"net/url"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -98,6 +99,29 @@ func TestRetriedPostExistsOnceWithLatestText(t *testing.T) {
 	author.Post("/posts", input).RequireSuccess()
 
 	assert.Equal(t, []string{"고친 글"}, reader.ListPostTexts(""))
+}
+
+func TestLateRetryWithOtherTextKeepsPost(t *testing.T) {
+	server, author, reader := newBoard(t)
+	input := buildNewPost("첫 글")
+	author.Post("/posts", input).RequireSuccess()
+	server.Clock.Advance(11 * time.Minute)
+
+	input.Text = "전혀 다른 글"
+	author.Post("/posts", input).RequireProblem(http.StatusConflict, "id_in_use")
+
+	assert.Equal(t, []string{"첫 글"}, reader.ListPostTexts(""))
+}
+
+func TestLateRetryWithSameTextSucceeds(t *testing.T) {
+	server, author, reader := newBoard(t)
+	input := buildNewPost("첫 글")
+	author.Post("/posts", input).RequireSuccess()
+	server.Clock.Advance(11 * time.Minute)
+
+	author.Post("/posts", input).RequireSuccess()
+
+	assert.Equal(t, []string{"첫 글"}, reader.ListPostTexts(""))
 }
 
 func TestCreatePostRejectsIDOfAnotherAuthor(t *testing.T) {

@@ -22,16 +22,17 @@ const mediaKind = "post"
 
 var postingRule = ratelimit.Rule{Name: "posting", Limit: 30, Window: time.Hour}
 
-// CreatePost publishes a post. A retry with the same id replaces the content, so a correction is not lost.
+// CreatePost publishes a post. A prompt retry with the same id replaces the content, so a correction is not lost.
 func (h Handler) CreatePost(ctx context.Context, request api.CreatePostRequestObject) (api.CreatePostResponseObject, error) {
-	caller, input := principal.FromContext(ctx), request.Body
+	caller, input, now := principal.FromContext(ctx), request.Body, h.Clock.Now()
 	if err := h.Limiter.Consume(ctx, postingRule, caller.UserID.String()); err != nil {
 		return nil, err
 	}
 	err := h.RunTransaction(ctx, func(tx pgx.Tx) error {
 		post, err := db.New(tx).UpsertPost(ctx, db.UpsertPostParams{
 			ID: input.ID, ComplexID: caller.ComplexID, AuthorID: caller.UserID, IsOfficial: caller.IsStaff(),
-			Topic: string(input.Topic), Text: strings.TrimSpace(input.Text), PhotoUrls: input.PhotoUrls, Now: h.Clock.Now(),
+			Topic: string(input.Topic), Text: strings.TrimSpace(input.Text), PhotoUrls: input.PhotoUrls,
+			Now: now, CorrectionCutoff: community.GetCorrectionCutoff(now),
 		})
 		if postgres.IsNoRows(err) {
 			return community.NewIDConflict("post", input.ID)

@@ -11,7 +11,6 @@ import (
 
 	"madang/server/internal/api"
 	"madang/server/internal/backend"
-	"madang/server/internal/platform/apperror"
 	"madang/server/internal/platform/postgres"
 	"madang/server/internal/platform/principal"
 )
@@ -60,11 +59,6 @@ func BuildExcerpt(text string) string {
 		return string(runes)
 	}
 	return string(runes[:excerptLength]) + "…"
-}
-
-// NewIDConflict refuses a client-generated id that identifies an item which the caller may not replace.
-func NewIDConflict(resource string, id uuid.UUID) error {
-	return apperror.Conflict("id_in_use", "%s %s already exists and cannot be replaced", resource, id)
 }
 
 // RunFeedQuery calls runQuery on the pool. With a non-empty search it makes PostgreSQL plan for the actual term:

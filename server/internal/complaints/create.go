@@ -15,6 +15,7 @@ import (
 	"madang/server/internal/complaints/db"
 	"madang/server/internal/media"
 	"madang/server/internal/platform/apperror"
+	"madang/server/internal/platform/plates"
 	"madang/server/internal/platform/postgres"
 	"madang/server/internal/platform/principal"
 	"madang/server/internal/platform/ratelimit"
@@ -51,7 +52,7 @@ func CreateForHousehold(ctx context.Context, tx pgx.Tx, services backend.Service
 	return complaint.ID, Handler{services}.recordEvent(ctx, tx, complaint, event{kind: api.ComplaintEventKindReceived})
 }
 
-// CreateComplaint files a complaint. A retry with the same id replaces the content, so a correction is not lost.
+// CreateComplaint files a complaint. A prompt retry with the same id replaces the content, so a correction is not lost.
 func (h Handler) CreateComplaint(ctx context.Context, request api.CreateComplaintRequestObject) (api.CreateComplaintResponseObject, error) {
 	caller, input := principal.FromContext(ctx), request.Body
 	householdID, plate, err := h.resolveSubject(ctx, *input)
@@ -89,7 +90,7 @@ func (h Handler) resolveSubject(ctx context.Context, input api.NewComplaint) (ho
 	case !caller.IsStaff() || (input.Unit == nil) == (input.Plate == nil):
 		return nil, nil, apperror.Invalid("unit", "invalid_request", "staff must give exactly one of unit and plate, and residents neither")
 	case input.Plate != nil:
-		return nil, new(strings.Join(strings.Fields(*input.Plate), "")), nil
+		return nil, new(plates.Normalize(*input.Plate)), nil
 	}
 	unit, err := units.FindByAddress(ctx, h.Pool, caller.ComplexID, input.Unit.Building, input.Unit.Number)
 	return &unit.HouseholdID, nil, err
@@ -99,6 +100,7 @@ func replaceContent(ctx context.Context, tx pgx.Tx, params db.CreateComplaintPar
 	complaint, err := db.New(tx).ReplaceContent(ctx, db.ReplaceContentParams{
 		ID: params.ID, ComplexID: params.ComplexID, AuthorID: params.AuthorID, HouseholdID: params.HouseholdID, Plate: params.Plate,
 		Category: params.Category, Location: params.Location, Text: params.Text, PhotoUrls: params.PhotoUrls,
+		CorrectionCutoff: community.GetCorrectionCutoff(params.Now),
 	})
 	if postgres.IsNoRows(err) {
 		return community.NewIDConflict("complaint", params.ID)

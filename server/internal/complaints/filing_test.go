@@ -92,6 +92,25 @@ func TestRetriedComplaintIsFiledOnce(t *testing.T) {
 	assert.Len(t, f.manager.ListNotificationLinks(), 1)
 }
 
+func TestLateRetryWithOtherTextIsRefused(t *testing.T) {
+	f := newFixture(t)
+	f.Clock.Advance(11 * time.Minute)
+
+	f.input.Text = "전혀 다른 문제"
+
+	f.resident.Post("/complaints", f.input).RequireProblem(http.StatusConflict, "id_in_use")
+}
+
+func TestPlateIsStoredAsParkingStoresIt(t *testing.T) {
+	f := newFixture(t)
+	input := buildComplaint("지하 1층")
+	input.Plate = new("12가-3456")
+
+	path := f.fileComplaint(f.manager, input)
+
+	assert.Equal(t, new("12가3456"), testutil.Decode[api.Complaint](f.manager.Get(path)).Summary.Plate)
+}
+
 func TestCreateComplaintRejectsIDOfAnotherHousehold(t *testing.T) {
 	f := newFixture(t)
 

@@ -2,13 +2,16 @@ package complaints
 
 import (
 	"context"
+	"fmt"
 	"time"
 
 	"github.com/jackc/pgx/v5"
 
 	"madang/server/internal/api"
+	"madang/server/internal/community"
 	"madang/server/internal/complaints/db"
 	"madang/server/internal/platform/apperror"
+	"madang/server/internal/platform/postgres"
 	"madang/server/internal/platform/principal"
 	"madang/server/internal/platform/ratelimit"
 )
@@ -24,9 +27,12 @@ func (h Handler) ReplyToComplaint(ctx context.Context, request api.ReplyToCompla
 	}
 	input := request.Body
 	return api.ReplyToComplaint204Response{}, h.changeComplaint(ctx, request.ID, func(tx pgx.Tx, complaint *db.Complaint) (*event, error) {
-		isRetry, err := db.New(tx).HasEvent(ctx, db.HasEventParams{ID: input.ID, ComplaintID: complaint.ID})
-		if err != nil || isRetry {
-			return nil, err
+		storedText, err := db.New(tx).GetEventNote(ctx, db.GetEventNoteParams{ID: input.ID, ComplaintID: complaint.ID})
+		if err == nil {
+			return nil, community.RequireSameText("reply", input.ID, storedText, input.Text)
+		}
+		if !postgres.IsNoRows(err) {
+			return nil, fmt.Errorf("query reply %s: %w", input.ID, err)
 		}
 		if err := requireOpen(*complaint); err != nil {
 			return nil, err

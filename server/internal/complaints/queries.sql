@@ -11,15 +11,17 @@ WHERE complex_id = @complex_id AND author_id = @author_id::uuid AND household_id
 ORDER BY created_at DESC, id DESC
 LIMIT @fetch_count::int;
 
--- name: ListQueueAscending :many
+-- The constant statuses tell the generic plan that few rows match. Without them every request is planned anew.
+-- name: ListOpenComplaints :many
 SELECT * FROM complaint_summaries
-WHERE complex_id = @complex_id AND status = @status AND (created_at, id) > (@after_time::timestamptz, @after_id::uuid)
+WHERE complex_id = @complex_id AND status = @status AND status IN ('received', 'inProgress')
+    AND (created_at, id) > (@after_time::timestamptz, @after_id::uuid)
     AND (sqlc.narg(category)::text IS NULL OR category = sqlc.narg(category))
     AND (NOT @filters_assignee::boolean OR assignee_id IS NOT DISTINCT FROM sqlc.narg(assignee_id)::uuid)
 ORDER BY created_at, id
 LIMIT @fetch_count::int;
 
--- name: ListQueueDescending :many
+-- name: ListClosedComplaints :many
 SELECT * FROM complaint_summaries
 WHERE complex_id = @complex_id AND status = @status AND (created_at, id) < (@after_time::timestamptz, @after_id::uuid)
     AND (sqlc.narg(category)::text IS NULL OR category = sqlc.narg(category))
@@ -27,12 +29,16 @@ WHERE complex_id = @complex_id AND status = @status AND (created_at, id) < (@aft
 ORDER BY created_at DESC, id DESC
 LIMIT @fetch_count::int;
 
--- name: CountComplaints :one
-SELECT (count(*) FILTER (WHERE status = 'received'))::int AS received, (count(*) FILTER (WHERE status = 'inProgress'))::int AS in_progress,
-    (count(*) FILTER (WHERE status = 'resolved'))::int AS resolved, (count(*) FILTER (WHERE status = 'rejected'))::int AS rejected
-FROM complaints
-WHERE complex_id = @complex_id AND (sqlc.narg(category)::text IS NULL OR category = sqlc.narg(category))
-    AND (NOT @filters_assignee::boolean OR assignee_id IS NOT DISTINCT FROM sqlc.narg(assignee_id)::uuid);
+-- name: CountComplaints :many
+SELECT status, sum(complaint_count)::int AS complaint_count
+FROM (
+    SELECT status, category, assignee_id, complaint_count FROM closed_complaint_counts WHERE closed_complaint_counts.complex_id = @complex_id
+    UNION ALL
+    SELECT status, category, assignee_id, 1 FROM complaints WHERE complaints.complex_id = @complex_id AND status IN ('received', 'inProgress')
+) counts
+WHERE (sqlc.narg(category)::text IS NULL OR category = sqlc.narg(category))
+    AND (NOT @filters_assignee::boolean OR assignee_id IS NOT DISTINCT FROM sqlc.narg(assignee_id)::uuid)
+GROUP BY status;
 
 -- name: ListOpenQueue :many
 SELECT count(*)::int AS item_count, min(created_at)::timestamptz AS oldest_at
@@ -66,6 +72,7 @@ RETURNING *;
 UPDATE complaints SET category = @category, location = @location, text = @text, photo_urls = @photo_urls
 WHERE complex_id = @complex_id AND id = @id AND author_id = @author_id::uuid AND status = 'received'
     AND household_id IS NOT DISTINCT FROM sqlc.narg(household_id)::uuid AND plate IS NOT DISTINCT FROM sqlc.narg(plate)::text
+    AND (text = @text OR created_at >= @correction_cutoff)
 RETURNING *;
 
 -- name: SaveProgress :exec
@@ -76,8 +83,8 @@ WHERE id = @id;
 INSERT INTO complaint_events (id, complex_id, complaint_id, kind, by_staff, note, visit_date, created_at)
 VALUES (@id, @complex_id, @complaint_id, @kind, @by_staff, @note, @visit_date, @now);
 
--- name: HasEvent :one
-SELECT EXISTS (SELECT FROM complaint_events WHERE id = @id AND complaint_id = @complaint_id);
+-- name: GetEventNote :one
+SELECT note FROM complaint_events WHERE id = @id AND complaint_id = @complaint_id;
 
 -- name: TransferComplaints :many
 UPDATE complaints SET household_id = @successor_id::uuid WHERE household_id = @household_id::uuid RETURNING *;

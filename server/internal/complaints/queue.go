@@ -24,15 +24,15 @@ func (h Handler) ListComplaintQueue(ctx context.Context, request api.ListComplai
 		return nil, err
 	}
 	filter := buildFilter(ctx, input.Category, input.Assignment)
-	params := db.ListQueueAscendingParams{
+	params := db.ListOpenComplaintsParams{
 		ComplexID: filter.ComplexID, Category: filter.Category, FiltersAssignee: filter.FiltersAssignee, AssigneeID: filter.AssigneeID,
 		Status: string(input.Status), AfterTime: page.After.Time, AfterID: page.After.ID, FetchCount: page.FetchCount,
 	}
 	var rows []db.ComplaintSummary
 	if isOpen {
-		rows, err = db.New(h.Pool).ListQueueAscending(ctx, params)
+		rows, err = db.New(h.Pool).ListOpenComplaints(ctx, params)
 	} else {
-		rows, err = db.New(h.Pool).ListQueueDescending(ctx, db.ListQueueDescendingParams(params))
+		rows, err = db.New(h.Pool).ListClosedComplaints(ctx, db.ListClosedComplaintsParams(params))
 	}
 	if err != nil {
 		return nil, fmt.Errorf("list complaints with status %s: %w", input.Status, err)
@@ -42,10 +42,18 @@ func (h Handler) ListComplaintQueue(ctx context.Context, request api.ListComplai
 
 // CountComplaints returns the size of the queue for each status.
 func (h Handler) CountComplaints(ctx context.Context, request api.CountComplaintsRequestObject) (api.CountComplaintsResponseObject, error) {
-	counts, err := db.New(h.Pool).CountComplaints(ctx, buildFilter(ctx, request.Params.Category, request.Params.Assignment))
+	rows, err := db.New(h.Pool).CountComplaints(ctx, buildFilter(ctx, request.Params.Category, request.Params.Assignment))
+	if err != nil {
+		return nil, fmt.Errorf("count complaints: %w", err)
+	}
+	counts := map[api.ComplaintStatus]int{}
+	for _, row := range rows {
+		counts[api.ComplaintStatus(row.Status)] = row.ComplaintCount
+	}
 	return api.CountComplaints200JSONResponse{
-		Received: counts.Received, InProgress: counts.InProgress, Resolved: counts.Resolved, Rejected: counts.Rejected,
-	}, err
+		Received: counts[api.ComplaintStatusReceived], InProgress: counts[api.ComplaintStatusInProgress],
+		Resolved: counts[api.ComplaintStatusResolved], Rejected: counts[api.ComplaintStatusRejected],
+	}, nil
 }
 
 // ListComplaintAssignees returns the managers who can take a complaint.

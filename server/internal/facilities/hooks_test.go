@@ -64,6 +64,20 @@ func TestLeavingResidentPassesSeatToWaitingList(t *testing.T) {
 	}
 }
 
+func TestPastBookingOfFormerResidentIsNotAnOfficeBooking(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, buildFacilityInput())
+	session := f.createSession(sessionStart, 1)
+	bookSeat(f.resident, session)
+	f.SetTime(sessionStart.Add(time.Hour))
+
+	f.EndMembership(f.resident)
+
+	attendee := f.getRoster(session).Attendees[0]
+	assert.Nil(t, attendee.Name)
+	assert.False(t, attendee.ByOffice)
+}
+
 func TestMoveOutReleasesOfficeBooking(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, buildFacilityInput())

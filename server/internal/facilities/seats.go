@@ -36,7 +36,7 @@ func (s lockedSession) formatLabel() notifications.Text {
 }
 
 func (s lockedSession) buildMessage(title notifications.Text) notifications.Message {
-	return notifications.Message{Category: notifications.Household, Title: title, Body: s.formatLabel(), Link: historyLink}
+	return notifications.Message{Category: notifications.Events, Title: title, Body: s.formatLabel(), Link: historyLink}
 }
 
 func lockSession(ctx context.Context, tx pgx.Tx, id uuid.UUID) (lockedSession, error) {

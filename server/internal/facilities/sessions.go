@@ -81,7 +81,7 @@ func (h Handler) GetSessionRoster(ctx context.Context, request api.GetSessionRos
 		FacilityName: row.FacilityName, Session: session, AttendanceOpensAt: session.StartAt.Add(-attendanceLeadTime),
 		Attendees: convert.Slice(attendees, func(attendee db.ListAttendeesRow) api.SessionAttendee {
 			return api.SessionAttendee{
-				ID: attendee.ID, Name: attendee.Name, Status: toBookingStatus(attendee.Status, session.StartAt, now),
+				ID: attendee.ID, Name: attendee.Name, ByOffice: attendee.UserID == nil, Status: toBookingStatus(attendee.Status, session.StartAt, now),
 				Unit: api.UnitAddress{Building: attendee.Building, Number: attendee.Number},
 			}
 		}),

@@ -43,7 +43,7 @@ WHERE session.id = @id
 FOR NO KEY UPDATE OF session;
 
 -- name: ListAttendees :many
-SELECT booking.id, booking.status, unit.building, unit.number, membership.name
+SELECT booking.id, booking.status, booking.user_id, unit.building, unit.number, membership.name
 FROM facility_bookings booking
 JOIN households household ON household.id = booking.household_id
 JOIN units unit ON unit.id = household.unit_id

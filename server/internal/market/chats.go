@@ -46,14 +46,17 @@ func (h Handler) ListChats(ctx context.Context, request api.ListChatsRequestObje
 	if err != nil {
 		return nil, err
 	}
-	chats, err := queryChats(ctx, h.Pool, nil, page)
-	if err != nil {
-		return nil, err
-	}
-	chats, nextCursor := pagination.Trim(page, chats, func(chat api.Chat) pagination.Key {
-		return pagination.Key{Time: chat.UpdatedAt, ID: chat.ID}
+	caller := principal.FromContext(ctx)
+	rows, err := db.New(h.Pool).ListChats(ctx, db.ListChatsParams{
+		ComplexID: caller.ComplexID, ViewerID: caller.UserID, AfterTime: page.After.Time, AfterID: page.After.ID, FetchCount: page.FetchCount,
 	})
-	return api.ListChats200JSONResponse{Items: chats, NextCursor: nextCursor}, nil
+	if err != nil {
+		return nil, fmt.Errorf("list chats of user %s: %w", caller.UserID, err)
+	}
+	rows, nextCursor := pagination.Trim(page, rows, func(row db.ChatSummary) pagination.Key {
+		return pagination.Key{Time: row.UpdatedAt, ID: row.ID}
+	})
+	return api.ListChats200JSONResponse{Items: convert.Slice(rows, toChat), NextCursor: nextCursor}, nil
 }
 
 // GetChat returns one of the caller's chats.
@@ -74,39 +77,25 @@ func (h Handler) MarkChatRead(ctx context.Context, request api.MarkChatReadReque
 
 // findChat returns a chat in which the caller takes part and has not blocked the counterpart.
 func findChat(ctx context.Context, querier postgres.Querier, id uuid.UUID) (api.Chat, error) {
-	chats, err := queryChats(ctx, querier, &id, pagination.Page{After: pagination.Descending, FetchCount: 1})
-	if err != nil {
-		return api.Chat{}, err
-	}
-	if len(chats) == 0 {
-		return api.Chat{}, apperror.NotFound("chat", id)
-	}
-	return chats[0], nil
-}
-
-func queryChats(ctx context.Context, querier postgres.Querier, id *uuid.UUID, page pagination.Page) ([]api.Chat, error) {
 	caller := principal.FromContext(ctx)
-	rows, err := db.New(querier).ListChats(ctx, db.ListChatsParams{
-		ComplexID: caller.ComplexID, ViewerID: caller.UserID, ID: id,
-		AfterTime: page.After.Time, AfterID: page.After.ID, FetchCount: page.FetchCount,
-	})
+	row, err := db.New(querier).GetChat(ctx, db.GetChatParams{ComplexID: caller.ComplexID, ID: id, ViewerID: caller.UserID})
 	if err != nil {
-		return nil, fmt.Errorf("list chats of user %s: %w", caller.UserID, err)
+		return api.Chat{}, postgres.WrapLookupError(err, "chat", id)
 	}
-	return convert.Slice(rows, toChat), nil
+	return toChat(row), nil
 }
 
 func newListingClosedError(listingID uuid.UUID) error {
 	return apperror.Conflict("listing_closed", "listing %s is sold or withdrawn", listingID).WithTitle("Listing closed")
 }
 
-func toChat(row db.ListChatsRow) api.Chat {
+func toChat(row db.ChatSummary) api.Chat {
 	listing := api.ChatListing{
-		ID: row.Listing.ID, Title: row.Listing.Title, Price: row.Listing.Price,
-		State: api.ListingState(row.Listing.State), Withdrawn: row.Listing.WithdrawnAt != nil,
+		ID: row.ListingID, Title: row.Title, Price: row.Price,
+		State: api.ListingState(row.State), Withdrawn: row.WithdrawnAt != nil,
 	}
-	if len(row.Listing.PhotoUrls) > 0 {
-		listing.PhotoURL = &row.Listing.PhotoUrls[0]
+	if len(row.PhotoUrls) > 0 {
+		listing.PhotoURL = &row.PhotoUrls[0]
 	}
 	state := api.ChatStateOpen
 	switch {
@@ -116,7 +105,7 @@ func toChat(row db.ListChatsRow) api.Chat {
 		state = api.ChatStateRecipientUnavailable
 	}
 	return api.Chat{
-		ID: row.Chat.ID, Listing: listing, Counterpart: community.ToMember(row.CounterpartID, row.Nickname, row.PhotoURL),
-		State: state, LastMessage: community.BuildExcerpt(row.LastMessage), UnreadCount: row.UnreadCount, UpdatedAt: row.Chat.UpdatedAt,
+		ID: row.ID, Listing: listing, Counterpart: community.ToMember(row.CounterpartID, row.Nickname, row.PhotoURL),
+		State: state, LastMessage: community.BuildExcerpt(row.LastMessage), UnreadCount: row.UnreadCount, UpdatedAt: row.UpdatedAt,
 	}
 }

@@ -55,6 +55,29 @@ func TestChatWithoutMessagesIsNotListed(t *testing.T) {
 	assert.Empty(t, listChats(seller))
 }
 
+func TestChatPagesMergeBuyingAndSellingByLatestMessage(t *testing.T) {
+	_, user, neighbour := newMarket(t)
+	user.CreateChatMessage(user.OpenChat(neighbour.CreateListing("의자")), "1")
+	neighbour.CreateChatMessage(neighbour.OpenChat(user.CreateListing("책상")), "2")
+	user.CreateChatMessage(user.OpenChat(neighbour.CreateListing("화분")), "3")
+
+	firstPage := testutil.Decode[api.ChatPage](user.Get("/chats?limit=2"))
+	secondPage := testutil.Decode[api.ChatPage](user.Get("/chats?limit=2&cursor=" + *firstPage.NextCursor))
+
+	lastMessages := convert.Slice(append(firstPage.Items, secondPage.Items...), func(chat api.Chat) string { return chat.LastMessage })
+	assert.Equal(t, []string{"3", "2", "1"}, lastMessages)
+}
+
+func TestRewordedRetryOfMessageIsRefused(t *testing.T) {
+	_, seller, buyer := newMarket(t)
+	chatPath := buyer.OpenChat(seller.CreateListing("의자"))
+	input := api.NewReply{ID: buyer.CreateChatMessage(chatPath, "만 원에 살게요"), Text: "오천 원에 살게요"}
+
+	buyer.Post(chatPath+"/messages", input).RequireProblem(http.StatusConflict, "id_in_use")
+
+	assert.Equal(t, []string{"만 원에 살게요"}, listMessageTexts(seller, chatPath))
+}
+
 func TestOnlyParticipantsReachChat(t *testing.T) {
 	server, seller, buyer := newMarket(t)
 	chatPath := buyer.OpenChat(seller.CreateListing("의자"))
@@ -208,4 +231,22 @@ func TestAccountDeletionCanDeleteMessages(t *testing.T) {
 	buyer.DeleteAccount(true)
 
 	assert.Empty(t, listMessageTexts(seller, chatPath))
+}
+
+func TestAccountDeletionWithdrawsNotificationsOfDeletedMessages(t *testing.T) {
+	_, seller, buyer := newMarket(t)
+	buyer.CreateChatMessage(buyer.OpenChat(seller.CreateListing("의자")), "살게요")
+
+	buyer.DeleteAccount(true)
+
+	assert.Empty(t, seller.ListNotificationLinks())
+}
+
+func TestAccountDeletionCanDeleteListingTitles(t *testing.T) {
+	_, seller, buyer := newMarket(t)
+	buyer.CreateChatMessage(buyer.OpenChat(seller.CreateListing("의자")), "살게요")
+
+	seller.DeleteAccount(true)
+
+	assert.Empty(t, listChats(buyer)[0].Listing.Title)
 }

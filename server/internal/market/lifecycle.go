@@ -29,12 +29,21 @@ func (h Handler) WithdrawListingsOfMember(ctx context.Context, tx pgx.Tx, member
 	return nil
 }
 
-// DeleteAccountMessages deletes the chat messages of an account whose owner chose to delete their content.
-func DeleteAccountMessages(ctx context.Context, tx pgx.Tx, account backend.DeletedAccount) error {
+// DeleteAccountContent deletes the chat messages and listing titles of an account whose owner chose that.
+// The end of the membership has withdrawn the rest of each listing.
+func DeleteAccountContent(ctx context.Context, tx pgx.Tx, account backend.DeletedAccount) error {
 	if !account.DeleteContent {
 		return nil
 	}
-	return db.New(tx).DeleteMessagesOfSender(ctx, account.UserID)
+	queries := db.New(tx)
+	if err := queries.ClearTitlesOfSeller(ctx, account.UserID); err != nil {
+		return fmt.Errorf("clear listing titles of user %s: %w", account.UserID, err)
+	}
+	messages, err := queries.DeleteMessagesOfSender(ctx, account.UserID)
+	if err != nil {
+		return fmt.Errorf("delete messages of user %s: %w", account.UserID, err)
+	}
+	return withdrawNotifications(ctx, tx, messages...)
 }
 
 // DeleteWithdrawnListings is the retention step for withdrawn listings and their chats.

@@ -30,6 +30,7 @@ VALUES (@id, @complex_id, @seller_id::uuid, @title, @description, @price, @photo
 ON CONFLICT (id) DO UPDATE SET title = excluded.title, description = excluded.description, price = excluded.price,
     photo_urls = excluded.photo_urls
 WHERE listings.complex_id = excluded.complex_id AND listings.seller_id = excluded.seller_id AND listings.withdrawn_at IS NULL
+    AND (listings.title = excluded.title OR listings.created_at >= @correction_cutoff)
 RETURNING *;
 
 -- name: UpdateListing :one
@@ -53,6 +54,9 @@ RETURNING *;
 UPDATE listings SET withdrawn_at = @now::timestamptz, description = '', photo_urls = '{}'
 WHERE complex_id = @complex_id AND seller_id = @seller_id::uuid AND withdrawn_at IS NULL
 RETURNING *;
+
+-- name: ClearTitlesOfSeller :exec
+UPDATE listings SET title = '' WHERE seller_id = @seller_id::uuid;
 
 -- name: DeleteWithdrawnListings :exec
 DELETE FROM listings WHERE withdrawn_at < @cutoff::timestamptz;

@@ -58,6 +58,17 @@ func TestRetriedListingExistsOnce(t *testing.T) {
 	assert.Len(t, listTitles(buyer, ""), 1)
 }
 
+func TestLateRetryWithOtherTitleIsRefused(t *testing.T) {
+	server, seller, _ := newMarket(t)
+	input := buildNewListing(5000)
+	seller.Post("/listings", input).RequireSuccess()
+	server.Clock.Advance(11 * time.Minute)
+
+	input.Title = "전혀 다른 물건"
+
+	seller.Post("/listings", input).RequireProblem(http.StatusConflict, "id_in_use")
+}
+
 func TestSearchMatchesTitleAndDescription(t *testing.T) {
 	_, seller, buyer := newMarket(t)
 	seller.Post("/listings", buildNewListing(5000)).RequireSuccess()

@@ -68,11 +68,14 @@ func (h Handler) SendChatMessage(ctx context.Context, request api.SendChatMessag
 		if err != nil {
 			return fmt.Errorf("update chat %s: %w", chat.ID, err)
 		}
-		isRetry, err := queries.HasOwnMessage(ctx, db.HasOwnMessageParams{ID: input.ID, ChatID: chat.ID, SenderID: caller.UserID})
-		if err != nil || isRetry {
-			return err
+		storedText, err := queries.GetOwnMessageText(ctx, db.GetOwnMessageTextParams{ID: input.ID, ChatID: chat.ID, SenderID: caller.UserID})
+		if postgres.IsNoRows(err) {
+			return h.deliverMessage(ctx, tx, chat, *input, sentAt)
 		}
-		return h.deliverMessage(ctx, tx, chat, *input, sentAt)
+		if err != nil {
+			return fmt.Errorf("query message %s: %w", input.ID, err)
+		}
+		return community.RequireSameText("message", input.ID, storedText, input.Text)
 	})
 }
 
@@ -96,10 +99,22 @@ func (h Handler) deliverMessage(ctx context.Context, tx pgx.Tx, chat api.Chat, i
 	participants := principal.Audience{ComplexID: caller.ComplexID, UserIDs: []uuid.UUID{caller.UserID, chat.Counterpart.ID}}
 	h.PublishAfterCommit(tx, participants, ChatsTopic)
 	return notifications.Send(ctx, tx, h.Services, community.SelectUser(caller.ComplexID, &chat.Counterpart.ID), notifications.Message{
-		Category: notifications.Community, Link: buildChatLink(chat.ID),
+		Category: notifications.Community, Link: buildChatLink(chat.ID), DeduplicationKey: new(buildMessageKey(input.ID)),
 		Title: notifications.Text{Korean: "새 메시지 · " + chat.Listing.Title, English: "New message · " + chat.Listing.Title},
 		Body:  notifications.NewVerbatimText(community.BuildExcerpt(input.Text)),
 	})
 }
+
+// withdrawNotifications removes the excerpts of deleted messages from their recipients' inboxes.
+func withdrawNotifications(ctx context.Context, tx pgx.Tx, messages ...db.ChatMessage) error {
+	for _, message := range messages {
+		if err := notifications.DeleteByKey(ctx, tx, message.ComplexID, buildMessageKey(message.ID)); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func buildMessageKey(id uuid.UUID) string { return "message:" + id.String() }
 
 func buildChatLink(id uuid.UUID) string { return "/chats/" + id.String() }

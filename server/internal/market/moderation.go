@@ -53,7 +53,7 @@ func RemoveMessage(ctx context.Context, tx pgx.Tx, id uuid.UUID) (community.Cont
 	if err != nil {
 		return community.Content{}, postgres.WrapLookupError(err, "message", id)
 	}
-	return toMessageContent(message), nil
+	return toMessageContent(message), withdrawNotifications(ctx, tx, message)
 }
 
 func buildListingLink(id uuid.UUID) string { return "/market/" + id.String() }

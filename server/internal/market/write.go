@@ -19,16 +19,17 @@ import (
 
 var listingRule = ratelimit.Rule{Name: "listing", Limit: 60, Window: time.Hour}
 
-// CreateListing publishes a listing. A retry with the same id replaces the content, so a correction is not lost.
+// CreateListing publishes a listing. A prompt retry with the same id replaces the content, so a correction is not lost.
 func (h Handler) CreateListing(ctx context.Context, request api.CreateListingRequestObject) (api.CreateListingResponseObject, error) {
-	caller, input := principal.FromContext(ctx), request.Body
+	caller, input, now := principal.FromContext(ctx), request.Body, h.Clock.Now()
 	if err := h.Limiter.Consume(ctx, listingRule, caller.UserID.String()); err != nil {
 		return nil, err
 	}
 	err := h.RunTransaction(ctx, func(tx pgx.Tx) error {
 		listing, err := db.New(tx).UpsertListing(ctx, db.UpsertListingParams{
 			ID: input.ID, ComplexID: caller.ComplexID, SellerID: caller.UserID, Title: strings.TrimSpace(input.Title),
-			Description: input.Description, Price: input.Price, PhotoUrls: input.PhotoUrls, State: string(input.State), Now: h.Clock.Now(),
+			Description: input.Description, Price: input.Price, PhotoUrls: input.PhotoUrls, State: string(input.State),
+			Now: now, CorrectionCutoff: community.GetCorrectionCutoff(now),
 		})
 		if postgres.IsNoRows(err) {
 			return community.NewIDConflict("listing", input.ID)

@@ -88,8 +88,9 @@ func (h Handler) closeOpenCase(ctx context.Context, tx pgx.Tx, kind api.ReportTa
 			return err
 		}
 	}
-	h.PublishAfterCommit(tx, community.SelectManagers(complexID), liveTopic)
-	return nil
+	managers := community.SelectManagers(complexID)
+	h.PublishAfterCommit(tx, managers, liveTopic)
+	return notifications.WithdrawByKey(ctx, tx, h.Services, managers, buildReviewKey(targetID))
 }
 
 func (h Handler) restorePost(ctx context.Context, tx pgx.Tx, id uuid.UUID, reason string) error {

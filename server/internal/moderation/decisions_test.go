@@ -120,6 +120,25 @@ func TestManagerRemovesReportedMessage(t *testing.T) {
 	assert.Empty(t, testutil.Decode[api.ChatMessagePage](f.author.Get(chatPath+"/messages")).Items)
 }
 
+func TestRemovedMessageLeavesNoNotification(t *testing.T) {
+	f := newFixture(t)
+	chatPath := f.reader.OpenChat(f.author.CreateListing("의자"))
+	sendReport(f.author, api.ReportTargetKindMessage, f.reader.CreateChatMessage(chatPath, "욕설")).RequireSuccess()
+
+	f.resolveOldestCase(api.ReportResolutionDecisionRemove)
+
+	assert.Empty(t, f.author.ListNotificationLinks())
+}
+
+func TestResolutionWithdrawsRequestForReview(t *testing.T) {
+	f := newFixture(t)
+	f.reportPost(3)
+
+	f.resolveOldestCase(api.ReportResolutionDecisionKeep)
+
+	assert.Empty(t, f.manager.ListNotificationLinks())
+}
+
 func TestManagerWarnsReportedUser(t *testing.T) {
 	f := newFixture(t)
 	sendReport(f.reader, api.ReportTargetKindUser, f.author.UserID).RequireSuccess()

@@ -94,7 +94,7 @@ func (h Handler) hidePostAtThreshold(ctx context.Context, tx pgx.Tx, caseID, pos
 	h.PublishAfterCommit(tx, community.SelectMembers(complexID), board.LiveTopic)
 	excerpt := notifications.NewVerbatimText(community.BuildExcerpt(post.Text))
 	err = notifications.Send(ctx, tx, h.Services, community.SelectManagers(complexID), notifications.Message{
-		Category: notifications.Community, Link: "/manager/reports", Body: excerpt,
+		Category: notifications.Community, Link: "/manager/reports", Body: excerpt, DeduplicationKey: new(buildReviewKey(postID)),
 		Title: notifications.Text{Korean: "숨겨진 글을 검토해 주세요", English: "A hidden post needs review"},
 	})
 	if err != nil {
@@ -102,6 +102,9 @@ func (h Handler) hidePostAtThreshold(ctx context.Context, tx pgx.Tx, caseID, pos
 	}
 	return h.notifyAuthor(ctx, tx, post, notifications.Text{Korean: "신고가 쌓여 내 글이 숨겨졌어요", English: "Your post was hidden after reports"}, excerpt)
 }
+
+// buildReviewKey identifies the notification that asks the managers to review a hidden post.
+func buildReviewKey(postID uuid.UUID) string { return "review:" + postID.String() }
 
 func (h Handler) notifyAuthor(ctx context.Context, tx pgx.Tx, content community.Content, title, body notifications.Text) error {
 	author := community.SelectUser(principal.FromContext(ctx).ComplexID, content.AuthorID)

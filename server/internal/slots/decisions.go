@@ -17,14 +17,17 @@ import (
 	"madang/server/internal/slots/db"
 )
 
-const bookingsLink = "/moves"
+const (
+	bookingsLink = "/moves"
+	queueLink    = "/manager/moves"
+)
 
 var (
 	approvedTitle  = notifications.Text{Korean: "예약이 승인됐어요", English: "Your booking was approved"}
 	rejectedTitle  = notifications.Text{Korean: "예약이 반려됐어요", English: "Your booking was rejected"}
 	cancelledTitle = notifications.Text{Korean: "승인한 예약을 세대가 취소했어요", English: "A household cancelled an approved booking"}
 
-	kindNames  = map[string]notifications.Text{"move": {Korean: "이사", English: "move"}, "inspection": {Korean: "사전 점검", English: "inspection"}}
+	kindNames  = map[string]notifications.Text{"move": {Korean: "이사", English: "Move"}, "inspection": {Korean: "사전 점검", English: "Inspection"}}
 	blockNames = map[string]notifications.Text{"am": {Korean: "오전", English: "morning"}, "pm": {Korean: "오후", English: "afternoon"}}
 )
 
@@ -35,8 +38,11 @@ func (h Handler) ListSlotQueue(ctx context.Context, request api.ListSlotQueueReq
 	if err != nil {
 		return nil, err
 	}
+	if page.After.Time.Before(today) {
+		page.After = pagination.Key{Time: today}
+	}
 	rows, err := db.New(h.Pool).ListQueue(ctx, db.ListQueueParams{
-		ComplexID: complexID, Status: string(request.Params.Status), Today: today,
+		ComplexID: complexID, Status: string(request.Params.Status),
 		AfterDate: page.After.Time, AfterID: page.After.ID, FetchCount: page.FetchCount,
 	})
 	if err != nil {
@@ -102,12 +108,12 @@ func (h Handler) recordDecision(ctx context.Context, tx pgx.Tx, row db.LockBooki
 		return err
 	}
 	label := formatLabel(row)
-	message := notifications.Message{Category: notifications.Household, Title: title, Body: label, Link: bookingsLink}
+	message := notifications.Message{Category: notifications.Events, Title: title, Body: label, Link: bookingsLink}
 	if decision.RejectionReason != nil {
 		message.Body.Korean += " · " + *decision.RejectionReason
 		message.Body.English += " · " + *decision.RejectionReason
 	}
-	if err := notifications.Send(ctx, tx, h.Services, getHousehold(row.SlotBooking), message); err != nil {
+	if err := notifications.Send(ctx, tx, h.Services, selectHousehold(row.SlotBooking), message); err != nil {
 		return err
 	}
 	return audit.Record(ctx, tx, h.Clock.Now(), "slot_"+decision.Status, label.Korean)
@@ -118,14 +124,10 @@ func formatLabel(row db.LockBookingRow) notifications.Text {
 	kind, block := kindNames[booking.Kind], blockNames[booking.Block]
 	return notifications.Text{
 		Korean:  fmt.Sprintf("%s %s · %s %s", unitname.FormatAddress(booking.Building, row.Number), kind.Korean, booking.Date.Format("1월 2일"), block.Korean),
-		English: fmt.Sprintf("%s-%s %s · %s, %s", booking.Building, row.Number, kind.English, booking.Date.Format("Jan 2"), block.English),
+		English: fmt.Sprintf("%s · %s-%s · %s, %s", kind.English, booking.Building, row.Number, booking.Date.Format("Jan 2"), block.English),
 	}
 }
 
-func getHousehold(booking db.SlotBooking) principal.Audience {
+func selectHousehold(booking db.SlotBooking) principal.Audience {
 	return principal.Audience{ComplexID: booking.ComplexID, HouseholdIDs: []uuid.UUID{booking.HouseholdID}}
-}
-
-func getManagers(complexID uuid.UUID) principal.Audience {
-	return principal.Audience{ComplexID: complexID, Access: []principal.Access{principal.Manager}}
 }

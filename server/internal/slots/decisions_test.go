@@ -119,3 +119,26 @@ func TestConsoleCountsPendingRequests(t *testing.T) {
 
 	assert.Equal(t, 1, counts["slotApprovals"])
 }
+
+func TestQueueOmitsPastDates(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	resident := server.NewResident("101", "1203")
+	requestSlot(resident, buildMove(12))
+	requestSlot(resident, buildMove(13))
+
+	server.SetTime(getMarchDate(13).Time)
+
+	items := testutil.Decode[api.SlotQueuePage](server.NewManager().Get("/slot-queue?status=pending")).Items
+	require.Len(t, items, 1)
+	assert.Equal(t, getMarchDate(13), items[0].Booking.Date)
+}
+
+func TestManagersCalendarEntryLinksToQueue(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+
+	createApprovedSlot(server, server.NewResident("101", "1203"), buildMove(20))
+
+	assert.Equal(t, new("/manager/moves"), listCalendar(server.NewManager())[0].Link)
+}

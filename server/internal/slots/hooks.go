@@ -55,6 +55,9 @@ func (h Handler) ListSlotEvents(ctx context.Context, firstDay, endDay time.Time)
 		if caller.IsStaff() {
 			entry.Title = booking.Building
 		}
+		if caller.Access == principal.Manager {
+			entry.Link = new(queueLink)
+		}
 		if booking.Elevator {
 			entry.Kind = api.CalendarEntryKindElevator
 			entries = append(entries, entry)

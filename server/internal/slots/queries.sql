@@ -46,8 +46,7 @@ FROM slot_bookings booking
 JOIN units unit ON unit.id = booking.unit_id
 LEFT JOIN memberships membership
     ON membership.user_id = booking.requested_by AND membership.complex_id = booking.complex_id AND membership.status = 'verified'
-WHERE booking.complex_id = @complex_id AND booking.status = @status AND booking.date >= @today::date
-    AND (booking.date, booking.id) > (@after_date::date, @after_id::uuid)
+WHERE booking.complex_id = @complex_id AND booking.status = @status AND (booking.date, booking.id) > (@after_date::date, @after_id::uuid)
 ORDER BY booking.date, booking.id
 LIMIT @fetch_count::int;
 

@@ -11,6 +11,7 @@ import (
 	"github.com/oapi-codegen/runtime/types"
 
 	"madang/server/internal/api"
+	"madang/server/internal/community"
 	"madang/server/internal/notifications"
 	"madang/server/internal/platform/apperror"
 	"madang/server/internal/platform/convert"
@@ -70,8 +71,8 @@ func (h Handler) RequestSlotBooking(ctx context.Context, request api.RequestSlot
 		if err != nil {
 			return fmt.Errorf("create slot booking: %w", err)
 		}
-		h.PublishAfterCommit(tx, getManagers(caller.ComplexID), liveTopic)
-		h.PublishAfterCommit(tx, getHousehold(booking), liveTopic)
+		h.PublishAfterCommit(tx, community.SelectManagers(caller.ComplexID), liveTopic)
+		h.PublishAfterCommit(tx, selectHousehold(booking), liveTopic)
 		return nil
 	})
 	return api.RequestSlotBooking201JSONResponse(toBooking(booking, today)), err
@@ -98,8 +99,8 @@ func (h Handler) CancelSlotBooking(ctx context.Context, request api.CancelSlotBo
 		if err := h.setStatus(ctx, tx, db.SetStatusParams{ID: booking.ID, Status: "cancelled"}); err != nil || booking.Status != "approved" {
 			return err
 		}
-		return notifications.Send(ctx, tx, h.Services, getManagers(caller.ComplexID), notifications.Message{
-			Category: notifications.Household, Title: cancelledTitle, Body: formatLabel(row), Link: "/manager/moves",
+		return notifications.Send(ctx, tx, h.Services, community.SelectManagers(caller.ComplexID), notifications.Message{
+			Category: notifications.Events, Title: cancelledTitle, Body: formatLabel(row), Link: queueLink,
 		})
 	})
 }
