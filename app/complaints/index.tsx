@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ComplaintCard } from '@/components/complaints/ComplaintCard';
 import { ComplaintQueue } from '@/components/complaints/ComplaintQueue';
-import { Button, ListScreen } from '@/components/ui';
+import { Button, ListScreen, SkeletonCards } from '@/components/ui';
 import { useComplaints } from '@/lib/hooks/use-complaints';
 import { useProfile } from '@/lib/hooks/use-profile';
 
@@ -17,6 +17,7 @@ function OwnComplaints({ isGuard }: { isGuard: boolean }): ReactElement {
       layout="cards"
       query={useComplaints()}
       renderItem={(complaint) => <ComplaintCard complaint={complaint} />}
+      skeleton={<SkeletonCards />}
       empty={{
         icon: 'wrench-outline',
         title: t('complaints.emptyTitle'),

@@ -1,10 +1,11 @@
+import { FacilitiesSkeleton } from '@/components/facilities/FacilitySkeletons';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BookingCard } from '@/components/facilities/BookingCard';
 import { FacilityCard } from '@/components/facilities/FacilityCard';
-import { FilterChips, IconButton, ListScreen, SegmentedControl } from '@/components/ui';
+import { FilterChips, IconButton, ListScreen, SegmentedControl, SkeletonCards } from '@/components/ui';
 import { useBookings } from '@/lib/hooks/use-bookings';
 import { useFacilities } from '@/lib/hooks/use-facilities';
 import { useProfile } from '@/lib/hooks/use-profile';
@@ -23,6 +24,7 @@ function ManagerFacilities(): ReactElement {
       actions={<IconButton icon="plus" {...create} />}
       query={useFacilities()}
       renderItem={(facility) => <FacilityCard facility={facility} />}
+      skeleton={<FacilitiesSkeleton />}
       empty={{ icon: 'dumbbell', title: t('facilities.emptyTitle'), action: create }}
     />
   );
@@ -53,6 +55,7 @@ function ResidentFacilities(): ReactElement {
         header={tabControl}
         query={facilities}
         renderItem={(facility) => <FacilityCard facility={facility} />}
+        skeleton={<FacilitiesSkeleton />}
         empty={{ icon: 'dumbbell', title: t('facilities.emptyTitle'), message: t('facilities.emptyMessage') }}
       />
     );
@@ -73,6 +76,7 @@ function ResidentFacilities(): ReactElement {
       }
       query={bookings[period]}
       renderItem={(booking) => <BookingCard booking={booking} />}
+      skeleton={<SkeletonCards />}
       empty={{
         icon: 'calendar-check-outline',
         title: t(`facilities.emptyHistory.${period}`),

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SlotCard } from '@/components/moves/SlotCard';
-import { Button, ListScreen, useDialogs } from '@/components/ui';
+import { Button, ListScreen, useDialogs, SkeletonCards } from '@/components/ui';
 import type { SlotBooking } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useCancelSlot, useSlotBookings } from '@/lib/hooks/use-slots';
@@ -31,7 +31,7 @@ function OwnSlotCard({ booking }: { booking: SlotBooking }): ReactElement {
         <Button
           variant="neutral"
           label={t('moves.cancel')}
-          loading={cancellation.isPending}
+          loading={cancellation.isPending && cancellation.variables === booking.id}
           onPress={confirmCancellation}
         />
       )}
@@ -49,6 +49,7 @@ export default function MovesRoute(): ReactElement {
       footer={<Button icon="plus" label={t('moves.create')} onPress={() => router.push('/moves/new')} />}
       query={useSlotBookings()}
       renderItem={(booking) => <OwnSlotCard booking={booking} />}
+      skeleton={<SkeletonCards />}
       empty={{ icon: 'truck-outline', title: t('moves.emptyTitle'), message: t('moves.emptyMessage') }}
     />
   );

@@ -15,7 +15,7 @@ import { usePostActions } from './use-post-actions';
 export function BoardFeed({ viewSwitcher, ...frame }: FeedProps): ReactElement {
   const { t } = useTranslation();
   const [topic, setTopic] = useState<PostTopic | 'all'>('all');
-  const { search, searchButton, searchBar, noResults } = useFeedSearch(t('board.searchPlaceholder'));
+  const { search, searchButton, searchBar } = useFeedSearch(t('board.searchPlaceholder'));
   const actions = usePostActions();
   const create = { label: t('board.create'), onPress: () => router.push('/posts/new') };
   const topics = Object.values(PostTopic).map((value) => ({ value, label: t(`board.topics.${value}`) }));
@@ -42,15 +42,15 @@ export function BoardFeed({ viewSwitcher, ...frame }: FeedProps): ReactElement {
       }
       query={usePosts(topic === 'all' ? undefined : topic, search)}
       renderItem={(post) => <PostCard post={post} actions={actions} />}
+      getItemType={(post) => (post.photoUrls.length > 0 ? 'photo' : 'text')}
+      search={search}
       skeleton={<PostSkeleton />}
-      empty={
-        noResults ?? {
-          icon: 'forum-outline',
-          title: t('board.emptyTitle'),
-          message: t('board.emptyMessage'),
-          action: create,
-        }
-      }
+      empty={{
+        icon: 'forum-outline',
+        title: t('board.emptyTitle'),
+        message: t('board.emptyMessage'),
+        action: create,
+      }}
     />
   );
 }

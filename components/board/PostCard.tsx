@@ -1,3 +1,5 @@
+import { joinClasses } from '@/lib/utils/class-names';
+import { useLargeText } from '@/lib/hooks/use-large-text';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -56,13 +58,14 @@ function LikeButton({ post, actions }: Props): ReactElement {
 /** A post in the feed. It holds no state, because the list recycles its rows. */
 export function PostCard({ post, actions }: Props): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useLargeText();
   const openPost = (): void => router.push(`/posts/${post.id}`);
   const [coverUrl, ...otherUrls] = post.photoUrls;
   return (
     <Card flush className="px-4 pb-1 pt-4">
       <PostByline post={post} onOpenMenu={() => actions.openMenu(post)} />
-      <Touchable onPress={openPost} className="min-h-12 flex-row gap-3 pt-3">
-        <Text numberOfLines={4} className="flex-1">
+      <Touchable onPress={openPost} className={joinClasses('min-h-12 gap-3 pt-3', !isLargeText && 'flex-row')}>
+        <Text numberOfLines={4} className={joinClasses(!isLargeText && 'flex-1')}>
           {post.text}
         </Text>
         {coverUrl !== undefined && (

@@ -7,8 +7,9 @@ import { ReplyBar } from '@/components/community/ReplyBar';
 import { useContentMenu } from '@/components/community/use-content-menu';
 import { Callout, IconButton, ListScreen, SkeletonRows, Text, useDialogs } from '@/components/ui';
 import type { Comment, Post } from '@/lib/api/generated/madang.schemas';
-import { useComments, useCreateComment, useDeleteComment, useUpdateComment } from '@/lib/hooks/use-board';
+import { useCreateComment, useDeleteComment, useUpdateComment } from '@/lib/hooks/use-board';
 import { useFormatter } from '@/lib/hooks/use-formatter';
+import type { PagedQuery } from '@/lib/hooks/use-paged-query';
 import { navigateBack } from '@/lib/utils/navigation';
 import { MAX_REPLY_LENGTH } from '@/lib/validations/community';
 
@@ -62,9 +63,10 @@ function useCommentMenu(): (comment: Comment) => void {
     });
 }
 
-export function PostScreen({ post, onRefresh }: { post: Post; onRefresh: () => Promise<unknown> }): ReactElement {
+type Props = { post: Post; comments: PagedQuery<Comment>; onRefresh: () => Promise<unknown> };
+
+export function PostScreen({ post, comments, onRefresh }: Props): ReactElement {
   const { t } = useTranslation();
-  const comments = useComments(post.id);
   const creation = useCreateComment(post.id);
   const actions = usePostActions(navigateBack);
   const openCommentMenu = useCommentMenu();

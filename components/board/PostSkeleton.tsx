@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Skeleton } from '@/components/ui';
+import { Card, Skeleton, SkeletonGroup } from '@/components/ui';
 
-export function PostSkeleton(): ReactElement {
-  const { t } = useTranslation();
+export function PostSkeleton({ count = 3 }: { count?: number }): ReactElement {
   return (
-    <View role="progressbar" aria-label={t('common.loading')} className="gap-3">
-      {[0, 1, 2].map((index) => (
+    <SkeletonGroup>
+      {Array.from({ length: count }, (_, index) => (
         <Card key={index}>
           <View className="flex-row items-center gap-3">
-            <Skeleton className="h-10 w-10" />
+            <Skeleton className="h-10 w-10 rounded-full" />
             <View className="flex-1 gap-2">
               <Skeleton className="h-3.5 w-1/4" />
               <Skeleton className="h-3 w-2/5" />
@@ -22,6 +20,6 @@ export function PostSkeleton(): ReactElement {
           <Skeleton className="h-4 w-20" />
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }

@@ -1,3 +1,5 @@
+import { joinClasses } from '@/lib/utils/class-names';
+import { useLargeText } from '@/lib/hooks/use-large-text';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,8 +11,12 @@ import type { CommunityMember } from '@/lib/api/generated/madang.schemas';
 /** `member` is undefined for a deleted account. */
 export function MemberAvatar({ member, size = 40 }: { member?: CommunityMember; size?: number }): ReactElement {
   const style = { width: size, height: size };
-  if (member?.photoUrl) return <MediaImage thumbnail url={member.photoUrl} className="rounded-full" style={style} />;
-  if (member) return <Avatar name={member.nickname} size={size} />;
+  if (member) {
+    const initial = <Avatar name={member.nickname} size={size} />;
+    if (!member.photoUrl) return initial;
+    // The server refuses the photo of a member who has left the complex.
+    return <MediaImage thumbnail url={member.photoUrl} fallback={initial} className="rounded-full" style={style} />;
+  }
   return (
     <View className="items-center justify-center rounded-full bg-surfaceMuted" style={style}>
       <Icon name="account-outline" color="textSecondary" />
@@ -33,7 +39,7 @@ export function Byline({ member, details, official, avatarSize, trailing }: Prop
     <View className="flex-row items-center gap-3">
       <MemberAvatar member={member} size={avatarSize} />
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
+        <View className={joinClasses('flex-row items-center gap-x-2', useLargeText() && 'flex-wrap')}>
           <Text strong numberOfLines={1} color={member ? 'text' : 'textSecondary'} className="shrink">
             {member?.nickname ?? t('community.formerResident')}
           </Text>

@@ -6,6 +6,7 @@ import type { z } from 'zod';
 
 import { FormScreen, useSchemaForm } from '@/components/form';
 import { Callout, IconButton, useDialogs } from '@/components/ui';
+import { hasErrorCode } from '@/lib/api/error';
 import { useOnline } from '@/lib/hooks/use-online';
 import { getAccountValue, setAccountValue, useAccountValue } from '@/lib/stores/account-storage';
 
@@ -55,7 +56,13 @@ export function DraftFormScreen<Input extends { id: string }, Output extends { i
   );
 
   async function submitDraft(values: Output): Promise<void> {
-    await onSubmit(values);
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      // An earlier attempt has arrived and stays as it is, so the next attempt is a new item.
+      if (hasErrorCode(error, 'id_in_use')) form.reset({ ...form.getValues(), id: randomUUID() });
+      throw error;
+    }
     setAccountValue(storageKey, undefined);
   }
 

@@ -5,6 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { Icon, Touchable } from '@/components/ui';
 import { Input } from '@/components/ui/Input';
+import { hasErrorCode } from '@/lib/api/error';
 import type { NewReply } from '@/lib/api/generated/madang.schemas';
 import type { ApiMutation } from '@/lib/hooks/use-api-mutation';
 import { getAccountValue, setAccountValue, useAccountValue } from '@/lib/stores/account-storage';
@@ -13,26 +14,33 @@ import { MAX_REPLY_LENGTH } from '@/lib/validations/community';
 
 type Props = { draftKey: string; placeholder: string; mutation: ApiMutation<void, NewReply>; onSent?: () => void };
 
-/** A screen footer for one short text. The draft has one id per wording, so sending it again creates nothing twice. */
+/**
+ * A screen footer for one short text. The draft keeps its id until the server has it, so a retry creates nothing twice.
+ * When an earlier wording has arrived, the server refuses the retry and the next attempt is a new text.
+ */
 export function ReplyBar({ draftKey, placeholder, mutation, onSent }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const storageKey = `draft:${draftKey}`;
   const draft = useAccountValue<NewReply>(storageKey);
 
-  function saveText(text: string): void {
-    setAccountValue(storageKey, text === '' ? undefined : { id: randomUUID(), text });
+  function saveDraft(id: string, text: string): void {
+    setAccountValue(storageKey, text === '' ? undefined : { id, text });
   }
+
+  // Text can change while a request is pending.
+  const getCurrentText = (): string => getAccountValue<NewReply>(storageKey)?.text ?? '';
 
   async function sendReply(reply: NewReply): Promise<void> {
     try {
       await mutation.mutateAsync(reply);
-    } catch {
-      return; // The mutation has shown its banner, and the draft stays.
+    } catch (error) {
+      // The mutation has shown its banner, and the text stays.
+      if (hasErrorCode(error, 'id_in_use')) saveDraft(randomUUID(), getCurrentText());
+      return;
     }
-    // What was typed while the request was pending remains.
-    const { text = '' } = getAccountValue<NewReply>(storageKey) ?? {};
-    if (text.startsWith(reply.text)) saveText(text.slice(reply.text.length).trimStart());
+    const text = getCurrentText();
+    saveDraft(randomUUID(), text.startsWith(reply.text) ? text.slice(reply.text.length).trimStart() : text);
     onSent?.();
   }
 
@@ -45,7 +53,7 @@ export function ReplyBar({ draftKey, placeholder, mutation, onSent }: Props): Re
           placeholder={placeholder}
           maxLength={MAX_REPLY_LENGTH}
           value={draft?.text ?? ''}
-          onChangeText={saveText}
+          onChangeText={(text) => saveDraft(draft?.id ?? randomUUID(), text)}
           className="max-h-32 web:[field-sizing:content]"
         />
       </View>

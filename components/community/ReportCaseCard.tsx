@@ -58,13 +58,13 @@ export function ReportCaseCard({ reportCase, onResolve }: Props): ReactElement {
           variant="soft"
           label={t(`moderation.cases.actions.${keepAction}`)}
           onPress={() => promptDecision('keep')}
-          className="grow basis-28"
+          className="min-w-[45%] grow"
         />
         <Button
           variant="danger"
           label={t(`moderation.cases.actions.${removeAction}`)}
           onPress={() => promptDecision('remove')}
-          className="grow basis-28"
+          className="min-w-[45%] grow"
         />
       </View>
     </Card>

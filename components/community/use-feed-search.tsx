@@ -2,14 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, SearchBar } from '@/components/ui';
-import type { StateCardProps } from '@/components/ui/StateCard';
 
 type FeedSearch = {
   search: string;
   searchButton: ReactNode;
   searchBar: ReactNode;
-  /** The empty state while there is a search. */
-  noResults?: StateCardProps;
 };
 
 /** A header button that opens and closes a search bar. */
@@ -33,8 +30,5 @@ export function useFeedSearch(placeholder: string): FeedSearch {
       />
     ),
     searchBar: isOpen && <SearchBar autoFocus placeholder={placeholder} onSearch={setSearch} />,
-    noResults: search
-      ? { icon: 'magnify', tone: 'neutral', title: t('common.noResults'), message: t('common.noResultsHint') }
-      : undefined,
   };
 }

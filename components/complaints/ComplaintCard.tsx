@@ -4,18 +4,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Card, Icon, IconChip, type IconName, Text } from '@/components/ui';
+import { Badge, Card, Icon, type IconName, Text, Row } from '@/components/ui';
 import type { ComplaintSummary } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useProfile } from '@/lib/hooks/use-profile';
+import { formatPlate } from '@/lib/utils/parking';
 
 import { categoryAppearances, eventAppearances, isOpen } from './appearances';
 
 function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
-    <View className="flex-row items-center gap-1">
+    <View className="shrink flex-row items-center gap-1">
       <Icon name={icon} size={16} color="textSecondary" />
-      <Text variant="caption">{text}</Text>
+      <Text variant="caption" className="shrink">
+        {text}
+      </Text>
     </View>
   );
 }
@@ -24,13 +27,15 @@ export function ComplaintHeading({ complaint }: { complaint: ComplaintSummary })
   const { t } = useTranslation();
   const formatter = useFormatter();
   return (
-    <View className="flex-row items-center gap-3">
-      <IconChip {...categoryAppearances[complaint.category]} />
-      <View className="flex-1">
-        <Text strong>{complaint.location}</Text>
-        <Text variant="caption">{`${t(`complaints.categories.${complaint.category}`)} · ${formatter.formatAge(complaint.createdAt)}`}</Text>
-      </View>
-      <Badge tone={eventAppearances[complaint.status].tone} label={t(`complaints.statuses.${complaint.status}`)} />
+    <View className="-my-3">
+      <Row
+        {...categoryAppearances[complaint.category]}
+        title={complaint.location}
+        subtitle={`${t(`complaints.categories.${complaint.category}`)} · ${formatter.formatAge(complaint.createdAt)}`}
+        trailing={
+          <Badge tone={eventAppearances[complaint.status].tone} label={t(`complaints.statuses.${complaint.status}`)} />
+        }
+      />
     </View>
   );
 }
@@ -47,7 +52,7 @@ export function ComplaintCard({ complaint }: { complaint: ComplaintSummary }): R
       <Text numberOfLines={2}>{complaint.text}</Text>
       <View className="flex-row flex-wrap gap-x-3 gap-y-1">
         {isManager && unit && <Fact icon="home-outline" text={formatter.formatUnit(unit)} />}
-        {plate !== undefined && <Fact icon="car-outline" text={plate} />}
+        {plate !== undefined && <Fact icon="car-outline" text={formatPlate(plate)} />}
         <Fact icon="account-outline" text={assignee?.name ?? t('complaints.unassigned')} />
         {isOpen(complaint) && visitDate && (
           <Fact

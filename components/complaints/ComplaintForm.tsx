@@ -12,6 +12,7 @@ import { ComplaintCategory } from '@/lib/api/generated/madang.schemas';
 import { useCreateComplaint } from '@/lib/hooks/use-complaints';
 import { useProfile } from '@/lib/hooks/use-profile';
 import { navigateBack } from '@/lib/utils/navigation';
+import { formatPlate } from '@/lib/utils/parking';
 import { complaintSchema } from '@/lib/validations/community';
 
 import { categoryAppearances } from './appearances';
@@ -38,15 +39,14 @@ function SubjectFields(): ReactElement {
   );
 }
 
-/** Files a complaint. For staff, `unknownPlate` starts a draft about that vehicle. */
+/** Files a complaint. `unknownPlate` starts a draft about that vehicle. */
 export function ComplaintForm({ unknownPlate = '' }: { unknownPlate?: string }): ReactElement {
   const { t } = useTranslation();
   const { access } = useProfile();
   const creation = useCreateComplaint();
   const { uploadAttachments, progress } = useAttachmentUpload();
   const isStaff = access !== 'resident';
-  const initialPlate = isStaff ? unknownPlate : '';
-  const staffSubject = initialPlate ? 'plate' : 'unit';
+  const staffSubject = unknownPlate ? 'plate' : 'unit';
   const categories = Object.values(ComplaintCategory).map((value) => ({
     value,
     label: t(`complaints.categories.${value}`),
@@ -75,16 +75,16 @@ export function ComplaintForm({ unknownPlate = '' }: { unknownPlate?: string }):
 
   return (
     <DraftFormScreen
-      draftKey={`complaint:${initialPlate || 'new'}`}
+      draftKey={`complaint:${unknownPlate || 'new'}`}
       schema={complaintSchema}
       initialValues={{
         subject: isStaff ? staffSubject : 'own',
         building: '',
         number: '',
-        plate: initialPlate,
+        plate: unknownPlate,
         category: 'complaint',
         location: '',
-        text: initialPlate && t('complaints.unknownPlateText', { plate: initialPlate }),
+        text: unknownPlate && t('complaints.unknownPlateText', { plate: formatPlate(unknownPlate) }),
         photos: [],
       }}
       title={t('complaints.create')}

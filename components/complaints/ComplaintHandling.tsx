@@ -137,13 +137,13 @@ export function ComplaintHandling({ complaint }: { complaint: ComplaintSummary }
           variant="danger"
           label={t('complaints.closing.rejected.action')}
           onPress={() => promptClosing('rejected')}
-          className="grow basis-28"
+          className="min-w-[45%] grow"
         />
         <Button
           variant={status === 'received' ? 'soft' : 'primary'}
           label={t('complaints.closing.resolved.action')}
           onPress={() => promptClosing('resolved')}
-          className="grow basis-28"
+          className="min-w-[45%] grow"
         />
       </View>
       {openSheet === 'assignee' && (

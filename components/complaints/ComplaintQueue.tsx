@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FilterChips, IconButton, ListScreen, SegmentedControl, useDialogs } from '@/components/ui';
+import { FilterChips, IconButton, ListScreen, SegmentedControl, useDialogs, SkeletonCards } from '@/components/ui';
 import { ComplaintAssignment, ComplaintCategory, ComplaintStatus } from '@/lib/api/generated/madang.schemas';
 import { useComplaintCounts, useComplaintQueue } from '@/lib/hooks/use-complaints';
 
@@ -17,7 +17,8 @@ export function ComplaintQueue(): ReactElement {
   const [assignment, setAssignment] = useState<(typeof assignments)[number]>('all');
   const [category, setCategory] = useState<ComplaintCategory>();
   const filter = { category, assignment: assignment === 'all' ? undefined : assignment };
-  const counts = useComplaintCounts(filter).data;
+  const counts = useComplaintCounts(filter);
+  const queue = useComplaintQueue({ ...filter, status });
   const getCategoryLabel = (value?: ComplaintCategory): string =>
     t(value ? `complaints.categories.${value}` : 'complaints.allCategories');
 
@@ -57,15 +58,16 @@ export function ComplaintQueue(): ReactElement {
             options={Object.values(ComplaintStatus).map((value) => ({
               value,
               label: t(`complaints.statuses.${value}`),
-              count: counts?.[value],
+              count: counts.data?.[value],
             }))}
             value={status}
             onChange={setStatus}
           />
         </>
       }
-      query={useComplaintQueue({ ...filter, status })}
+      query={{ ...queue, refetch: () => Promise.all([queue.refetch(), counts.refetch()]) }}
       renderItem={(complaint) => <ComplaintCard complaint={complaint} />}
+      skeleton={<SkeletonCards />}
       empty={{
         icon: 'check-all',
         tone: 'success',

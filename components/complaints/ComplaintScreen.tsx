@@ -9,6 +9,7 @@ import type { Complaint } from '@/lib/api/generated/madang.schemas';
 import { useReplyToComplaint } from '@/lib/hooks/use-complaints';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useProfile } from '@/lib/hooks/use-profile';
+import { formatPlate } from '@/lib/utils/parking';
 
 import { isOpen } from './appearances';
 import { ComplaintHeading } from './ComplaintCard';
@@ -16,15 +17,17 @@ import { RatingCard, ReopeningFooter } from './ComplaintFollowUp';
 import { ComplaintHandling } from './ComplaintHandling';
 import { ComplaintTimeline } from './ComplaintTimeline';
 
-function ContentCard({ complaint: { summary, photoUrls, rating } }: { complaint: Complaint }): ReactElement {
+function ContentCard({ complaint, showsAssignee }: { complaint: Complaint; showsAssignee: boolean }): ReactElement {
+  const { summary, photoUrls, rating } = complaint;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const stats = [
     summary.unit
       ? { label: t('complaints.household'), value: formatter.formatUnit(summary.unit) }
-      : { label: t('complaints.fields.plate'), value: summary.plate ?? '' },
-    { label: t('complaints.assignee'), value: summary.assignee?.name ?? t('complaints.unassigned') },
+      : { label: t('complaints.fields.plate'), value: formatPlate(summary.plate ?? '') },
   ];
+  if (showsAssignee)
+    stats.push({ label: t('complaints.assignee'), value: summary.assignee?.name ?? t('complaints.unassigned') });
   if (rating !== undefined) stats.push({ label: t('complaints.rating'), value: `${rating} / 5` });
   return (
     <Card flush>
@@ -52,6 +55,7 @@ export function ComplaintScreen({
   const { access } = useProfile();
   const reply = useReplyToComplaint(id);
   const isManager = access === 'manager';
+  const canHandle = isManager && isOpen(summary);
   const footer = isOpen(summary) ? (
     <ReplyBar
       draftKey={`complaintReply:${id}`}
@@ -71,8 +75,8 @@ export function ComplaintScreen({
           message={t('complaints.visitNotice', { date: formatter.formatDate(visitDate) })}
         />
       )}
-      <ContentCard complaint={complaint} />
-      {isManager && isOpen(summary) && <ComplaintHandling complaint={summary} />}
+      <ContentCard complaint={complaint} showsAssignee={!canHandle} />
+      {canHandle && <ComplaintHandling complaint={summary} />}
       {access === 'resident' && status === 'resolved' && <RatingCard id={id} rating={rating} />}
       <ComplaintTimeline events={events} />
     </Screen>

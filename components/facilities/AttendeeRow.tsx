@@ -20,20 +20,24 @@ type Props = { attendee: SessionAttendee; isAttendanceOpen: boolean; isUpcoming:
 export function AttendeeRow({ attendee, isAttendanceOpen, isUpcoming }: Props): ReactElement {
   const { t } = useTranslation();
   const { showActions } = useDialogs();
-  const attendance = useSetAttendance(attendee.id);
+  const attendance = useSetAttendance();
   const cancellation = useBookingCancellation(attendee);
   const title = useFormatter().formatUnit(attendee.unit);
   const hasSeat = marks.some(({ status }) => status === attendee.status);
   const actions = [
     ...marks
       .filter(({ status }) => hasSeat && isAttendanceOpen && status !== attendee.status)
-      .map(({ status, label, icon }) => ({ label: t(label), icon, onPress: () => attendance.mutate({ status }) })),
+      .map(({ status, label, icon }) => ({
+        label: t(label),
+        icon,
+        onPress: () => attendance.mutate({ bookingId: attendee.id, status }),
+      })),
     ...(isUpcoming ? [{ ...cancellation, icon: 'close' as const, destructive: true }] : []),
   ];
   return (
     <Row
       title={title}
-      subtitle={attendee.name ?? t('facilities.byOffice')}
+      subtitle={attendee.name ?? t(attendee.byOffice ? 'facilities.byOffice' : 'community.formerResident')}
       trailing={<BookingBadge status={attendee.status} />}
       onPress={actions.length > 0 ? () => showActions({ title, actions }) : undefined}
     />

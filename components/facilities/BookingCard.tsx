@@ -1,3 +1,4 @@
+import { useMinuteClock } from './use-minute-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +8,7 @@ import type { FacilityBooking } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 
 import { BookingBadge } from './BookingBadge';
-import { formatSchedule, useMinuteClock } from './sessions';
+import { formatSchedule } from './sessions';
 import { useBookingCancellation } from './use-booking-cancellation';
 
 export function BookingCard({ booking }: { booking: FacilityBooking }): ReactElement {

@@ -22,7 +22,7 @@ export function FacilityCard({ facility }: { facility: Facility }): ReactElement
         <Row
           icon={photoUrl ? undefined : 'dumbbell'}
           title={name}
-          subtitle={[location, schedule].filter(Boolean).join(' · ')}
+          subtitle={[location, schedule].filter(Boolean).join('\n')}
         />
       </View>
     </Card>

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { z } from 'zod';
 
-import { FormScreen, NumberField, TextField, TimeField, useSchemaForm } from '@/components/form';
+import { FieldRow, FormScreen, NumberField, TextField, TimeField, useSchemaForm } from '@/components/form';
 import { AttachmentsField, useAttachmentUpload } from '@/components/media';
 import { Card } from '@/components/ui';
 import type { Facility } from '@/lib/api/generated/madang.schemas';
@@ -53,18 +52,14 @@ export function FacilityForm({ facility }: { facility?: Facility }): ReactElemen
         <AttachmentsField name="photos" label={t('facilities.fields.photo')} maxCount={1} progress={progress} />
       </Card>
       <Card title={t('facilities.rules')}>
-        <View className="flex-row gap-3">
-          <View className="flex-[3]">
-            <NumberField
-              name="opensDaysBefore"
-              label={t('facilities.fields.opensDaysBefore')}
-              suffix={t('facilities.fields.daysBefore')}
-            />
-          </View>
-          <View className="flex-[2]">
-            <TimeField name="opensAtTime" label={t('facilities.fields.opensAtTime')} />
-          </View>
-        </View>
+        <FieldRow>
+          <NumberField
+            name="opensDaysBefore"
+            label={t('facilities.fields.opensDaysBefore')}
+            suffix={t('facilities.fields.daysBefore')}
+          />
+          <TimeField name="opensAtTime" label={t('facilities.fields.opensAtTime')} />
+        </FieldRow>
         <NumberField
           name="weeklyLimit"
           label={t('facilities.fields.weeklyLimit')}

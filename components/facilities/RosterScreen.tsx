@@ -1,16 +1,18 @@
+import { useMinuteClock } from './use-minute-clock';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Callout, Card, IconButton, ListScreen, StatStrip, Text, useDialogs } from '@/components/ui';
+import type { QueryLike } from '@/components/ui/QueryState';
 import type { SessionRoster } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
-import { useCancelSession, useSessionRoster } from '@/lib/hooks/use-sessions';
+import { useCancelSession } from '@/lib/hooks/use-sessions';
 
 import { AttendeeRow } from './AttendeeRow';
 import { CapacityBar, SessionBadge } from './SessionCard';
-import { formatSchedule, getSessionState, type SessionState, useMinuteClock } from './sessions';
+import { formatSchedule, getSessionState, isUpcoming, type SessionState } from './sessions';
 
 function SessionMenu({ roster: { facilityName, session } }: { roster: SessionRoster }): ReactElement {
   const { t } = useTranslation();
@@ -62,7 +64,7 @@ function RosterSummary({
   return (
     <Card flush>
       <View className="gap-3 p-4">
-        <View className="flex-row items-center justify-between gap-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text strong>{t('facilities.seats')}</Text>
           <SessionBadge session={session} state={state} />
         </View>
@@ -82,18 +84,24 @@ function RosterSummary({
   );
 }
 
-export function RosterScreen({ roster }: { roster: SessionRoster }): ReactElement {
+export function RosterScreen({
+  roster,
+  query,
+}: {
+  roster: SessionRoster;
+  query: QueryLike<SessionRoster>;
+}): ReactElement {
   const { t } = useTranslation();
   const { session, attendees } = roster;
   const now = useMinuteClock();
   const state = getSessionState(session, now);
-  const isUpcoming = state !== 'cancelled' && state !== 'started';
+  const isChangeable = isUpcoming(state);
   const isAttendanceOpen = Date.parse(roster.attendanceOpensAt) <= now;
   return (
     <ListScreen
       title={roster.facilityName}
       subtitle={formatSchedule(useFormatter(), session)}
-      actions={isUpcoming && <SessionMenu roster={roster} />}
+      actions={isChangeable && <SessionMenu roster={roster} />}
       header={
         <>
           <RosterSummary roster={roster} state={state} />
@@ -101,7 +109,7 @@ export function RosterScreen({ roster }: { roster: SessionRoster }): ReactElemen
         </>
       }
       footer={
-        isUpcoming &&
+        isChangeable &&
         state !== 'full' && (
           <Button
             icon="phone-outline"
@@ -110,9 +118,9 @@ export function RosterScreen({ roster }: { roster: SessionRoster }): ReactElemen
           />
         )
       }
-      query={{ ...useSessionRoster(session.id), data: attendees }}
+      query={{ ...query, data: attendees }}
       renderItem={(attendee) => (
-        <AttendeeRow attendee={attendee} isAttendanceOpen={isAttendanceOpen} isUpcoming={isUpcoming} />
+        <AttendeeRow attendee={attendee} isAttendanceOpen={isAttendanceOpen} isUpcoming={isChangeable} />
       )}
       empty={{
         icon: 'account-multiple-outline',

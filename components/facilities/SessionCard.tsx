@@ -8,7 +8,7 @@ import type { FacilitySession } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 
 import { BookingBadge } from './BookingBadge';
-import { formatTimeRange, type SessionState } from './sessions';
+import { formatTimeRange, isUpcoming, type SessionState } from './sessions';
 
 const NEARLY_FULL_RATIO = 0.8;
 
@@ -60,7 +60,7 @@ export function CapacityBar({ session, state }: Props): ReactElement {
           tone={state === 'available' ? availableTone : 'neutral'}
         />
       </View>
-      <Text tabular variant="caption">{`${bookedCount} / ${capacity}`}</Text>
+      <Text tabular variant="caption" className="min-w-12 text-right">{`${bookedCount} / ${capacity}`}</Text>
     </View>
   );
 }
@@ -76,7 +76,7 @@ export function SessionOption({
       title={formatTimeRange(useFormatter(), props.session)}
       badge={<SessionBadge {...props} />}
       isSelected={isSelected}
-      disabled={props.state === 'cancelled' || props.state === 'started'}
+      disabled={!isUpcoming(props.state)}
       onPress={onSelect}
     >
       <CapacityBar {...props} />
@@ -89,10 +89,12 @@ export function SessionLink(props: Props): ReactElement {
   return (
     <Card onPress={() => router.push(`/manager/sessions/${props.session.id}`)}>
       <View className="flex-row items-center gap-2">
-        <Text strong tabular className="flex-1">
-          {formatTimeRange(useFormatter(), props.session)}
-        </Text>
-        <SessionBadge {...props} />
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Text strong tabular>
+            {formatTimeRange(useFormatter(), props.session)}
+          </Text>
+          <SessionBadge {...props} />
+        </View>
         <Icon name="chevron-right" color="textSecondary" />
       </View>
       <CapacityBar {...props} />

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { ChipsField, DateField, FormScreen, NumberField, TimeField, useSchemaForm } from '@/components/form';
+import { ChipsField, DateField, FieldRow, FormScreen, NumberField, TimeField, useSchemaForm } from '@/components/form';
 import { Card } from '@/components/ui';
 import type { Facility, SessionSeriesInput } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
@@ -64,18 +63,14 @@ export function SessionSeriesForm({ facility }: { facility: Facility }): ReactEl
         <DateField name="lastDate" label={t('facilities.fields.lastDate')} minDate={firstDate} maxDate={maxDate} />
       </Card>
       <Card>
-        <View className="flex-row gap-3">
-          <View className="flex-1">
-            <TimeField name="startTime" label={t('facilities.fields.startTime')} />
-          </View>
-          <View className="flex-1">
-            <NumberField
-              name="durationMinutes"
-              label={t('facilities.fields.duration')}
-              suffix={t('facilities.fields.minuteUnit')}
-            />
-          </View>
-        </View>
+        <FieldRow>
+          <TimeField name="startTime" label={t('facilities.fields.startTime')} />
+          <NumberField
+            name="durationMinutes"
+            label={t('facilities.fields.duration')}
+            suffix={t('facilities.fields.minuteUnit')}
+          />
+        </FieldRow>
         <NumberField
           name="capacity"
           label={t('facilities.fields.capacity')}

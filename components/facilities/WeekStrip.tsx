@@ -23,7 +23,14 @@ export function WeekSelector({ firstDate, allowsPast, onSelect }: SelectorProps)
         disabled={!allowsPast && firstDate <= formatter.getToday()}
         onPress={() => onSelect(shiftDate(firstDate, -7))}
       />
-      <Text strong variant="secondary" color="text" aria-live="polite" className="shrink text-center">
+      <Text
+        strong
+        variant="secondary"
+        color="text"
+        aria-live="polite"
+        maxFontSizeMultiplier={1.2}
+        className="shrink text-center"
+      >
         {`${formatter.formatDate(firstDate, 'short')} – ${formatter.formatDate(shiftDate(firstDate, 6), 'short')}`}
       </Text>
       <IconButton
@@ -92,7 +99,7 @@ export function WeekStrip({ firstDate, selectedDate, sessions, onSelect }: Strip
   }
 
   return (
-    <View role="tablist" className="flex-row">
+    <View role="tablist" className="-mx-1 flex-row">
       {Array.from({ length: 7 }, (_, index) => renderDay(shiftDate(firstDate, index)))}
     </View>
   );

@@ -1,5 +1,3 @@
-import { useEffect, useState } from 'react';
-
 import type { FacilitySession } from '@/lib/api/generated/madang.schemas';
 import type { Formatter } from '@/lib/utils/format';
 
@@ -12,6 +10,10 @@ export function getSessionState(session: FacilitySession, now: number): SessionS
   return Date.parse(session.opensAt) > now ? 'notOpen' : 'available';
 }
 
+export function isUpcoming(state: SessionState): boolean {
+  return state !== 'cancelled' && state !== 'started';
+}
+
 type TimeRange = { startAt: string; endAt: string };
 
 export function formatTimeRange(formatter: Formatter, { startAt, endAt }: TimeRange): string {
@@ -20,16 +22,4 @@ export function formatTimeRange(formatter: Formatter, { startAt, endAt }: TimeRa
 
 export function formatSchedule(formatter: Formatter, range: TimeRange): string {
   return `${formatter.formatDate(formatter.getDateOf(range.startAt))} ${formatTimeRange(formatter, range)}`;
-}
-
-const MINUTE_MS = 60_000;
-
-/** The current time, renewed as each minute begins: sessions open, start and stop being cancellable on the minute. */
-export function useMinuteClock(): number {
-  const [now, setNow] = useState(() => Date.now());
-  useEffect(() => {
-    const timer = setTimeout(() => setNow(Date.now()), MINUTE_MS - (Date.now() % MINUTE_MS));
-    return () => clearTimeout(timer);
-  }, [now]);
-  return now;
 }

@@ -1,3 +1,5 @@
+import { joinClasses } from '@/lib/utils/class-names';
+import { useLargeText } from '@/lib/hooks/use-large-text';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,22 +17,23 @@ import { ListingThumbnail } from './ListingParts';
 function ChatRow({ chat }: { chat: Chat }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isLargeText = useLargeText();
   const isUnread = chat.unreadCount > 0;
   return (
     <Touchable onPress={() => router.push(`/chats/${chat.id}`)} className="flex-row items-center gap-3 py-3">
-      <MemberAvatar member={chat.counterpart} size={44} />
+      {!isLargeText && <MemberAvatar member={chat.counterpart} size={44} />}
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className={joinClasses('flex-row items-center gap-x-2', isLargeText && 'flex-wrap')}>
           <Text strong numberOfLines={1} className="shrink">
             {chat.counterpart?.nickname ?? t('community.formerResident')}
           </Text>
           {isUnread && <Badge tone="danger" label={t('market.chats.unread', { total: chat.unreadCount })} />}
         </View>
-        <Text variant="secondary" numberOfLines={1} color={isUnread ? 'text' : 'textSecondary'}>
+        <Text variant="secondary" numberOfLines={isLargeText ? 2 : 1} color={isUnread ? 'text' : 'textSecondary'}>
           {chat.lastMessage}
         </Text>
         <Text variant="caption" numberOfLines={1}>
-          {`${formatter.formatAge(chat.updatedAt)} · ${chat.listing.title}`}
+          {`${formatter.formatAge(chat.updatedAt)} · ${chat.listing.title || t('market.withdrawn')}`}
         </Text>
       </View>
       <ListingThumbnail url={chat.listing.photoUrl} size={48} />

@@ -1,3 +1,4 @@
+import { MessagesSkeleton } from './MarketSkeletons';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { type ReactElement, useRef } from 'react';
@@ -11,7 +12,8 @@ import { useContentMenu } from '@/components/community/use-content-menu';
 import { Callout, Card, Icon, IconButton, QueryState, Text } from '@/components/ui';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import type { Chat, ChatListing, ChatMessage } from '@/lib/api/generated/madang.schemas';
-import { useChatMessages, useMarkChatRead, useSendChatMessage } from '@/lib/hooks/use-market';
+import { useMarkChatRead, useSendChatMessage } from '@/lib/hooks/use-market';
+import type { PagedQuery } from '@/lib/hooks/use-paged-query';
 import { navigateBack } from '@/lib/utils/navigation';
 
 import { ListingPrice, ListingThumbnail } from './ListingParts';
@@ -29,11 +31,13 @@ function ListingSummary({ listing }: { listing: ChatListing }): ReactElement {
     <Card flush onPress={openListing} className="mx-4 flex-row items-center gap-3 p-3">
       <ListingThumbnail url={listing.photoUrl} size={48} />
       <View className="flex-1">
-        <Text variant="secondary" color="text" numberOfLines={1}>
-          {listing.title}
-        </Text>
+        {listing.title !== '' && (
+          <Text variant="secondary" color="text" numberOfLines={1}>
+            {listing.title}
+          </Text>
+        )}
         {openListing ? (
-          <ListingPrice price={listing.price} state={listing.state} />
+          <ListingPrice price={listing.price} state={listing.state === 'onSale' ? undefined : listing.state} />
         ) : (
           <Text variant="caption">{t('market.withdrawn')}</Text>
         )}
@@ -43,14 +47,13 @@ function ListingSummary({ listing }: { listing: ChatListing }): ReactElement {
   );
 }
 
-export function ChatScreen({ chat }: { chat: Chat }): ReactElement {
+export function ChatScreen({ chat, history }: { chat: Chat; history: PagedQuery<ChatMessage> }): ReactElement {
   const { id, counterpart, state } = chat;
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ChatMessage>>(null);
-  const query = useChatMessages(id);
   const sending = useSendChatMessage(id);
   const openContentMenu = useContentMenu();
-  const messages = [...(query.data ?? [])].reverse();
+  const messages = [...(history.data ?? [])].reverse();
   useMarkChatRead(chat);
 
   function openMenu(kind: 'user' | 'message', targetId: string): void {
@@ -58,7 +61,7 @@ export function ChatScreen({ chat }: { chat: Chat }): ReactElement {
   }
 
   function loadEarlierMessages(): void {
-    if (query.hasNextPage && query.fetchStatus === 'idle') void query.fetchNextPage();
+    if (history.hasNextPage && history.fetchStatus === 'idle') void history.fetchNextPage();
   }
 
   return (
@@ -95,7 +98,8 @@ export function ChatScreen({ chat }: { chat: Chat }): ReactElement {
       {messages.length === 0 ? (
         <View className="flex-1 p-4">
           <QueryState
-            query={query}
+            query={history}
+            skeleton={<MessagesSkeleton />}
             empty={{
               icon: 'hand-wave-outline',
               title: t('market.chats.startTitle'),
@@ -115,13 +119,14 @@ export function ChatScreen({ chat }: { chat: Chat }): ReactElement {
             <MessageBubble
               message={item}
               previous={messages[index - 1]}
+              next={messages[index + 1]}
               onOpenMenu={() => openMenu('message', item.id)}
             />
           )}
           renderScrollComponent={MessageScrollView}
           maintainVisibleContentPosition={{ startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 }}
           onStartReached={loadEarlierMessages}
-          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+          contentContainerStyle={{ paddingHorizontal: 16 }}
           keyboardDismissMode="on-drag"
         />
       )}

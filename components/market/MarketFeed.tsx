@@ -1,3 +1,5 @@
+import { useLargeText } from '@/lib/hooks/use-large-text';
+import { ListingRowsSkeleton } from './MarketSkeletons';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,16 +26,18 @@ function ListingRow({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const details = [
-    listing.seller?.nickname ?? t('community.formerResident'),
     formatter.formatAge(listing.createdAt),
     listing.chatCount > 0 && t('market.chatCount', { count: listing.chatCount }),
+    listing.seller?.nickname ?? t('community.formerResident'),
   ];
   return (
     <Touchable onPress={() => router.push(`/market/${listing.id}`)} className="flex-row items-center gap-3.5 py-3.5">
-      <ListingThumbnail url={listing.photoUrls[0]} size={88} />
+      <ListingThumbnail url={listing.photoUrls[0]} size={useLargeText() ? 56 : 88} />
       <View className="flex-1 gap-1">
         <Text numberOfLines={2}>{listing.title}</Text>
-        <Text variant="caption">{details.filter(Boolean).join(' · ')}</Text>
+        <Text variant="caption" numberOfLines={1}>
+          {details.filter(Boolean).join(' · ')}
+        </Text>
         <ListingPrice price={listing.price} state={listing.state === 'onSale' ? undefined : listing.state} />
       </View>
     </Touchable>
@@ -44,7 +48,7 @@ export function MarketFeed({ viewSwitcher, ...frame }: FeedProps): ReactElement 
   const { t } = useTranslation();
   const canSell = useProfile().access === 'resident';
   const [filter, setFilter] = useState<Filter>('all');
-  const { search, searchButton, searchBar, noResults } = useFeedSearch(t('market.searchPlaceholder'));
+  const { search, searchButton, searchBar } = useFeedSearch(t('market.searchPlaceholder'));
   const create = canSell ? { label: t('market.create'), onPress: () => router.push('/market/new') } : undefined;
   const filters: { value: Filter; label: string }[] = [
     { value: 'all', label: t('common.all') },
@@ -69,14 +73,14 @@ export function MarketFeed({ viewSwitcher, ...frame }: FeedProps): ReactElement 
       }
       query={useListings({ ...toParams(filter), search: search || undefined })}
       renderItem={(listing) => <ListingRow listing={listing} />}
-      empty={
-        noResults ?? {
-          icon: 'basket-outline',
-          title: t('market.emptyTitle'),
-          message: create && t('market.emptyMessage'),
-          action: create,
-        }
-      }
+      search={search}
+      skeleton={<ListingRowsSkeleton />}
+      empty={{
+        icon: 'basket-outline',
+        title: t('market.emptyTitle'),
+        message: create && t('market.emptyMessage'),
+        action: create,
+      }}
     />
   );
 }

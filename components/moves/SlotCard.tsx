@@ -1,9 +1,9 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { entryStyles } from '@/components/calendar/entry-styles';
-import { Badge, Callout, Card, IconChip, Text } from '@/components/ui';
+import { Badge, Callout, Card, Row, Text } from '@/components/ui';
 import type { SlotBooking, SlotBookingStatus } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import type { Tone } from '@/lib/theme';
@@ -16,7 +16,10 @@ const statusTones: Record<SlotBookingStatus, Tone> = {
   expired: 'neutral',
 };
 
-type Props = PropsWithChildren<{ booking: SlotBooking; /** Who asked, for staff. */ requester?: string }>;
+type Props = PropsWithChildren<{
+  booking: SlotBooking;
+  /** Who asked, for staff. It replaces the status, which their filter shows. */ requester?: ReactNode;
+}>;
 
 export function SlotCard({ booking, requester, children }: Props): ReactElement {
   const { t } = useTranslation();
@@ -28,19 +31,15 @@ export function SlotCard({ booking, requester, children }: Props): ReactElement 
   ];
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <IconChip {...entryStyles[kind]} />
-        <View className="flex-1">
-          <Text strong>{`${useFormatter().formatDate(date)} · ${t(`calendar.blocks.${block}`)}`}</Text>
-          <Text variant="caption">{details.filter(Boolean).join(' · ')}</Text>
-        </View>
-        <Badge tone={statusTones[status]} label={t(`moves.statuses.${status}`)} />
+      <View className="-my-3">
+        <Row
+          {...entryStyles[kind]}
+          title={`${useFormatter().formatDate(date)} ${t(`calendar.blocks.${block}`)}`}
+          subtitle={details.filter(Boolean).join(' · ')}
+          trailing={!requester && <Badge tone={statusTones[status]} label={t(`moves.statuses.${status}`)} />}
+        />
       </View>
-      {requester && (
-        <Text strong selectable variant="secondary" color="text">
-          {requester}
-        </Text>
-      )}
+      {requester}
       {memo !== '' && <Text variant="secondary">{memo}</Text>}
       {rejectionReason && <Callout tone="danger" message={t('moves.rejectionReason', { reason: rejectionReason })} />}
       {children}

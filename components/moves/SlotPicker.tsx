@@ -1,10 +1,20 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FieldFrame } from '@/components/form';
-import { Card, Icon, MonthCalendar, OptionCard, QueryState, Skeleton, Text } from '@/components/ui';
+import {
+  Callout,
+  Card,
+  Icon,
+  MonthCalendar,
+  OptionCard,
+  QueryState,
+  Skeleton,
+  Text,
+  SkeletonGroup,
+} from '@/components/ui';
 import { SlotBlock, type SlotKind } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useSlotAvailability } from '@/lib/hooks/use-slots';
@@ -12,6 +22,19 @@ import { getMonthOf, shiftDate } from '@/lib/utils/dates';
 
 const MIN_DAYS_AHEAD = 2;
 const blockIcons = { am: 'weather-sunset-up', pm: 'white-balance-sunny' } as const;
+
+function CalendarSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Card>
+        <Skeleton className="my-2 h-5 w-1/3 self-center" />
+        {Array.from({ length: 6 }, (_, index) => (
+          <Skeleton key={index} className="my-1.5 h-6 w-full" />
+        ))}
+      </Card>
+    </SkeletonGroup>
+  );
+}
 
 /** The fields `date` and `block`, limited to the slots that are free for `kind`. */
 export function SlotPicker({ kind }: { kind: SlotKind }): ReactElement {
@@ -28,6 +51,15 @@ export function SlotPicker({ kind }: { kind: SlotKind }): ReactElement {
     half: { tone: 'warning', label: t('moves.dayPartlyFree') },
   } as const;
 
+  const isMonthFull = !visibleMonth.isPlaceholderData && visibleMonth.data?.days.every((day) => day[kind].length === 0);
+  const { value: selectedBlock, onChange: setBlock } = block.field;
+  // Another kind, or an approval that arrives live, can take the selected block.
+  const isBlockTaken = !!selectedBlock && selectedDay?.[kind].includes(selectedBlock) === false;
+
+  useEffect(() => {
+    if (isBlockTaken) setBlock(null);
+  }, [isBlockTaken, setBlock]);
+
   function listFreeBlocks(candidate: string): SlotBlock[] {
     return visibleMonth.data?.days.find((day) => day.date === candidate)?.[kind] ?? [];
   }
@@ -35,13 +67,13 @@ export function SlotPicker({ kind }: { kind: SlotKind }): ReactElement {
   function selectDate(next: string): void {
     const freeBlocks = listFreeBlocks(next);
     date.field.onChange(next);
-    if (!freeBlocks.includes(block.field.value)) block.field.onChange(freeBlocks.length === 1 ? freeBlocks[0] : null);
+    if (!freeBlocks.includes(selectedBlock)) setBlock(freeBlocks.length === 1 ? freeBlocks[0] : null);
   }
 
   return (
     <>
       <FieldFrame error={date.fieldState.error?.message}>
-        <QueryState query={visibleMonth} skeleton={<Skeleton className="h-96" />}>
+        <QueryState query={visibleMonth} skeleton={<CalendarSkeleton />}>
           {({ earliestDate, latestDate }) => (
             <Card flush className="p-2">
               <MonthCalendar
@@ -66,6 +98,7 @@ export function SlotPicker({ kind }: { kind: SlotKind }): ReactElement {
           )}
         </QueryState>
       </FieldFrame>
+      {isMonthFull && <Callout tone="neutral" icon="calendar-remove-outline" message={t('moves.monthFull')} />}
       {selectedDay && (
         <FieldFrame label={t('moves.time')} error={block.fieldState.error?.message}>
           <View role="radiogroup" aria-label={t('moves.time')} className="gap-2">
@@ -76,8 +109,8 @@ export function SlotPicker({ kind }: { kind: SlotKind }): ReactElement {
                 title={t(`calendar.blocks.${value}`)}
                 description={t(selectedDay[kind].includes(value) ? 'moves.blockFree' : 'moves.blockTaken')}
                 disabled={!selectedDay[kind].includes(value)}
-                isSelected={block.field.value === value}
-                onPress={() => block.field.onChange(value)}
+                isSelected={selectedBlock === value}
+                onPress={() => setBlock(value)}
               />
             ))}
           </View>

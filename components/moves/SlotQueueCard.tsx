@@ -1,13 +1,40 @@
+import { dialNumber } from '@/lib/utils/dialer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Callout, useDialogs } from '@/components/ui';
+import { Button, Callout, useDialogs, IconButton, Text } from '@/components/ui';
 import type { SlotQueueItem } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
 import { useApproveSlot, useRejectSlot } from '@/lib/hooks/use-slots';
 
 import { SlotCard } from './SlotCard';
+
+function Requester({ item: { unit, contactName: name, contactPhone: phone } }: { item: SlotQueueItem }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2 rounded-control bg-surfaceMuted pl-3 pr-1">
+      <View className="flex-1 py-2">
+        <Text strong variant="secondary" color="text">
+          {useFormatter().formatUnit(unit)}
+        </Text>
+        {name !== undefined && (
+          <View className="flex-row flex-wrap gap-x-2">
+            <Text variant="caption" className="shrink">
+              {name}
+            </Text>
+            <Text tabular selectable variant="caption">
+              {phone}
+            </Text>
+          </View>
+        )}
+      </View>
+      {phone ? (
+        <IconButton plain icon="phone-outline" label={t('moves.call', { name })} onPress={() => dialNumber(phone)} />
+      ) : null}
+    </View>
+  );
+}
 
 export function SlotQueueCard({ item }: { item: SlotQueueItem }): ReactElement {
   const { t } = useTranslation();
@@ -31,21 +58,21 @@ export function SlotQueueCard({ item }: { item: SlotQueueItem }): ReactElement {
   }
 
   return (
-    <SlotCard booking={booking} requester={[unit, item.contactName, item.contactPhone].filter(Boolean).join(' · ')}>
+    <SlotCard booking={booking} requester={<Requester item={item} />}>
       {conflict && <Callout tone="danger" icon="alert-circle-outline" message={t(`moves.conflicts.${conflict}`)} />}
       {!conflict && competingCount > 0 && (
         <Callout tone="warning" icon="alert-outline" message={t('moves.competing', { count: competingCount })} />
       )}
       {booking.status === 'pending' && (
-        <View className="flex-row gap-2">
-          <Button variant="neutral" label={t('moves.reject')} onPress={promptRejection} className="flex-1" />
+        <View className="flex-row flex-wrap gap-2">
+          <Button variant="neutral" label={t('moves.reject')} onPress={promptRejection} className="min-w-[45%] grow" />
           <Button
             variant="soft"
             label={t('moves.approve')}
             disabled={conflict !== undefined}
-            loading={approval.isPending}
+            loading={approval.isPending && approval.variables === id}
             onPress={() => approval.mutate(id)}
-            className="flex-1"
+            className="min-w-[45%] grow"
           />
         </View>
       )}

@@ -73,9 +73,9 @@ export function useBookForHousehold(id: string): ApiMutation<BookingReceipt, Off
   });
 }
 
-export function useSetAttendance(bookingId: string): ApiMutation<void, BookingAttendanceInput> {
+export function useSetAttendance(): ApiMutation<void, BookingAttendanceInput & { bookingId: string }> {
   return useApiMutation({
-    mutationFn: (input: BookingAttendanceInput) => setBookingAttendance(bookingId, input),
+    mutationFn: ({ bookingId, status }) => setBookingAttendance(bookingId, { status }),
     invalidates: ['sessions'],
   });
 }

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type {
@@ -34,8 +34,13 @@ export function useSlotBookings(): PagedQuery<SlotBooking> {
   });
 }
 
+/** The previous month's result keeps the calendar on screen while `month` loads. */
 export function useSlotAvailability(month: string): UseQueryResult<SlotAvailability> {
-  return useQuery({ queryKey: ['slots', 'availability', month], queryFn: () => getSlotAvailability({ month }) });
+  return useQuery({
+    queryKey: ['slots', 'availability', month],
+    queryFn: () => getSlotAvailability({ month }),
+    placeholderData: keepPreviousData,
+  });
 }
 
 export function useSlotQueue(status: ListSlotQueueStatus): PagedQuery<SlotQueueItem> {

@@ -11,13 +11,13 @@ export default {
   send: 'Send',
   photos: 'Photos',
   nicknameHint: 'Neighbours see only your nickname',
-  draftHint: 'Your draft is saved on this phone as you type',
+  draftHint: 'Saved as you type',
   draftOfflineHint: 'Your draft is kept. Send it once you are back online.',
   draftRestored: 'Your draft was restored',
   discardDraft: 'Discard draft',
   deleteTitle: 'Delete this?',
   deleteMessage: 'Neighbours will no longer see it. This cannot be undone.',
   errors: {
-    id_in_use: 'This was already submitted. Check the list.',
+    id_in_use: 'Your earlier version was already sent. To send this one too, press again.',
   },
 } satisfies Translation<typeof ko>;

@@ -43,7 +43,7 @@ export default {
     plate: 'Plate',
     category: 'Category',
     location: 'Location',
-    locationPlaceholder: 'For example, bathroom or level B1',
+    locationPlaceholder: 'e.g. Bathroom',
     text: 'Details',
     textPlaceholder: 'What is wrong, and since when?',
   },

@@ -30,6 +30,7 @@ export default {
   hasBooking: 'has your booking',
   noSessions: 'No sessions on this day',
   noSessionsHint: 'Choose another date.',
+  chooseSession: 'Choose a time to book',
   minutes: '{{count}} min',
   about: 'About',
   opensRule: 'Booking opens {{count}} days ahead at {{time}}',

@@ -42,6 +42,7 @@ export default {
     browse: 'Browse the market',
     placeholder: 'Write a message',
     messageHint: 'Opens options to report or block',
+    ownMessageHint: 'Sent by you',
     startTitle: 'Say hello',
     startMessage: 'Only the two of you can read this chat.',
     states: {

@@ -8,13 +8,13 @@ export default {
   send: '보내기',
   photos: '사진',
   nicknameHint: '이웃에게는 닉네임만 보여요',
-  draftHint: '쓰던 내용은 이 휴대폰에 자동으로 저장돼요',
+  draftHint: '쓰던 내용은 자동 저장돼요',
   draftOfflineHint: '내용은 저장해 두었어요. 연결되면 올릴 수 있어요',
   draftRestored: '쓰던 내용을 불러왔어요',
   discardDraft: '쓰던 내용 지우기',
   deleteTitle: '삭제할까요?',
   deleteMessage: '이웃에게 더 이상 보이지 않고, 되돌릴 수 없어요.',
   errors: {
-    id_in_use: '이미 등록된 내용이에요. 목록에서 확인해 주세요.',
+    id_in_use: '고치기 전 내용이 이미 올라갔어요. 이 내용도 보내려면 한 번 더 눌러 주세요.',
   },
 };

@@ -40,7 +40,7 @@ export default {
     plate: '차량 번호',
     category: '종류',
     location: '위치',
-    locationPlaceholder: '예: 안방 욕실, 지하 1층',
+    locationPlaceholder: '예: 안방 욕실',
     text: '내용',
     textPlaceholder: '언제부터 어떤 문제가 있는지 적어 주세요',
   },

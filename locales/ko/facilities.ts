@@ -26,6 +26,7 @@ export default {
   hasBooking: '예약 있음',
   noSessions: '이날은 일정이 없어요',
   noSessionsHint: '다른 날짜를 골라 보세요',
+  chooseSession: '예약할 시간을 골라 주세요',
   minutes: '{{count}}분',
   about: '이용 안내',
   opensRule: '이용일 {{count}}일 전 {{time}}부터 예약',

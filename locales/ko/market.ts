@@ -38,6 +38,7 @@ export default {
     browse: '중고장터 둘러보기',
     placeholder: '메시지 보내기',
     messageHint: '신고와 차단 메뉴를 열어요',
+    ownMessageHint: '내가 보낸 메시지',
     startTitle: '인사를 건네 보세요',
     startMessage: '이 대화는 두 사람만 볼 수 있어요',
     states: {

@@ -45,6 +45,28 @@ it('shows the cancellation deadline before booking', async () => {
   expect(screen.getByText('You can cancel until Today 17:00')).toBeOnTheScreen();
 });
 
+it('opens on today when the next session of the facility has passed', async () => {
+  const api = buildFacilityApi(buildSession());
+  api.on('GET /facilities/:id', () => ({ ...facility, nextSessionAt: '2027-03-02T10:00:00Z' }));
+
+  await renderApp(api, '/facilities/facility-1');
+
+  expect(await screen.findByRole('tab', { name: /Mar 10/ })).toBeSelected();
+});
+
+it('shows an attendee without a name as a former resident unless the office booked', async () => {
+  const attendee = { id: 'booking-1', status: 'attended', unit: { building: '101', number: '1203' }, byOffice: false };
+  const session = buildSession();
+  const roster = { facilityName: '필라테스', session, attendanceOpensAt: session.startAt, attendees: [attendee] };
+
+  await renderApp(
+    new FakeApi('manager').on('GET /sessions/:id', () => roster),
+    '/manager/sessions/session-1',
+  );
+
+  expect(await screen.findByText('Former resident')).toBeOnTheScreen();
+});
+
 it('offers the waiting list when the booking is refused as full', async () => {
   const api = buildFacilityApi(buildSession())
     .on('POST /sessions/:id/bookings', () => Promise.reject(new Refusal(409, 'session_full')))
@@ -108,6 +130,27 @@ describe('move request', () => {
     await selectDate();
 
     expect(await screen.findByText('Move request for Fri, Mar 12, Afternoon')).toBeOnTheScreen();
+  });
+
+  it('clears the block when it is not free for the newly selected kind', async () => {
+    await selectDate();
+    fireEvent.press(screen.getByRole('tab', { name: 'Inspection' }));
+    fireEvent.press(await screen.findByRole('radio', { name: /Morning/ }));
+
+    fireEvent.press(screen.getByRole('tab', { name: 'Move' }));
+
+    expect(await screen.findByRole('radio', { name: /Morning/ })).not.toBeChecked();
+  });
+
+  it('explains a month without a free date', async () => {
+    const days = [{ date: '2027-03-12', move: [], inspection: ['am'] }];
+
+    await renderApp(
+      new FakeApi().on('GET /slot-availability', () => ({ ...availability, days })),
+      '/moves/new',
+    );
+
+    expect(await screen.findByText(/No date is free this month/)).toBeOnTheScreen();
   });
 
   it('asks for the ladder truck or the elevator', async () => {

@@ -55,6 +55,16 @@ function buildChatApi(messages = [], overrides = {}) {
 }
 
 describe('board', () => {
+  it('requests the comments of a post without waiting for the post', async () => {
+    const api = new FakeApi()
+      .on('GET /posts/:id', () => new Promise(() => undefined))
+      .on('GET /posts/:id/comments', () => buildPage([]));
+
+    await renderApp(api, '/posts/post-1');
+
+    await waitFor(() => expect(api.getRequests('GET /posts/:id/comments')).toHaveLength(1));
+  });
+
   it('shows a deleted account as a former resident', async () => {
     await renderApp(
       new FakeApi().on('GET /posts', () => buildPage([{ ...post, author: undefined }])),
@@ -140,7 +150,65 @@ describe('drafts', () => {
   });
 });
 
+describe('retry after a timeout', () => {
+  const rejectAsDelivered = () => Promise.reject(new Refusal(409, 'id_in_use'));
+  const listIds = (api, route) => api.getRequests(route).map(({ body }) => body.id);
+
+  async function sendMessage(api, text) {
+    const requestCount = api.getRequests('POST /chats/:id/messages').length;
+    await typeText('Write a message', text);
+    await pressButton('Send');
+    await waitFor(() => expect(api.getRequests('POST /chats/:id/messages')).toHaveLength(requestCount + 1));
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled());
+  }
+
+  it('keeps the id of a reworded message', async () => {
+    const api = buildChatApi().on('POST /chats/:id/messages', rejectWithTimeout);
+    await renderApp(api, '/chats/chat-1');
+    await sendMessage(api, '살게요');
+
+    await sendMessage(api, '제가 살게요');
+
+    const [firstId, secondId] = listIds(api, 'POST /chats/:id/messages');
+    expect(secondId).toBe(firstId);
+  });
+
+  it('sends a message with a new id once its earlier wording is known to have arrived', async () => {
+    const api = buildChatApi().on('POST /chats/:id/messages', rejectAsDelivered);
+    await renderApp(api, '/chats/chat-1');
+    await sendMessage(api, '제가 살게요');
+
+    await sendMessage(api, '제가 살게요');
+
+    const [firstId, secondId] = listIds(api, 'POST /chats/:id/messages');
+    expect(secondId).not.toBe(firstId);
+  });
+
+  it('publishes a post with a new id once its earlier version is known to have arrived', async () => {
+    const api = new FakeApi().on('POST /posts', rejectAsDelivered);
+    await renderApp(api, '/posts/new');
+    await typeText('Text', '전혀 다른 글');
+    await pressButton('Post');
+    await screen.findByText(/Your earlier version was already sent/);
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Post' })).toBeEnabled());
+
+    await pressButton('Post');
+
+    await waitFor(() => expect(api.getRequests('POST /posts')).toHaveLength(2));
+    const [first, second] = api.getRequests('POST /posts');
+    expect(second.body).toEqual({ ...first.body, id: expect.not.stringMatching(first.body.id) });
+  });
+});
+
 describe('market', () => {
+  it('requests the messages of a chat without waiting for the chat', async () => {
+    const api = buildChatApi().on('GET /chats/:id', () => new Promise(() => undefined));
+
+    await renderApp(api, '/chats/chat-1');
+
+    await waitFor(() => expect(api.getRequests('GET /chats/:id/messages')).toHaveLength(1));
+  });
+
   it('shows a price of 0 as free', async () => {
     await renderApp(
       new FakeApi().on('GET /listings', () => buildPage([listing])),
@@ -172,8 +240,21 @@ describe('complaints', () => {
     await waitFor(() => expect(api.getRequests('POST /complaints')).toHaveLength(1));
     expect(api.getRequests('POST /complaints')[0].body).toMatchObject({
       plate: '12가3456',
-      text: expect.stringContaining('12가3456'),
+      text: expect.stringContaining('12가 3456'),
     });
+  });
+
+  it("files a resident's report of a plate for their own household", async () => {
+    const api = new FakeApi().on('POST /complaints', () => undefined);
+    await renderApp(api, '/complaints/new?plate=12가3456');
+    await typeText('Location', '지하 1층');
+
+    await pressButton('Submit');
+
+    await waitFor(() => expect(api.getRequests('POST /complaints')).toHaveLength(1));
+    const { plate, text } = api.getRequests('POST /complaints')[0].body;
+    expect(plate).toBeUndefined();
+    expect(text).toContain('12가 3456');
   });
 
   it('requires a note to reject', async () => {

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SlotQueueCard } from '@/components/moves/SlotQueueCard';
-import { IconButton, ListScreen, SegmentedControl } from '@/components/ui';
+import { IconButton, ListScreen, SegmentedControl, SkeletonCards } from '@/components/ui';
 import { ListSlotQueueStatus } from '@/lib/api/generated/madang.schemas';
 import { useSlotQueue } from '@/lib/hooks/use-slots';
 
@@ -26,6 +26,7 @@ export default function SlotQueueRoute(): ReactElement {
       header={<SegmentedControl value={status} onChange={setStatus} options={options} />}
       query={useSlotQueue(status)}
       renderItem={(item) => <SlotQueueCard item={item} />}
+      skeleton={<SkeletonCards />}
       empty={{ icon: 'truck-outline', title: t(`moves.queueEmpty.${status}`) }}
     />
   );

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { SlotSettingsForm } from '@/components/moves/SlotSettingsForm';
-import { QueryGate } from '@/components/ui';
+import { QueryGate, SkeletonForm } from '@/components/ui';
 import { useSlotSettings } from '@/lib/hooks/use-slots';
 
 export default function SlotSettingsRoute(): ReactElement {
-  return <QueryGate query={useSlotSettings()}>{(settings) => <SlotSettingsForm settings={settings} />}</QueryGate>;
+  return (
+    <QueryGate skeleton={<SkeletonForm />} query={useSlotSettings()}>
+      {(settings) => <SlotSettingsForm settings={settings} />}
+    </QueryGate>
+  );
 }

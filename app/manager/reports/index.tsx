@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReportCaseCard } from '@/components/community/ReportCaseCard';
-import { ListScreen } from '@/components/ui';
+import { ListScreen, SkeletonCards } from '@/components/ui';
 import { useReportCases, useResolveReportCase } from '@/lib/hooks/use-moderation';
 
 export default function ReportCasesRoute(): ReactElement {
@@ -20,6 +20,7 @@ export default function ReportCasesRoute(): ReactElement {
           onResolve={(input) => resolution.mutateAsync({ id: reportCase.id, ...input })}
         />
       )}
+      skeleton={<SkeletonCards />}
       empty={{
         icon: 'shield-check-outline',
         tone: 'success',

@@ -1,3 +1,4 @@
+import { ListingSkeleton } from '@/components/market/MarketSkeletons';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -9,6 +10,8 @@ export default function ListingRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useListing(id);
   return (
-    <QueryGate query={query}>{(listing) => <ListingScreen listing={listing} onRefresh={query.refetch} />}</QueryGate>
+    <QueryGate query={query} skeleton={<ListingSkeleton />}>
+      {(listing) => <ListingScreen listing={listing} onRefresh={query.refetch} />}
+    </QueryGate>
   );
 }

@@ -2,10 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { OfficeBookingForm } from '@/components/facilities/OfficeBookingForm';
-import { QueryGate } from '@/components/ui';
+import { QueryGate, SkeletonForm } from '@/components/ui';
 import { useSessionRoster } from '@/lib/hooks/use-sessions';
 
 export default function OfficeBookingRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <QueryGate query={useSessionRoster(id)}>{(roster) => <OfficeBookingForm roster={roster} />}</QueryGate>;
+  return (
+    <QueryGate skeleton={<SkeletonForm fieldCount={1} />} query={useSessionRoster(id)}>
+      {(roster) => <OfficeBookingForm roster={roster} />}
+    </QueryGate>
+  );
 }

@@ -7,5 +7,6 @@ import { useSessionRoster } from '@/lib/hooks/use-sessions';
 
 export default function SessionRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <QueryGate query={useSessionRoster(id)}>{(roster) => <RosterScreen roster={roster} />}</QueryGate>;
+  const query = useSessionRoster(id);
+  return <QueryGate query={query}>{(roster) => <RosterScreen roster={roster} query={query} />}</QueryGate>;
 }
