@@ -24,7 +24,7 @@ export function ScheduleField({ name, label, hint }: FieldProps): ReactElement {
       <SwitchField name={`${name}.enabled`} label={label} hint={hint} />
       {isEnabled && (
         <View className="pb-4">
-          <FieldRow>
+          <FieldRow firstFlex={1.5}>
             <DateField
               name={`${name}.date`}
               label={t('notices.fields.date')}

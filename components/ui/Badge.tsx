@@ -8,7 +8,7 @@ import { Text } from './Text';
 export function Badge({ label, tone = 'primary' }: { label: string; tone?: Tone }): ReactElement {
   const { foreground, background } = toneColors[tone];
   return (
-    <View className="rounded-full px-2.5 py-1" style={{ backgroundColor: usePalette()[background] }}>
+    <View className="max-w-full rounded-full px-2.5 py-1" style={{ backgroundColor: usePalette()[background] }}>
       <Text strong tabular variant="micro" color={foreground}>
         {label}
       </Text>
