@@ -2,11 +2,27 @@ import { toQR } from 'toqr';
 
 import type { HouseholdInvitationBatch } from '@/lib/api/generated/madang.schemas';
 import { i18n } from '@/lib/i18n';
+import palettes from '@/lib/theme/palettes.json';
 
+import { shiftDate } from './dates';
 import type { Formatter } from './format';
-import { buildPrintDocument, html, type Markup } from './html';
+import { buildPrintDocument, html, Markup } from './html';
 
 const QUIET_ZONE_MODULES = 4;
+
+const letterStyles = new Markup(`<style>
+  .letter { font-size: 13pt; }
+  .letter header { display: flex; justify-content: space-between; align-items: baseline; padding-bottom: 8pt;
+    border-bottom: 2pt solid ${palettes.light.primary}; font-size: 16pt; font-weight: bold; }
+  .letter strong { color: ${palettes.light.primary}; font-size: 20pt; }
+  .letter h1 { margin-top: 32pt; font-size: 26pt; }
+  .letter ol { margin: 20pt 0; padding-left: 20pt; } .letter li { margin: 8pt 0; }
+  .letter li::marker { color: ${palettes.light.primary}; font-weight: bold; }
+  .letter figure { margin: 0; padding: 16pt 24pt 20pt; border: 1pt solid ${palettes.light.borderStrong}; border-radius: 12pt; text-align: center; }
+  .letter code { display: block; font: bold 28pt monospace; letter-spacing: 2pt; }
+  .letter figcaption { margin-top: 10pt; font-size: 11pt; }
+  .letter footer { margin-top: 32pt; font-size: 17pt; font-weight: bold; text-align: center; }
+</style>`);
 
 /** Opens the invitation screen with the code filled in. */
 export function buildInvitationLink(code: string): string {
@@ -19,30 +35,32 @@ export function buildInvitationLetters(
   complexName: string,
   formatter: Formatter,
 ): string {
-  const date = formatter.formatDate(formatter.getDateOf(batch.expiresAt), 'full');
+  // A code expires during the day, so the letter names the last whole day.
+  const date = formatter.formatDate(shiftDate(formatter.getDateOf(batch.expiresAt), -1), 'full');
   const pages = batch.items.map(
     ({ unit, code }, index) => html`
-      <section class="${index < batch.items.length - 1 ? 'page' : ''}">
-        <h2>${i18n.t('invitations.letter.greeting', { unit: formatter.formatUnit(unit) })}</h2>
+      <section class="letter ${index < batch.items.length - 1 ? 'page' : ''}">
+        <header>
+          <strong>${i18n.t('common.appName')}</strong>
+          <span>${i18n.t('invitations.letter.greeting', { unit: formatter.formatUnit(unit) })}</span>
+        </header>
         <h1>${i18n.t('invitations.letter.title')}</h1>
         <p>${i18n.t('invitations.letter.introduction')}</p>
-        <div style="margin: 28pt 0; padding: 24pt; border: 1px solid #999; border-radius: 12pt; text-align: center">
-          ${drawQrCode(buildInvitationLink(code))}
-          <div style="font: bold 24pt monospace; letter-spacing: 2pt">${code}</div>
-        </div>
-        <ol style="line-height: 2">
+        <ol>
           <li>${i18n.t('invitations.letter.install')}</li>
           <li>${i18n.t('invitations.letter.scan')}</li>
           <li>${i18n.t('invitations.letter.family')}</li>
         </ol>
-        <p class="note">${i18n.t('invitations.letter.note', { date })}</p>
-        <h2 style="margin-top: 36pt; text-align: center">
-          ${i18n.t('invitations.letter.signature', { complex: complexName })}
-        </h2>
+        <figure>
+          ${drawQrCode(buildInvitationLink(code))}
+          <code>${code}</code>
+          <figcaption>${i18n.t('invitations.letter.note', { date })}</figcaption>
+        </figure>
+        <footer>${i18n.t('invitations.letter.signature', { complex: complexName })}</footer>
       </section>
     `,
   );
-  return buildPrintDocument(i18n.t('invitations.title'), html`${pages}`);
+  return buildPrintDocument(i18n.t('invitations.title'), html`${letterStyles}${pages}`);
 }
 
 function drawQrCode(content: string): Markup {

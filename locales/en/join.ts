@@ -41,7 +41,7 @@ export default {
   cancelMessage: 'You can apply again at any time.',
   errors: {
     membership_exists: 'You already have a request or a membership',
-    invalid_invitation: 'The code is incorrect, used or expired',
+    invalid_invitation: 'The code is incorrect, used or expired. Ask the office for a new one.',
     invalid_move_in_month: 'Choose an earlier move-in month',
   },
 } satisfies Translation<typeof ko>;

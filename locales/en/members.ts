@@ -45,7 +45,7 @@ export default {
     new: 'Start a new household',
   },
   noMembers: 'No members yet',
-  newHouseholdHint: 'Sees nothing of the previous household',
+  newHouseholdHint: 'Starts on a date, and sees nothing of the previous household',
   moveInDate: 'Move-in date',
   moveInDateHint: 'Until then: notices and move or inspection booking only.',
   replacementWarning: '{{names}} will lose access when this date begins.',

@@ -41,7 +41,7 @@ export default {
     example: 'e.g. {{value}}',
     total: 'Units in this grid',
     range: 'From {{first}} to {{last}}',
-    summary: 'Existing units stay. A unit can be deactivated later, but not deleted.',
+    summary: 'Existing units stay. New ones cannot be deleted.',
     submit: 'Generate',
   },
   import: {

@@ -37,7 +37,7 @@ export default {
   cancelMessage: '취소한 뒤에도 언제든 다시 신청할 수 있어요.',
   errors: {
     membership_exists: '이미 신청했거나 가입한 단지가 있어요',
-    invalid_invitation: '코드가 틀렸거나 이미 사용했거나 만료됐어요',
+    invalid_invitation: '코드가 틀렸거나 더는 쓸 수 없어요. 관리사무소에 새 코드를 요청해 주세요.',
     invalid_move_in_month: '입주 시기를 더 이른 달로 골라 주세요',
   },
 };

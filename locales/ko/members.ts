@@ -42,7 +42,7 @@ export default {
     new: '새 세대로 입주',
   },
   noMembers: '등록된 분이 없어요',
-  newHouseholdHint: '이전 세대의 기록은 보이지 않아요',
+  newHouseholdHint: '입주일을 정해요. 이전 세대의 기록은 보이지 않아요.',
   moveInDate: '입주일',
   moveInDateHint: '입주일 전에는 공지와 이사·점검 예약만 쓸 수 있어요.',
   replacementWarning: '{{names}} 님은 이 날 0시부터 앱을 쓸 수 없어요.',

@@ -38,7 +38,7 @@ export default {
     example: '예: {{value}}',
     total: '만들 세대',
     range: '{{first}}부터 {{last}}까지',
-    summary: '이미 있는 호수는 그대로 둬요. 만든 호수는 지울 수 없고 사용만 끌 수 있어요.',
+    summary: '있는 호수는 그대로 두고, 만든 호수는 지울 수 없어요',
     submit: '만들기',
   },
   import: {
