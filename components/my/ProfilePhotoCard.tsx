@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useAttachmentUpload } from '@/components/media';
+import { PhotoPermissionHint } from '@/components/media/PhotoPermissionHint';
 import { useAttachmentSources } from '@/components/media/use-attachment-sources';
 import { UserAvatar } from '@/components/profile/UserAvatar';
-import { Button, Card, Text, useDialogs } from '@/components/ui';
+import { Button, Card, useDialogs } from '@/components/ui';
 import type { LocalFile } from '@/lib/adapters/types/core';
 import { useChangeProfilePhoto } from '@/lib/hooks/use-account';
 import { useProfile } from '@/lib/hooks/use-profile';
@@ -45,9 +47,9 @@ export function ProfilePhotoCard(): ReactElement {
           onPress={chooseSource}
         />
       ) : (
-        <Text variant="secondary" className="text-center">
-          {t('my.profile.photoDenied')}
-        </Text>
+        <View className="self-stretch">
+          <PhotoPermissionHint />
+        </View>
       )}
       {photoUrl && (
         <Button variant="link" label={t('my.profile.removePhoto')} onPress={() => changePhoto.mutate(undefined)} />

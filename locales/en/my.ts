@@ -24,7 +24,6 @@ export default {
     subtitle: 'Neighbours see only your photo and nickname',
     changePhoto: 'Change photo',
     removePhoto: 'Remove photo',
-    photoDenied: 'Allow the camera or photos in the settings to add a photo.',
   },
   household: {
     title: 'My household',

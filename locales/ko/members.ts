@@ -31,7 +31,6 @@ export default {
   startsOn: '{{date}} 입주 예정',
   endsOn: '{{date}} 전출 예정',
   daysAgo: '{{count}}일 전',
-  daysAgo_one: '1일 전',
   approve: '승인',
   approved: '승인했어요',
   reviewTitle: '가입 신청',

@@ -21,7 +21,6 @@ export default {
     subtitle: '이웃에게는 사진과 닉네임만 보여요',
     changePhoto: '사진 바꾸기',
     removePhoto: '사진 지우기',
-    photoDenied: '사진을 넣으려면 설정에서 카메라나 사진 권한을 켜 주세요.',
   },
   household: {
     title: '우리 집',

@@ -89,7 +89,7 @@ func (h Handler) joinByInvitation(ctx context.Context, tx pgx.Tx, invitation db.
 	if !isResident {
 		// The caller was authenticated before this membership existed.
 		staffContext := principal.NewContext(ctx, principal.Principal{MembershipID: id})
-		return audit.Record(staffContext, tx, params.Now, invitation.Role+"_joined", params.Phone)
+		return audit.Record(staffContext, tx, params.Now, invitation.Role+"_joined", "")
 	}
 	household, err := db.New(tx).GetUnitHousehold(ctx, db.GetUnitHouseholdParams{UnitID: *invitation.UnitID, Status: *invitation.HouseholdStatus})
 	if err != nil {
