@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { type FieldValues, FormProvider, get, type Path, useFormState, type UseFormReturn } from 'react-hook-form';
@@ -25,7 +25,8 @@ type Props<Input extends FieldValues, Output> = PropsWithChildren<Omit<FrameProp
 export function FormScreen<Input extends FieldValues, Output>(props: Props<Input, Output>): ReactElement {
   const { form, submitLabel, submitVariant, onSubmit, summary, confirmsDiscard = true, children, ...frame } = props;
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  // A screen's own navigator cannot repeat the action that replaces a deep link's screen with Home.
+  const navigation = useNavigationContainerRef();
   const { confirmAction } = useDialogs();
   const { isDirty, isSubmitting, isSubmitSuccessful, errors } = useFormState({ control: form.control });
   const errorCount = Object.keys(errors).filter((name) => name !== 'root').length;
@@ -35,6 +36,7 @@ export function FormScreen<Input extends FieldValues, Output>(props: Props<Input
       title: t('common.discardTitle'),
       message: t('common.discardMessage'),
       confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
     };
     if (await confirmAction({ ...options, destructive: true })) navigation.dispatch(data.action);
   });

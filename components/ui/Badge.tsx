@@ -21,7 +21,7 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
   if (count === 0) return null;
   return (
     <View className="absolute -right-2 -top-1.5 min-w-5 items-center rounded-full bg-danger px-1.5 py-px">
-      <Text strong variant="micro" color="onAccent" maxFontSizeMultiplier={1.3} numberOfLines={1}>
+      <Text strong variant="micro" color="onAccent" maxFontSizeMultiplier={1.15} numberOfLines={1}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

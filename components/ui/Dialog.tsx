@@ -3,12 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { useLargeText } from '@/lib/hooks/use-large-text';
+
 import { Button } from './Button';
 import { Input } from './Input';
 import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
 
-export type ConfirmOptions = { title: string; message?: string; confirmLabel: string; destructive?: boolean };
+export type ConfirmOptions = {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+};
 
 export type PromptOptions = ConfirmOptions & {
   inputLabel: string;
@@ -25,6 +33,7 @@ export function Dialog({ options, onClose }: Props): ReactElement {
   const prompt = 'inputLabel' in options ? options : undefined;
   const [text, setText] = useState(prompt?.initialText ?? '');
   const [status, setStatus] = useState<'idle' | 'missing' | 'submitting' | 'failed'>('idle');
+  const buttonClasses = useLargeText() ? 'w-full' : 'grow basis-28';
 
   function confirmDialog(): void {
     if (!prompt) return onClose(true);
@@ -78,16 +87,16 @@ export function Dialog({ options, onClose }: Props): ReactElement {
               <View className="mt-1 flex-row flex-wrap gap-2">
                 <Button
                   variant="neutral"
-                  label={t('common.cancel')}
+                  label={options.cancelLabel ?? t('common.cancel')}
                   onPress={() => onClose(false)}
-                  className="grow basis-28"
+                  className={buttonClasses}
                 />
                 <Button
                   variant={options.destructive ? 'danger' : 'primary'}
                   label={options.confirmLabel}
                   loading={status === 'submitting'}
                   onPress={confirmDialog}
-                  className="grow basis-28"
+                  className={buttonClasses}
                 />
               </View>
             </View>

@@ -47,3 +47,24 @@ test('an offline sign-out revokes the login session after reconnecting', async (
 
   await expect(() => expect(user.get('/me')).rejects.toThrow('401')).toPass();
 });
+
+test('discarding a form that a link opened leads to Home', async ({ page }) => {
+  await openApp(page, 'resident', '/vehicles/new');
+  await page.getByRole('textbox', { name: 'Plate number' }).fill('12가 3456');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('discarding a form returns to the screen that opened it', async ({ page }) => {
+  await openApp(page, 'resident', '/parking');
+  await page.getByRole('button', { name: 'Register a visitor' }).click();
+  await page.getByRole('textbox', { name: 'Plate number' }).fill('12가 3456');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Parking', selected: true })).toBeVisible();
+});

@@ -21,8 +21,8 @@ export const t = i18n.t;
 export async function captureScreen(page, name, { isLoading = false } = {}) {
   await expect(page.getByRole('button').first()).toBeVisible();
   if (!isLoading) await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
-  const textSize = process.env.SCREENSHOT_TEXT_SIZE ?? 'system';
-  await page.evaluate((values) => globalThis.madangDevice.setPreferences(values), { textSize });
+  const textSize = process.env.SCREENSHOT_TEXT_SIZE;
+  if (textSize) await page.evaluate((values) => globalThis.madangDevice.setPreferences(values), { textSize });
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     // Sheets and banners animate in JavaScript, which Playwright cannot fast-forward.

@@ -11,9 +11,16 @@ import { i18n, type Language } from '@/lib/i18n';
 
 import { shiftDate } from './dates';
 
+/** A no-break space keeps the month and the day on one line. */
 const patterns = {
-  ko: { date: 'M월 d일 (EEE)', short: 'M월 d일', full: 'yyyy년 M월 d일', month: 'yyyy년 M월', monthName: 'M월' },
-  en: { date: 'EEE, MMM d', short: 'MMM d', full: 'MMM d, yyyy', month: 'MMMM yyyy', monthName: 'MMM' },
+  ko: {
+    date: 'M월\u00a0d일 (EEE)',
+    short: 'M월\u00a0d일',
+    full: 'yyyy년 M월\u00a0d일',
+    month: 'yyyy년 M월',
+    monthName: 'M월',
+  },
+  en: { date: 'EEE, MMM\u00a0d', short: 'MMM\u00a0d', full: 'MMM\u00a0d, yyyy', month: 'MMMM yyyy', monthName: 'MMM' },
 };
 const numberFormat = new Intl.NumberFormat('en-US');
 

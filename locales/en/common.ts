@@ -33,6 +33,7 @@ export default {
   discardTitle: 'Discard your changes?',
   discardMessage: 'What you entered will be lost.',
   discard: 'Discard',
+  keepEditing: 'Keep editing',
   fixFields: 'Check the {{count}} marked fields',
   fixFields_one: 'Check the marked field',
   showText: 'Show typed text',

@@ -30,6 +30,7 @@ export default {
   discardTitle: '작성을 그만둘까요?',
   discardMessage: '입력한 내용이 사라져요.',
   discard: '그만두기',
+  keepEditing: '계속 작성',
   fixFields: '표시된 항목 {{count}}개를 확인해 주세요',
   showText: '입력 내용 보기',
   hideText: '입력 내용 숨기기',

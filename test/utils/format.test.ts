@@ -17,8 +17,8 @@ it("takes the date of an instant from the complex's time zone", () => {
 });
 
 it.each([
-  ['ko', '230,000원', '1월 12일 (화)'],
-  ['en', '₩230,000', 'Tue, Jan 12'],
+  ['ko', '230,000원', '1월\u00a012일 (화)'],
+  ['en', '₩230,000', 'Tue, Jan\u00a012'],
 ])('formats amounts and dates in %s', (language, amount, date) => {
   const formatter = new Formatter(language, 'Asia/Seoul');
 
