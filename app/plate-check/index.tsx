@@ -40,6 +40,11 @@ export default function PlateCheckRoute(): ReactElement {
     playHaptic(result === 'unknown' ? 'warning' : 'success');
   }
 
+  function submitFromKeyboard(): void {
+    // The mutation shows a refusal in its banner.
+    if (text) submitPlate().catch(() => undefined);
+  }
+
   function selectCandidate(plate: string): void {
     Keyboard.dismiss();
     form.clearErrors();
@@ -64,6 +69,8 @@ export default function PlateCheckRoute(): ReactElement {
       <Card>
         <PlateField
           autoFocus={!linkedPlate}
+          returnKeyType="search"
+          onSubmitEditing={submitFromKeyboard}
           hint={check ? undefined : t(isStaff ? 'parking.check.staffHint' : 'parking.check.residentHint')}
         />
       </Card>

@@ -22,7 +22,7 @@ export function FeeSkeleton({ hasChart }: { hasChart?: boolean }): ReactElement 
           <Skeleton className="h-4 w-56" />
         )}
       </Card>
-      <SkeletonRows />
+      <SkeletonRows hasIcon={false} />
     </>
   );
 }

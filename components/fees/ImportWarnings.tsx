@@ -16,7 +16,7 @@ function WarningRow({ warning }: { warning: FeeWarning }): ReactElement {
   const values = {
     text: code === 'titleMonth' ? formatter.formatMonth(text) : text,
     total: formatter.formatNumber(count),
-    units: unitNames.join(', ') + (count > unitNames.length ? ' …' : ''),
+    units: unitNames.join(', ') + (count > unitNames.length ? '…' : ''),
     previous: formatter.formatAmount(previousTotal),
     current: formatter.formatAmount(total),
   };

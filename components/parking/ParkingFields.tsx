@@ -4,7 +4,7 @@ import type { TextInputProps } from 'react-native';
 
 import { ChipsField, NumberField, SelectField, TextField } from '@/components/form';
 
-type PlateFieldProps = Pick<TextInputProps, 'autoFocus'> & { hint?: string };
+type PlateFieldProps = Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing' | 'returnKeyType'> & { hint?: string };
 
 export function PlateField(props: PlateFieldProps): ReactElement {
   const { t } = useTranslation();

@@ -54,7 +54,7 @@ export function PassSkeleton(): ReactElement {
         <Skeleton className="h-4 w-20" />
         <Skeleton className="h-6 w-14" />
       </Card>
-      <SkeletonRows />
+      <SkeletonRows hasIcon={false} />
     </>
   );
 }

@@ -68,8 +68,9 @@ export function PassDetail({
   const formatter = useFormatter();
   const isStaff = useProfile().access !== 'resident';
   const { plate, entryAt, exitAt, overstaySince } = pass;
-  const formatGateTime = (instant?: string): string =>
-    instant ? formatter.formatDateTime(instant) : t('parking.visitors.noRecord');
+  // A pass has only the gate events inside its validity, so an exit after it is not shown.
+  const missingTime = t(pass.status === 'expired' ? 'parking.visitors.noRecordInPeriod' : 'parking.visitors.noRecord');
+  const formatGateTime = (instant?: string): string => (instant ? formatter.formatDateTime(instant) : missingTime);
   return (
     <Screen
       title={t('parking.visitors.detailTitle')}

@@ -98,6 +98,7 @@ export default {
     schedule: 'Schedule',
     lastDate: 'Last day',
     noRecord: 'Not recorded',
+    noRecordInPeriod: 'None during the pass',
     canReturn: 'The car can return on this pass while it is valid.',
     overstaySince: 'No exit is recorded. The pass ended: {{time}}.',
     cancel: {

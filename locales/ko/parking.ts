@@ -95,6 +95,7 @@ export default {
     schedule: '일정',
     lastDate: '마지막 날',
     noRecord: '기록 없음',
+    noRecordInPeriod: '기간 내 기록 없음',
     canReturn: '기간 안에는 다시 등록하지 않아도 들어올 수 있어요.',
     overstaySince: '{{time}}에 기간이 끝났지만 출차 기록이 없어요.',
     cancel: {

@@ -74,6 +74,15 @@ it('offers no complaint about a visitor who left on a valid pass', async () => {
   expect(screen.queryByText('Report illegal parking')).toBeNull();
 });
 
+it("checks the plate with the keyboard's search key", async () => {
+  await renderApp(createGuardApi('registered'), '/plate-check');
+  fireEvent.changeText(await screen.findByLabelText('Plate number'), '12가3456');
+
+  fireEvent(screen.getByLabelText('Plate number'), 'submitEditing');
+
+  expect(await screen.findByText('Registered')).toBeOnTheScreen();
+});
+
 it('clears the result for the next plate', async () => {
   await renderApp(createGuardApi('registered'), '/plate-check');
   await submitPlate('12가3456');

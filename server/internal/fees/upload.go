@@ -39,7 +39,7 @@ func (h Handler) CreateFeeImport(ctx context.Context, request api.CreateFeeImpor
 	if err != nil {
 		return nil, err
 	}
-	current := draft{complexID: caller.ComplexID, fileName: fmt.Sprintf("%.200s", file.Name), excludedRows: []int{}}
+	current := draft{complexID: caller.ComplexID, fileName: file.Name, excludedRows: []int{}}
 	if current.month, current.dueDate, err = parsePeriod(file.Fields["month"], file.Fields["dueDate"]); err != nil {
 		return nil, err
 	}
