@@ -11,7 +11,7 @@ const config: ExpoConfig = {
   name: 'Madang',
   slug: 'madang',
   scheme: 'madang',
-  version: '0.1.0',
+  version: '0.2.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -19,7 +19,7 @@ const config: ExpoConfig = {
   locales: { ko: './locales/native/ko.json', en: './locales/native/en.json' },
   ios: {
     bundleIdentifier: 'app.madang',
-    buildNumber: '1',
+    buildNumber: '2',
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
@@ -28,7 +28,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: 'app.madang',
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: false,
     // Sheets and the discard prompt handle back in JavaScript, so the system cannot preview its destination.
     predictiveBackGestureEnabled: false,
