@@ -20,7 +20,7 @@ declare module '@tanstack/react-query' {
 }
 
 /** Increase it when a persisted response changes shape. */
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 const CACHE_MAX_AGE_MS = 21 * 24 * 60 * 60 * 1000;
 
 export const queryClient = new QueryClient({
