@@ -11,10 +11,11 @@ ON CONFLICT (complex_id) DO UPDATE SET inspections_per_block = excluded.inspecti
 
 -- name: CountSlotUsage :many
 -- Moves compete within a building, and inspections within the complex.
+-- The subqueries hide the values from the planner. Seeing how few rows they match, it would plan every request anew.
 SELECT kind, date, block, (CASE WHEN kind = 'move' THEN building ELSE '' END)::text AS building,
     count(*) FILTER (WHERE status = 'approved')::int AS approved_count, count(*) FILTER (WHERE status = 'pending')::int AS pending_count
 FROM slot_bookings
-WHERE complex_id = @complex_id AND status IN ('pending', 'approved') AND date BETWEEN @first_date::date AND @last_date::date
+WHERE complex_id = @complex_id AND status IN ('pending', 'approved') AND date BETWEEN (SELECT @first_date::date) AND (SELECT @last_date::date)
 GROUP BY 1, 2, 3, 4;
 
 -- name: ListActiveBookings :many
@@ -41,14 +42,16 @@ ORDER BY date DESC, id DESC
 LIMIT @fetch_count::int;
 
 -- name: ListQueue :many
+-- The subqueries keep the plan reusable, as in CountSlotUsage.
 SELECT sqlc.embed(booking), unit.number, membership.name, membership.phone
 FROM slot_bookings booking
 JOIN units unit ON unit.id = booking.unit_id
 LEFT JOIN memberships membership
     ON membership.user_id = booking.requested_by AND membership.complex_id = booking.complex_id AND membership.status = 'verified'
-WHERE booking.complex_id = @complex_id AND booking.status = @status AND (booking.date, booking.id) > (@after_date::date, @after_id::uuid)
+WHERE booking.complex_id = @complex_id AND booking.status = (SELECT @status::text)
+    AND (booking.date, booking.id) > ((SELECT @after_date::date), @after_id::uuid)
 ORDER BY booking.date, booking.id
-LIMIT @fetch_count::int;
+LIMIT (SELECT @fetch_count::int);
 
 -- name: CountPending :one
 SELECT count(*)::int AS pending_count, coalesce(min(created_at), @now::timestamptz)::timestamptz AS oldest_at
