@@ -48,7 +48,7 @@ func TestCreateComplexPrintsCodeOfFirstManager(t *testing.T) {
 
 func TestCreateComplexNamesTheInvalidFlag(t *testing.T) {
 	server := testutil.NewServer(t)
-	for flag, expectedError := range map[string]string{"--timezone=Asia/Nowhere": "Asia/Nowhere", "--name= ": "--name", "--latitude=127": "--latitude 127"} {
+	for flag, expectedError := range map[string]string{"--timezone=Asia/Nowhere": "Asia/Nowhere", "--name=": "--name", "--latitude=127": "--latitude 127"} {
 		_, err := executeCommand(t, server, "create-complex", "--name", "새 단지", "--address", "서울", "--latitude", "37.5", "--longitude", "127", flag)
 
 		assert.ErrorContains(t, err, expectedError)
