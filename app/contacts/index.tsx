@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ContactRow } from '@/components/contacts/ContactRow';
-import { IconButton, type IconName, QueryState, RowGroup, Screen, Section, StateCard } from '@/components/ui';
+import { IconButton, type IconName, QueryState, Row, RowGroup, Screen, Section, StateCard } from '@/components/ui';
 import type { ContactCategory, ContactDirectory } from '@/lib/api/generated/madang.schemas';
 import { useContactDirectory } from '@/lib/hooks/use-contacts';
 import { useProfile } from '@/lib/hooks/use-profile';
@@ -62,7 +62,8 @@ function ComplexContacts({ directory, isManager }: { directory: ContactDirectory
 
 export default function ContactsRoute(): ReactElement {
   const { t } = useTranslation();
-  const isManager = useProfile().access === 'manager';
+  const { access } = useProfile();
+  const isManager = access === 'manager';
   const query = useContactDirectory();
   return (
     <Screen
@@ -78,6 +79,16 @@ export default function ContactsRoute(): ReactElement {
       <QueryState query={query}>
         {(directory) => <ComplexContacts directory={directory} isManager={isManager} />}
       </QueryState>
+      {access === 'resident' && (
+        <RowGroup>
+          <Row
+            icon="phone-in-talk-outline"
+            title={t('contacts.appCall')}
+            subtitle={t('contacts.appCallHint')}
+            onPress={() => router.push('/calls')}
+          />
+        </RowGroup>
+      )}
       <Section title={t('contacts.emergencySection')}>
         <RowGroup>
           {nationalContacts.map(({ key, phone, icon }) => (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CouponCard } from '@/components/nearby/CouponCard';
+import { formatPlaceSummary } from '@/components/nearby/place-summary';
 import {
   Button,
   Card,
@@ -25,7 +26,7 @@ import { useDeletePlace, usePlace } from '@/lib/hooks/use-places';
 import { useProfile } from '@/lib/hooks/use-profile';
 import { dialNumber } from '@/lib/utils/dialer';
 import { navigateBack } from '@/lib/utils/navigation';
-import { addDistance, formatDistance } from '@/lib/utils/proximity';
+import { addDistance } from '@/lib/utils/proximity';
 
 function DetailLine({ icon, text, hint }: { icon: IconName; text: string; hint?: string }): ReactElement | null {
   if (text === '') return null;
@@ -43,7 +44,7 @@ function DetailLine({ icon, text, hint }: { icon: IconName; text: string; hint?:
 function PlaceScreen({ place, coupons, onRefresh }: PlaceDetail & { onRefresh: () => Promise<unknown> }): ReactElement {
   const { t } = useTranslation();
   const isManager = useProfile().access === 'manager';
-  const { distanceMeters } = addDistance(place, useDistanceOrigin().coordinates);
+  const origin = useDistanceOrigin();
   const deletion = useDeletePlace();
   const addCoupon = {
     label: t('coupons.create'),
@@ -52,9 +53,7 @@ function PlaceScreen({ place, coupons, onRefresh }: PlaceDetail & { onRefresh: (
   return (
     <Screen
       title={place.name}
-      subtitle={[place.specialty, distanceMeters !== undefined && formatDistance(distanceMeters)]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={formatPlaceSummary(addDistance(place, origin.coordinates))}
       actions={
         isManager && (
           <>

@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { categoryStyles, listCategoryOptions } from '@/components/nearby/categories';
 import { OriginBar } from '@/components/nearby/OriginBar';
-import { Badge, IconButton, ListScreen, Row, SearchBar, SegmentedControl, Text } from '@/components/ui';
+import { formatPlaceSummary } from '@/components/nearby/place-summary';
+import { Badge, IconButton, ListScreen, Row, SearchBar, SegmentedControl } from '@/components/ui';
 import type { PlaceCategory, PlaceSummary } from '@/lib/api/generated/madang.schemas';
 import { useDistanceOrigin } from '@/lib/hooks/use-distance-origin';
 import { usePlaces } from '@/lib/hooks/use-places';
 import { useProfile } from '@/lib/hooks/use-profile';
-import { formatDistance, sortByDistance, type WithDistance } from '@/lib/utils/proximity';
+import { sortByDistance, type WithDistance } from '@/lib/utils/proximity';
 
 /** Every word of `search` must occur, whatever the letter case and the spacing of the place's text. */
 function matchesSearch({ name, specialty, address }: PlaceSummary, search: string): boolean {
@@ -23,20 +23,12 @@ function matchesSearch({ name, specialty, address }: PlaceSummary, search: strin
 
 function PlaceRow({ place, category }: { place: WithDistance<PlaceSummary>; category: PlaceCategory }): ReactElement {
   const { t } = useTranslation();
+  const summary = formatPlaceSummary(place);
   return (
     <Row
       title={place.name}
-      subtitle={[place.specialty, place.address].filter(Boolean).join(' · ')}
-      trailing={
-        <View className="items-end gap-1">
-          {place.distanceMeters !== undefined && (
-            <Text strong tabular variant="secondary">
-              {formatDistance(place.distanceMeters)}
-            </Text>
-          )}
-          {place.hasCoupon && <Badge tone="danger" label={t('coupons.badge')} />}
-        </View>
-      }
+      subtitle={[summary, place.address].filter(Boolean).join('\n')}
+      trailing={place.hasCoupon ? <Badge tone="danger" label={t('coupons.badge')} /> : undefined}
       onPress={() => router.push(`/nearby/${place.id}`)}
       {...categoryStyles[category]}
     />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, IconButton, type IconName, Row } from '@/components/ui';
+import { useLargeText } from '@/lib/hooks/use-large-text';
 import type { Tone } from '@/lib/theme';
 import { dialNumber } from '@/lib/utils/dialer';
 
@@ -10,6 +11,7 @@ type Props = { name: string; phone: string; note?: string; icon: IconName; tone:
 
 export function ContactRow({ name, phone, note, icon, tone, onEdit }: Props): ReactElement {
   const { t } = useTranslation();
+  const separator = useLargeText() ? '\n' : ' · ';
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1">
@@ -17,7 +19,7 @@ export function ContactRow({ name, phone, note, icon, tone, onEdit }: Props): Re
           icon={icon}
           tone={tone}
           title={name}
-          subtitle={[phone, note].filter(Boolean).join(' · ')}
+          subtitle={[phone, note].filter(Boolean).join(separator)}
           trailing={<Icon name="phone-outline" color="primary" />}
           onPress={() => dialNumber(phone)}
         />

@@ -6,13 +6,15 @@ import { View } from 'react-native';
 import { IconChip, Text, Touchable } from '@/components/ui';
 import type { InboxItem } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
+import { useLargeText } from '@/lib/hooks/use-large-text';
 import { useMarkNotificationsRead } from '@/lib/hooks/use-notifications';
 
-import { categoryStyles } from './category-styles';
+import { getItemStyle } from './item-style';
 
 export function InboxRow({ item }: { item: InboxItem }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isLargeText = useLargeText();
   const markRead = useMarkNotificationsRead({ showsOwnError: true });
   const body = item.body[formatter.language];
 
@@ -23,11 +25,11 @@ export function InboxRow({ item }: { item: InboxItem }): ReactElement {
 
   return (
     <Touchable onPress={openSubject} className="flex-row gap-3 py-3">
-      <IconChip {...categoryStyles[item.category]} />
+      {!isLargeText && <IconChip {...getItemStyle(item)} />}
       <View className="flex-1 gap-0.5">
         <Text strong={!item.read}>{item.title[formatter.language]}</Text>
         {body !== '' && (
-          <Text variant="secondary" numberOfLines={2}>
+          <Text variant="secondary" numberOfLines={isLargeText ? 4 : 2}>
             {body}
           </Text>
         )}

@@ -8,6 +8,7 @@ import {
   updateNotificationSettings,
 } from '@/lib/api/generated/notifications';
 import { queryClient } from '@/lib/api/query-client';
+import { getLinkSection } from '@/lib/utils/link-section';
 
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { useHome } from './use-home';
@@ -23,7 +24,7 @@ export function useInbox(): PagedQuery<InboxItem> {
 export function useUnreadCounts(): Record<string, number> {
   const counts: Record<string, number> = {};
   for (const link of useHome().data?.unreadLinks ?? []) {
-    const section = link.split(/[/?]/)[1] ?? '';
+    const section = getLinkSection(link);
     counts[section] = (counts[section] ?? 0) + 1;
   }
   return counts;

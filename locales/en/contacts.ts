@@ -9,6 +9,8 @@ export default {
   create: 'Add a contact',
   edit: 'Edit contact',
   editNamed: 'Edit {{name}}',
+  appCall: 'Call in the app',
+  appCallHint: 'Voice or video with the office',
   emergencySection: 'Emergency',
   emptyTitle: 'No numbers for the complex yet',
   emptyMessage: 'They appear here once the office adds them.',

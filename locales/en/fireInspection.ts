@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export default {
   title: 'Fire self-inspection',
   shortcut: 'Fire check',
-  subtitle: 'Check the fire equipment in your home every two years',
+  subtitle: 'Check your home every two years',
   consoleDescription: 'Periods, remaining households and defects',
   noneTitle: 'No inspection is open',
   noneMessage: 'You get a notification when the office opens one.',

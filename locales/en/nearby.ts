@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export default {
   title: 'Nearby',
   consoleDescription: 'Hospitals, academies, shops and coupons',
-  searchPlaceholder: 'Search name, type or address',
+  searchPlaceholder: 'Search places',
   fromComplex: 'Nearest to the complex first',
   fromPhone: 'Nearest to you first',
   useLocation: 'Use my location',

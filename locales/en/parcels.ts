@@ -16,7 +16,7 @@ export default {
   notNotified: 'Not in the app: contact them',
   movedOut: 'Moved out',
   pickUp: 'I picked it up',
-  handOver: 'Handed over',
+  handOver: 'Hand over',
   pickupTitle: 'Record the pickup?',
   pickupMessage: '{{name}}. This cannot be undone.',
   pickupConfirm: 'Record',

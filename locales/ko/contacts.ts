@@ -6,6 +6,8 @@ export default {
   create: '연락처 추가',
   edit: '연락처 수정',
   editNamed: '{{name}} 수정',
+  appCall: '앱으로 통화하기',
+  appCallHint: '관리사무소와 음성·영상으로 통화해요',
   emergencySection: '긴급 신고',
   emptyTitle: '등록된 단지 연락처가 없어요',
   emptyMessage: '관리사무소가 등록하면 여기에 나와요.',

@@ -13,7 +13,7 @@ export default {
   notNotified: '앱 미가입 · 직접 연락 필요',
   movedOut: '전출한 세대',
   pickUp: '받았어요',
-  handOver: '전달 완료',
+  handOver: '전달하기',
   pickupTitle: '수령을 기록할까요?',
   pickupMessage: '{{name}} · 기록하면 되돌릴 수 없어요.',
   pickupConfirm: '기록하기',
