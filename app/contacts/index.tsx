@@ -24,6 +24,10 @@ const nationalContacts = [
   { key: 'gas', phone: '1544-4500', icon: 'gas-burner' },
 ] as const;
 
+function openNewContact(): void {
+  router.push('/manager/contacts/new');
+}
+
 function ComplexContacts({ directory, isManager }: { directory: ContactDirectory; isManager: boolean }): ReactElement {
   const { t } = useTranslation();
   const { officePhone, officeOpensAt, officeClosesAt, items } = directory;
@@ -33,6 +37,7 @@ function ComplexContacts({ directory, isManager }: { directory: ContactDirectory
         icon="card-account-phone-outline"
         title={t('contacts.emptyTitle')}
         message={t('contacts.emptyMessage')}
+        action={isManager ? { label: t('contacts.create'), onPress: openNewContact } : undefined}
       />
     );
   }
@@ -43,6 +48,7 @@ function ComplexContacts({ directory, isManager }: { directory: ContactDirectory
           name={t('contacts.office')}
           phone={officePhone}
           note={`${officeOpensAt}–${officeClosesAt}`}
+          onEdit={isManager ? () => router.push('/manager/office') : undefined}
           {...categoryStyles.office}
         />
       )}
@@ -69,11 +75,7 @@ export default function ContactsRoute(): ReactElement {
     <Screen
       title={t('contacts.title')}
       subtitle={t('contacts.subtitle')}
-      actions={
-        isManager && (
-          <IconButton icon="plus" label={t('contacts.create')} onPress={() => router.push('/manager/contacts/new')} />
-        )
-      }
+      actions={isManager && <IconButton icon="plus" label={t('contacts.create')} onPress={openNewContact} />}
       onRefresh={query.refetch}
     >
       <QueryState query={query}>

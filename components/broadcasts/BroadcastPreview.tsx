@@ -24,7 +24,7 @@ export function BroadcastPreview(): ReactElement {
           <Text strong variant="secondary" color="text">
             {t('broadcasts.itemTitle')}
           </Text>
-          <Text variant="secondary" numberOfLines={2}>
+          <Text variant="secondary" numberOfLines={typedText.trim() ? 2 : undefined}>
             {typedText.trim() || t('broadcasts.preview.placeholder')}
           </Text>
         </View>

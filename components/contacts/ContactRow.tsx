@@ -20,7 +20,7 @@ export function ContactRow({ name, phone, note, icon, tone, onEdit }: Props): Re
           tone={tone}
           title={name}
           subtitle={[phone, note].filter(Boolean).join(separator)}
-          trailing={<Icon name="phone-outline" color="primary" />}
+          trailing={!onEdit && <Icon name="phone-outline" color="primary" />}
           onPress={() => dialNumber(phone)}
         />
       </View>

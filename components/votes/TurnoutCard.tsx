@@ -46,13 +46,14 @@ export function TurnoutCard({ vote }: { vote: Vote }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isLargeText = useLargeText();
+  const percent = formatPercent(countBallots(vote), vote.eligibleCount);
   const threshold = formatThreshold(vote);
   const resultTone = vote.result?.thresholdMet ? 'success' : 'danger';
   return (
     <Card flush className={joinClasses('p-4', isLargeText ? 'gap-3' : 'flex-row items-center gap-5')}>
       <TurnoutRing ballotCount={countBallots(vote)} eligibleCount={vote.eligibleCount} />
       <View className={joinClasses('items-start gap-1', !isLargeText && 'flex-1')}>
-        <Text variant="caption">{t('votes.turnout')}</Text>
+        <Text variant="caption">{isLargeText ? t('votes.turnoutPercent', { percent }) : t('votes.turnout')}</Text>
         <Text tabular variant="section">
           {formatTurnout(formatter, vote.scope, countBallots(vote), vote.eligibleCount)}
         </Text>

@@ -70,9 +70,10 @@ export function useUninspectedUnits(id: string): PagedQuery<UninspectedUnit> {
   });
 }
 
-export function useFireDefects(id: string): PagedQuery<FireDefect & { id: string }> {
+export function useFireDefects(id: string, enabled: boolean): PagedQuery<FireDefect & { id: string }> {
   return usePagedQuery({
     queryKey: [TOPIC, id, 'defects'],
+    enabled,
     fetchPage: async (cursor) => {
       const { items, nextCursor } = await listFireDefects(id, { cursor });
       return { items: items.map((defect) => ({ ...defect, id: defect.answer.id })), nextCursor };

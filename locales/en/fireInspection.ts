@@ -85,7 +85,7 @@ export default {
     defects: 'Defects',
     export: 'Export the remaining households',
     exportName: 'Fire inspection remaining households',
-    remind: 'Remind the remaining households',
+    remind: 'Send a reminder',
     remindMessage: 'Remaining households that use the app are notified, at most once a day.',
     remindConfirm: 'Remind',
     reminded: "Today's reminder has been sent",

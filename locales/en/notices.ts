@@ -49,6 +49,8 @@ export default {
     read: 'Read',
     joined: 'Not read',
     unjoined: 'No app',
+    joinedCount: '{{count}} not read',
+    unjoinedCount: '{{count}} without the app',
     unreadTitle: 'Households not reached',
     print: 'Print the list',
     allRead: 'Every household has read it',

@@ -107,6 +107,8 @@ export default {
     overview: 'Overview',
     eligible: 'Eligible',
     ballots: 'Ballots',
+    openedAt: 'Opened',
+    closedAt: 'Closed',
     closedBy: 'Closed by',
     onSchedule: 'Automatically, on schedule',
     countedBy: 'Paper counted by',
@@ -152,7 +154,7 @@ export default {
   voters: {
     title: 'Voter list',
     description: 'See participation and record paper ballots',
-    search: 'Search by building and unit',
+    search: 'Search by unit',
     hint: 'Tap a voter who received a paper ballot to record it',
     empty: 'No voters match',
     recordTitle: 'Record a paper ballot for {{unit}}?',

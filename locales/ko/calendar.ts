@@ -1,6 +1,6 @@
 export default {
   title: '단지 일정',
-  subtitle: '단지 일정과 우리 집 일정을 한눈에 봐요',
+  subtitle: '단지 행사와 우리 집 일정을 한눈에 봐요',
   monthEntries: '{{month}} 일정',
   upcoming: '다가오는 일정',
   wholeMonth: '한 달 전체',

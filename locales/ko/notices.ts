@@ -46,6 +46,8 @@ export default {
     read: '읽음',
     joined: '안 읽음',
     unjoined: '앱 미가입',
+    joinedCount: '안 읽음 {{count}}세대',
+    unjoinedCount: '앱 미가입 {{count}}세대',
     unreadTitle: '읽지 않은 세대',
     print: '명단 인쇄하기',
     allRead: '모든 세대가 읽었어요',

@@ -102,6 +102,8 @@ export default {
     overview: '개요',
     eligible: '투표 대상',
     ballots: '투표 수',
+    openedAt: '시작',
+    closedAt: '마감',
     closedBy: '마감한 사람',
     onSchedule: '예정 시각에 자동 마감',
     countedBy: '종이 투표 개표',

@@ -43,8 +43,9 @@ export default function FireInspectionPeriodRoute(): ReactElement {
   const [view, setView] = useState<(typeof views)[number]>('remaining');
   const query = useFireInspectionProgress(id);
   const remaining = useUninspectedUnits(id);
-  const defects = useFireDefects(id);
-  const refetch = (): Promise<unknown> => Promise.all([query.refetch(), remaining.refetch(), defects.refetch()]);
+  const defects = useFireDefects(id, view === 'defects');
+  const refetch = (): Promise<unknown> =>
+    Promise.all([query.refetch(), (view === 'defects' ? defects : remaining).refetch()]);
   const progress = query.data;
 
   if (!progress || hasErrorCode(query.error, 'not_found')) {
