@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BroadcastCard } from '@/components/broadcasts/BroadcastCard';
-import { Button, ListScreen, SkeletonCards } from '@/components/ui';
+import { Button, ListScreen } from '@/components/ui';
 import { useBroadcasts } from '@/lib/hooks/use-broadcasts';
 import { useProfile } from '@/lib/hooks/use-profile';
 
@@ -15,7 +15,6 @@ export default function BroadcastsRoute(): ReactElement {
       title={t('broadcasts.title')}
       subtitle={t(isManager ? 'broadcasts.managerSubtitle' : 'broadcasts.subtitle')}
       layout="cards"
-      skeleton={<SkeletonCards />}
       query={useBroadcasts()}
       renderItem={(broadcast) => <BroadcastCard broadcast={broadcast} showsStatus={isManager} />}
       empty={{ icon: 'volume-high', title: t('broadcasts.emptyTitle'), message: t('broadcasts.emptyMessage') }}

@@ -6,11 +6,13 @@ import { entryStyles } from '@/components/calendar/entry-styles';
 import { Card, MonthCalendar, QueryState, Screen, Section } from '@/components/ui';
 import { useCalendar } from '@/lib/hooks/use-calendar';
 import { useFormatter } from '@/lib/hooks/use-formatter';
+import { useProfile } from '@/lib/hooks/use-profile';
 import { getMonthOf } from '@/lib/utils/dates';
 
 export default function CalendarRoute(): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isStaff = ['guard', 'manager'].includes(useProfile().access);
   const today = formatter.getToday();
   const [month, setMonth] = useState(getMonthOf(today));
   // The list starts at today in the current month, until a day or the whole month is chosen.
@@ -32,7 +34,11 @@ export default function CalendarRoute(): ReactElement {
   }
 
   return (
-    <Screen title={t('calendar.title')} subtitle={t('calendar.subtitle')} onRefresh={query.refetch}>
+    <Screen
+      title={t('calendar.title')}
+      subtitle={t(isStaff ? 'calendar.consoleDescription' : 'calendar.subtitle')}
+      onRefresh={query.refetch}
+    >
       <Card flush className="p-2">
         <MonthCalendar
           month={month}

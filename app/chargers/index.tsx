@@ -6,7 +6,7 @@ import { StationCard } from '@/components/chargers/StationCard';
 import { filterByConnector, findOldestUpdate, listConnectors } from '@/components/chargers/stations';
 import { StationSheet } from '@/components/chargers/StationSheet';
 import { OriginBar } from '@/components/nearby/OriginBar';
-import { Callout, FilterChips, IconButton, ListScreen, SkeletonCards } from '@/components/ui';
+import { Callout, FilterChips, IconButton, ListScreen } from '@/components/ui';
 import type { ChargerConnector } from '@/lib/api/generated/madang.schemas';
 import { useChargerStations, useIsOutdated } from '@/lib/hooks/use-chargers';
 import { useDistanceOrigin } from '@/lib/hooks/use-distance-origin';
@@ -38,7 +38,6 @@ export default function ChargersRoute(): ReactElement {
     <>
       <ListScreen
         layout="cards"
-        skeleton={<SkeletonCards />}
         title={t('chargers.title')}
         subtitle={updatedAt && t('chargers.updatedAt', { time: formatter.formatDateTime(updatedAt) })}
         actions={isManager && <IconButton icon="cog-outline" {...editDistricts} />}

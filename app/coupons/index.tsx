@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CouponCard } from '@/components/nearby/CouponCard';
-import { ListScreen, SkeletonCards } from '@/components/ui';
+import { ListScreen } from '@/components/ui';
 import { useClaimedCoupons } from '@/lib/hooks/use-coupons';
 
 export default function CouponsRoute(): ReactElement {
@@ -11,7 +11,6 @@ export default function CouponsRoute(): ReactElement {
   return (
     <ListScreen
       layout="cards"
-      skeleton={<SkeletonCards />}
       title={t('coupons.title')}
       subtitle={t('coupons.subtitle')}
       query={useClaimedCoupons()}

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoticeRow } from '@/components/notices/NoticeRow';
-import { IconButton, ListScreen, SearchBar } from '@/components/ui';
+import { IconButton, ListScreen, SearchBar, SkeletonRows } from '@/components/ui';
 import { useNotices } from '@/lib/hooks/use-notices';
 import { useProfile } from '@/lib/hooks/use-profile';
 
@@ -27,6 +27,7 @@ export default function NoticesRoute(): ReactElement {
       }
       header={<SearchBar placeholder={t('notices.searchPlaceholder')} onSearch={setSearch} />}
       query={useNotices(search)}
+      skeleton={<SkeletonRows hasIcon={false} />}
       renderItem={(notice) => <NoticeRow notice={notice} />}
       search={search}
       empty={{

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ParcelCard } from '@/components/parcels/ParcelCard';
-import { Button, ListScreen, SearchBar, SegmentedControl, SkeletonCards } from '@/components/ui';
+import { Button, ListScreen, SearchBar, SegmentedControl } from '@/components/ui';
 import { ParcelStatus } from '@/lib/api/generated/madang.schemas';
 import { useParcels } from '@/lib/hooks/use-parcels';
 import { useProfile } from '@/lib/hooks/use-profile';
@@ -17,7 +17,6 @@ export default function ParcelsRoute(): ReactElement {
   return (
     <ListScreen
       layout="cards"
-      skeleton={<SkeletonCards />}
       title={t('parcels.title')}
       subtitle={t(isStaff ? 'parcels.staffSubtitle' : 'parcels.subtitle')}
       header={

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, ListScreen, SegmentedControl, SkeletonCards } from '@/components/ui';
+import { IconButton, ListScreen, SegmentedControl } from '@/components/ui';
 import { VoteCard } from '@/components/votes/VoteCard';
 import type { ListVotesPhase } from '@/lib/api/generated/madang.schemas';
 import { useProfile } from '@/lib/hooks/use-profile';
@@ -18,7 +18,6 @@ export default function VotesRoute(): ReactElement {
   return (
     <ListScreen
       layout="cards"
-      skeleton={<SkeletonCards />}
       title={t('votes.title')}
       subtitle={t(isManager ? 'votes.consoleDescription' : 'votes.subtitle')}
       actions={isManager && <IconButton icon="plus" {...create} />}

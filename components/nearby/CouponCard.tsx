@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Button, IconChip, Text } from '@/components/ui';
+import { Button, IconChip, Text } from '@/components/ui';
 import type { Coupon } from '@/lib/api/generated/madang.schemas';
 import { useClaimCoupon } from '@/lib/hooks/use-coupons';
 import { useFormatter } from '@/lib/hooks/use-formatter';
@@ -63,9 +63,9 @@ export function CouponCard({ coupon, showsPlace }: { coupon: Coupon; showsPlace?
           {coupon.terms !== '' && <Text variant="secondary">{coupon.terms}</Text>}
           <Text variant="caption">{details.filter(Boolean).join(' · ')}</Text>
           {isExpired && (
-            <View className="flex-row pt-1">
-              <Badge tone="neutral" label={t('coupons.expired')} />
-            </View>
+            <Text strong variant="secondary">
+              {t('coupons.expired')}
+            </Text>
           )}
         </View>
       </View>

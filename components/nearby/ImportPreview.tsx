@@ -42,6 +42,7 @@ export function ImportPreview({ preview, fileName, onBack }: Props): ReactElemen
         </View>
         <StatStrip stats={stats} />
       </Card>
+      {preview.hasOtherSheets && <Callout tone="warning" message={t('units.import.otherSheets')} />}
       {preview.unlocatedCount > 0 && (
         <Callout
           icon="map-marker-off-outline"

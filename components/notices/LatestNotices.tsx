@@ -16,7 +16,7 @@ export function LatestNotices({ query }: { query: QueryLike<NoticeSummary[]> }):
     <Section title={t('notices.title')} action={{ label: t('common.seeAll'), onPress: () => router.push('/notices') }}>
       <QueryState
         query={query}
-        skeleton={<SkeletonRows count={NOTICE_COUNT} />}
+        skeleton={<SkeletonRows count={NOTICE_COUNT} hasIcon={false} />}
         empty={{ icon: 'bullhorn-outline', title: t('notices.emptyTitle'), message: t('notices.emptyMessage') }}
       >
         {(notices) => (

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { z } from 'zod';
 
 import {
   BuildingsField,
   DateField,
+  FieldRow,
   FormScreen,
   OptionField,
   SelectField,
@@ -19,9 +19,7 @@ import { AttachmentsField, useAttachmentUpload } from '@/components/media';
 import { Card } from '@/components/ui';
 import { type Vote, VoteScope, VoteThreshold } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
-import { useLargeText } from '@/lib/hooks/use-large-text';
 import { useSaveVote } from '@/lib/hooks/use-votes';
-import { joinClasses } from '@/lib/utils/class-names';
 import { shiftDate } from '@/lib/utils/dates';
 import type { Formatter } from '@/lib/utils/format';
 import { navigateBack } from '@/lib/utils/navigation';
@@ -54,21 +52,16 @@ function buildDefaults(formatter: Formatter, vote?: Vote): Values {
 function InstantFields({ prefix }: { prefix: 'opens' | 'closes' }): ReactElement {
   const { t } = useTranslation();
   const today = useFormatter().getToday();
-  const isLargeText = useLargeText();
   return (
-    <View className={joinClasses('gap-3', !isLargeText && 'flex-row')}>
-      <View className={joinClasses(!isLargeText && 'flex-[3]')}>
-        <DateField
-          name={`${prefix}At`}
-          label={t(`votes.fields.${prefix}Date`)}
-          minDate={today}
-          maxDate={shiftDate(today, 364)}
-        />
-      </View>
-      <View className={joinClasses(!isLargeText && 'flex-[2]')}>
-        <TimeField name={`${prefix}Time`} label={t(`votes.fields.${prefix}Time`)} />
-      </View>
-    </View>
+    <FieldRow>
+      <DateField
+        name={`${prefix}At`}
+        label={t(`votes.fields.${prefix}Date`)}
+        minDate={today}
+        maxDate={shiftDate(today, 364)}
+      />
+      <TimeField name={`${prefix}Time`} label={t(`votes.fields.${prefix}Time`)} />
+    </FieldRow>
   );
 }
 

@@ -57,13 +57,25 @@ test('submitted fire checklist', async ({ page }) => {
   await captureScreen(page, 'fire-inspection-submitted');
 });
 
-test('parcel pickup', async ({ page }) => {
-  await openApp(page, 'guard', '/parcels');
+test('a parcel for a household without the app', async ({ page }) => {
+  const guard = await logIn('guard');
+  const parcel = {
+    id: randomUUID(),
+    building: '112',
+    number: '2505',
+    kind: 'box',
+    storageLocation: '정문 경비실',
+    memo: '',
+  };
+  await guard.post('/parcels', parcel);
+  await openApp(page, guard, '/parcels');
+  await captureScreen(page, 'parcel-not-notified');
   await page
     .getByRole('button', { name: t('parcels.handOver') })
     .first()
     .click();
   await captureScreen(page, 'parcel-pickup');
+  await guard.send('DELETE', `/parcels/${parcel.id}`);
 });
 
 test('manager neighbourhood screens', async ({ page }) => {

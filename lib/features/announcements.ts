@@ -1,59 +1,25 @@
-import type { Feature } from './types';
+import type { Access } from '@/lib/api/generated/madang.schemas';
+
+import type { Destination, Feature } from './types';
+
+const households: Access[] = ['incoming', 'resident'];
+const staff: Access[] = ['guard', 'manager'];
+
+const destinations = {
+  notices: { href: '/notices', label: 'notices.title', icon: 'bullhorn-outline', tone: 'primary' },
+  broadcasts: { href: '/broadcasts', label: 'broadcasts.title', icon: 'volume-high', tone: 'warning' },
+  calendar: { href: '/calendar', label: 'calendar.title', icon: 'calendar-month-outline', tone: 'info' },
+} satisfies Record<string, Omit<Destination, 'access'>>;
 
 export const announcements: Feature = {
   shortcuts: [
-    {
-      href: '/notices',
-      label: 'notices.title',
-      icon: 'bullhorn-outline',
-      tone: 'primary',
-      group: 'office',
-      access: ['incoming', 'resident'],
-    },
-    {
-      href: '/broadcasts',
-      label: 'broadcasts.title',
-      icon: 'volume-high',
-      tone: 'warning',
-      group: 'office',
-      access: ['resident'],
-    },
-    {
-      href: '/calendar',
-      label: 'calendar.title',
-      icon: 'calendar-month-outline',
-      tone: 'info',
-      group: 'office',
-      access: ['incoming', 'resident'],
-    },
+    { ...destinations.notices, group: 'office', access: households },
+    { ...destinations.broadcasts, group: 'office', access: ['resident'] },
+    { ...destinations.calendar, group: 'office', access: households },
   ],
   consoleRows: [
-    {
-      href: '/broadcasts',
-      label: 'broadcasts.title',
-      description: 'broadcasts.consoleDescription',
-      icon: 'bullhorn-outline',
-      tone: 'primary',
-      group: 'announce',
-      access: ['guard', 'manager'],
-    },
-    {
-      href: '/notices',
-      label: 'notices.title',
-      description: 'notices.consoleDescription',
-      icon: 'text-box-outline',
-      tone: 'info',
-      group: 'announce',
-      access: ['guard', 'manager'],
-    },
-    {
-      href: '/calendar',
-      label: 'calendar.title',
-      description: 'calendar.subtitle',
-      icon: 'calendar-month-outline',
-      tone: 'warning',
-      group: 'announce',
-      access: ['guard', 'manager'],
-    },
+    { ...destinations.broadcasts, description: 'broadcasts.consoleDescription', group: 'announce', access: staff },
+    { ...destinations.notices, description: 'notices.consoleDescription', group: 'announce', access: staff },
+    { ...destinations.calendar, description: 'calendar.consoleDescription', group: 'announce', access: staff },
   ],
 };

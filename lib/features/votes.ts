@@ -1,35 +1,11 @@
 import type { Feature } from './types';
 
+const destination = { href: '/votes', label: 'votes.title', icon: 'vote-outline', tone: 'warning' } as const;
+
 export const votes: Feature = {
-  shortcuts: [
-    {
-      href: '/votes',
-      label: 'votes.title',
-      icon: 'vote-outline',
-      tone: 'warning',
-      group: 'office',
-      access: ['resident'],
-    },
-  ],
+  shortcuts: [{ ...destination, group: 'office', access: ['resident'] }],
   queueTiles: [
-    {
-      name: 'countingVotes',
-      href: '/votes?phase=closed',
-      label: 'votes.queue',
-      icon: 'vote-outline',
-      tone: 'primary',
-      access: ['manager'],
-    },
+    { ...destination, name: 'countingVotes', href: '/votes?phase=closed', label: 'votes.queue', access: ['manager'] },
   ],
-  consoleRows: [
-    {
-      href: '/votes',
-      label: 'votes.title',
-      description: 'votes.consoleDescription',
-      icon: 'vote-outline',
-      tone: 'primary',
-      group: 'announce',
-      access: ['manager'],
-    },
-  ],
+  consoleRows: [{ ...destination, description: 'votes.consoleDescription', group: 'announce', access: ['manager'] }],
 };

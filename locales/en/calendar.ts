@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export default {
   title: 'Calendar',
   subtitle: 'Complex events and your own dates',
+  consoleDescription: 'Events, moves and deadlines',
   monthEntries: 'In {{month}}',
   upcoming: 'Coming up',
   wholeMonth: 'Whole month',

@@ -123,7 +123,7 @@ export default {
   draftSummary: 'You review it and publish it next',
   fields: {
     title: 'Title',
-    description: 'Description',
+    description: 'Description (optional)',
     attachments: 'Attachments',
     option: 'Option {{number}}',
     removeOption: 'Remove option {{number}}',

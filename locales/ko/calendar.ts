@@ -1,6 +1,7 @@
 export default {
   title: '단지 일정',
   subtitle: '단지 행사와 우리 집 일정을 한눈에 봐요',
+  consoleDescription: '단지 행사, 이사와 마감일',
   monthEntries: '{{month}} 일정',
   upcoming: '다가오는 일정',
   wholeMonth: '한 달 전체',

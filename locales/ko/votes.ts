@@ -118,7 +118,7 @@ export default {
   draftSummary: '저장한 뒤 내용을 확인하고 게시해요',
   fields: {
     title: '제목',
-    description: '설명',
+    description: '설명 (선택)',
     attachments: '첨부',
     option: '선택지 {{number}}',
     removeOption: '선택지 {{number}} 삭제',

@@ -9574,6 +9574,9 @@ components:
           items:
             $ref: '#/components/schemas/SpreadsheetProblem'
           type: array
+        hasOtherSheets:
+          description: The workbook has further sheets that were not read.
+          type: boolean
         id:
           format: uuid
           type: string
@@ -9601,6 +9604,7 @@ components:
         - duplicateCount
         - invalidCount
         - unlocatedCount
+        - hasOtherSheets
         - samples
         - duplicates
         - errors

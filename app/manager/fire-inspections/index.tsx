@@ -30,13 +30,16 @@ function PeriodRow({ inspection }: { inspection: FireInspection }): ReactElement
 
 export default function FireInspectionsRoute(): ReactElement {
   const { t } = useTranslation();
+  const today = useFormatter().getToday();
+  const query = useFireInspections();
+  const hasOpenPeriod = query.data?.some(({ dueDate }) => dueDate >= today);
   const open = { label: t('fireInspection.manager.open'), onPress: () => router.push('/manager/fire-inspections/new') };
   return (
     <ListScreen
       title={t('fireInspection.title')}
       subtitle={t('fireInspection.consoleDescription')}
-      actions={<IconButton icon="plus" {...open} />}
-      query={useFireInspections()}
+      actions={!hasOpenPeriod && <IconButton icon="plus" {...open} />}
+      query={query}
       renderItem={(inspection) => <PeriodRow inspection={inspection} />}
       empty={{
         icon: 'fire-extinguisher',

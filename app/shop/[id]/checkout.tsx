@@ -17,7 +17,15 @@ function HostBar({ url }: { url: string }): ReactElement {
   return (
     <View className="min-h-12 flex-row items-center justify-center gap-1.5 rounded-control bg-surfaceMuted px-3">
       <Icon name="lock-outline" size={16} color="textSecondary" />
-      <Text strong variant="secondary" color="text" numberOfLines={1} ellipsizeMode="head" className="shrink">
+      <Text
+        strong
+        variant="secondary"
+        color="text"
+        numberOfLines={1}
+        ellipsizeMode="head"
+        maxFontSizeMultiplier={1.2}
+        className="shrink"
+      >
         {getSecureHost(url)}
       </Text>
     </View>

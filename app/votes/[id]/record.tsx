@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, QueryState, Screen } from '@/components/ui';
+import { Button, QueryState, Screen, SkeletonRows } from '@/components/ui';
 import { RecordTables } from '@/components/votes/RecordTables';
 import { useShareRecord } from '@/components/votes/use-share-record';
 import { useVoteRecord } from '@/lib/hooks/use-votes';
@@ -30,7 +30,9 @@ export default function VoteRecordRoute(): ReactElement {
       }
       onRefresh={query.refetch}
     >
-      <QueryState query={query}>{(data) => <RecordTables {...data} />}</QueryState>
+      <QueryState query={query} skeleton={<SkeletonRows hasIcon={false} />}>
+        {(data) => <RecordTables {...data} />}
+      </QueryState>
     </Screen>
   );
 }

@@ -128,7 +128,7 @@ components:
         name: { type: string }
     PlaceImport:
       type: object
-      required: [id, rowCount, newCount, updatedCount, duplicateCount, invalidCount, unlocatedCount, samples, duplicates, errors]
+      required: [id, rowCount, newCount, updatedCount, duplicateCount, invalidCount, unlocatedCount, hasOtherSheets, samples, duplicates, errors]
       properties:
         id: { type: string, format: uuid }
         rowCount: { type: integer, description: 'The sum of newCount, updatedCount, duplicateCount and invalidCount.' }
@@ -137,6 +137,7 @@ components:
         duplicateCount: { type: integer }
         invalidCount: { type: integer }
         unlocatedCount: { type: integer, description: Places without coordinates. }
+        hasOtherSheets: { type: boolean, description: The workbook has further sheets that were not read. }
         samples: { type: array, items: { $ref: '#/components/schemas/PlaceInput' } }
         duplicates: { type: array, description: The first 100., items: { $ref: '#/components/schemas/PlaceImportDuplicate' } }
         errors: { type: array, description: The first problem of each of the first 100 invalid rows., items: { $ref: '#/components/schemas/SpreadsheetProblem' } }

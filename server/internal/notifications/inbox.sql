@@ -24,10 +24,10 @@ ORDER BY item.delivered_at DESC
 LIMIT 100;
 
 -- name: MarkRead :exec
+-- The subquery makes the plan start from the user's unread items. A join can scan the notifications instead.
 UPDATE inbox_items item SET read = true
-FROM notifications notification
-WHERE notification.id = item.notification_id AND item.user_id = @user_id AND NOT item.read AND item.delivered_at <= @now
-    AND (sqlc.narg(link)::text IS NULL OR notification.link = sqlc.narg(link));
+WHERE item.user_id = @user_id AND NOT item.read AND item.delivered_at <= @now
+    AND (sqlc.narg(link)::text IS NULL OR sqlc.narg(link)::text = (SELECT link FROM notifications WHERE id = item.notification_id));
 
 -- name: DeleteInbox :exec
 DELETE FROM inbox_items WHERE user_id = @user_id;

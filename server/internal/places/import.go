@@ -13,6 +13,7 @@ import (
 	"madang/server/internal/platform/apperror"
 	"madang/server/internal/platform/postgres"
 	"madang/server/internal/platform/principal"
+	"madang/server/internal/platform/ratelimit"
 	"madang/server/internal/platform/spreadsheet"
 	"madang/server/internal/platform/upload"
 )
@@ -23,9 +24,14 @@ const (
 	importLifetime = 24 * time.Hour
 )
 
+var importLimit = ratelimit.Rule{Name: "place_import", Limit: 300, Window: time.Hour}
+
 // PreviewPlaceImport reads a spreadsheet and stores its places for ConfirmPlaceImport.
 func (h Handler) PreviewPlaceImport(ctx context.Context, request api.PreviewPlaceImportRequestObject) (api.PreviewPlaceImportResponseObject, error) {
 	complexID, queries := principal.FromContext(ctx).ComplexID, db.New(h.Pool)
+	if err := h.Limiter.Consume(ctx, importLimit, principal.FromContext(ctx).UserID.String()); err != nil {
+		return nil, err
+	}
 	file, err := upload.ReadFile(request.Body)
 	if err != nil {
 		return nil, err
@@ -48,6 +54,7 @@ func (h Handler) PreviewPlaceImport(ctx context.Context, request api.PreviewPlac
 	}
 	parsed := placeReader{sheet: sheet, category: category, origin: origin}.readPlaces()
 	preview := buildPreview(parsed, stored)
+	preview.HasOtherSheets = sheet.HasOtherSheets
 	if err := checkPlaceCount(len(stored) + preview.NewCount); err != nil {
 		return nil, err
 	}

@@ -8,6 +8,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"github.com/xuri/excelize/v2"
 	"golang.org/x/text/encoding/korean"
 
 	"madang/server/internal/api"
@@ -135,4 +136,21 @@ func TestRetentionDeletesOldPreview(t *testing.T) {
 	f.RunRetention()
 
 	confirmImport(f.manager, preview).RequireNotFound()
+}
+
+func TestPreviewReportsUnreadSheets(t *testing.T) {
+	f := startServer(t)
+	workbook := excelize.NewFile()
+	_, err := workbook.NewSheet("Sheet2")
+	require.NoError(t, err)
+	for _, sheet := range workbook.GetSheetList() {
+		require.NoError(t, workbook.SetSheetRow(sheet, "A1", &[]string{"이름", "주소"}))
+		require.NoError(t, workbook.SetSheetRow(sheet, "A2", &[]string{sheet, "한빛로 72"}))
+	}
+	content, err := workbook.WriteToBuffer()
+	require.NoError(t, err)
+
+	response := f.manager.Upload("/place-imports", "places.xlsx", content.Bytes(), map[string]string{"category": "shop"})
+
+	assert.True(t, testutil.Decode[api.PlaceImport](response).HasOtherSheets)
 }

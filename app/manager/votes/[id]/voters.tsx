@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Callout, FilterChips, ListScreen, SearchBar } from '@/components/ui';
+import { Callout, FilterChips, ListScreen, SearchBar, SkeletonRows } from '@/components/ui';
 import { countBallots } from '@/components/votes/labels';
 import { VoterRow } from '@/components/votes/VoterRow';
 import type { ListVoteVotersParticipation } from '@/lib/api/generated/madang.schemas';
@@ -35,6 +35,7 @@ export default function VotersRoute(): ReactElement {
         </>
       }
       query={{ ...voters, refetch: () => Promise.all([voters.refetch(), refetchVote()]) }}
+      skeleton={<SkeletonRows hasIcon={false} />}
       renderItem={(voter) => <VoterRow voter={voter} isOpen={isOpen} />}
       search={search}
       empty={{ icon: 'clipboard-list-outline', tone: 'neutral', title: t('votes.voters.empty') }}
