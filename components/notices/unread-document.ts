@@ -6,12 +6,12 @@ import { buildPrintDocument, html, type Markup } from '@/lib/utils/html';
 function renderUnits(label: string, numbers: string[]): Markup[] {
   if (numbers.length === 0) return [];
   const checkboxes = numbers.map(
-    (number) => html`<span style="display: inline-block; min-width: 48pt">☐ ${number}</span>`,
+    (number) => html`<span style="display: inline-block; min-width: 41pt">☐ ${number}</span>`,
   );
   return [
     html`<tr>
       <th style="width: 84pt">${label} (${numbers.length})</th>
-      <td>${checkboxes}</td>
+      <td style="font-size: 10pt">${checkboxes}</td>
     </tr>`,
   ];
 }
@@ -37,8 +37,9 @@ export function buildUnreadDocument(
   );
   return buildPrintDocument(
     title,
-    html`<p class="note">${complexName} · ${title} · ${printTime}</p>
-      <h1>${noticeTitle}</h1>
+    html`<p class="note">${complexName} · ${printTime}</p>
+      <h1>${title}</h1>
+      <p>${noticeTitle}</p>
       ${sections}`,
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Button, Card, IconChip, type IconName, Text, useDialogs } from '@/components/ui';
+import { Button, Card, IconChip, type IconName, Text, useDialogs } from '@/components/ui';
 import { RemovalButton } from '@/components/ui/RemovalButton';
 import type { Parcel, ParcelKind } from '@/lib/api/generated/madang.schemas';
 import { useFormatter } from '@/lib/hooks/use-formatter';
@@ -49,9 +49,9 @@ export function ParcelCard({ parcel, isStaff }: { parcel: Parcel; isStaff: boole
           </Text>
           <Text variant="caption">{times.filter(Boolean).join('\n')}</Text>
           {!parcel.hasMembers && !parcel.pickedUpAt && (
-            <View className="flex-row pt-1.5">
-              <Badge tone="warning" label={t(parcel.movedOut ? 'parcels.movedOut' : 'parcels.notNotified')} />
-            </View>
+            <Text strong variant="secondary" color="warning" className="pt-1">
+              {t(parcel.movedOut ? 'parcels.movedOut' : 'parcels.notNotified')}
+            </Text>
           )}
         </View>
       </View>

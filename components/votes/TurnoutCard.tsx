@@ -57,7 +57,8 @@ export function TurnoutCard({ vote }: { vote: Vote }): ReactElement {
         <Text tabular variant="section">
           {formatTurnout(formatter, vote.scope, countBallots(vote), vote.eligibleCount)}
         </Text>
-        {threshold && <Badge tone={vote.result ? resultTone : 'neutral'} label={threshold} />}
+        {threshold &&
+          (vote.result ? <Badge tone={resultTone} label={threshold} /> : <Text variant="caption">{threshold}</Text>)}
       </View>
     </Card>
   );

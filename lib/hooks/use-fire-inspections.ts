@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/lib/adapters';
+import { downloadBytes } from '@/lib/api/download';
 import {
   deleteFireInspection,
   exportUninspectedUnits,
@@ -110,8 +111,7 @@ export function useExportUninspectedUnits(): ApiMutation<void, string> {
   const { files } = useAdapters();
   return useApiMutation({
     mutationFn: async (id: string) => {
-      // The generated type says Blob, which responseType overrides.
-      const content = (await exportUninspectedUnits(id, { responseType: 'arraybuffer' })) as unknown as ArrayBuffer;
+      const content = await downloadBytes((options) => exportUninspectedUnits(id, options));
       await files.shareFile({
         name: `${t('fireInspection.manager.exportName')}.xlsx`,
         mimeType: XLSX_MIME_TYPE,

@@ -56,7 +56,7 @@ export default {
   approvalHint: '첫 번째 선택지를 찬성으로 계산해요.',
   thresholdMet: '{{threshold}} 충족',
   thresholdNotMet: '{{threshold}} 미달',
-  thresholdRequired: '{{threshold}} 필요',
+  thresholdRequired: '의결 기준: {{threshold}}',
   choose: '하나를 골라 주세요',
   options: '선택지',
   currentChoice: '지금 선택',
