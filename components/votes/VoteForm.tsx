@@ -53,7 +53,7 @@ function InstantFields({ prefix }: { prefix: 'opens' | 'closes' }): ReactElement
   const { t } = useTranslation();
   const today = useFormatter().getToday();
   return (
-    <FieldRow>
+    <FieldRow firstFlex={1.5}>
       <DateField
         name={`${prefix}At`}
         label={t(`votes.fields.${prefix}Date`)}

@@ -18,8 +18,15 @@ export const announcements: Feature = {
     { ...destinations.calendar, group: 'office', access: households },
   ],
   consoleRows: [
-    { ...destinations.broadcasts, description: 'broadcasts.consoleDescription', group: 'announce', access: staff },
-    { ...destinations.notices, description: 'notices.consoleDescription', group: 'announce', access: staff },
+    {
+      ...destinations.broadcasts,
+      description: 'broadcasts.consoleDescription',
+      group: 'announce',
+      access: ['manager'],
+    },
+    { ...destinations.broadcasts, description: 'broadcasts.subtitle', group: 'announce', access: ['guard'] },
+    { ...destinations.notices, description: 'notices.consoleDescription', group: 'announce', access: ['manager'] },
+    { ...destinations.notices, description: 'notices.readerDescription', group: 'announce', access: ['guard'] },
     { ...destinations.calendar, description: 'calendar.consoleDescription', group: 'announce', access: staff },
   ],
 };

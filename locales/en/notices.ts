@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export default {
   title: 'Notices',
   consoleDescription: 'News and schedules for residents',
+  readerDescription: 'News from the office',
   searchPlaceholder: 'Search notices',
   emptyTitle: 'No notices yet',
   emptyMessage: 'News from the office appears here.',

@@ -1,6 +1,7 @@
 export default {
   title: '공지사항',
   consoleDescription: '단지 소식과 일정을 알려요',
+  readerDescription: '관리사무소가 올린 소식',
   searchPlaceholder: '공지 검색',
   emptyTitle: '아직 공지가 없어요',
   emptyMessage: '관리사무소가 올린 소식이 여기에 보여요.',
