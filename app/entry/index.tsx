@@ -8,10 +8,16 @@ import { DoorPad } from '@/components/doors/DoorPad';
 import { Card, IconButton, QueryState, Screen, Skeleton, SkeletonRows } from '@/components/ui';
 import { invalidateTopics } from '@/lib/api/query-client';
 import { useDoors } from '@/lib/hooks/use-doors';
+import { useProfile } from '@/lib/hooks/use-profile';
 
 export default function EntryRoute(): ReactElement {
   const { t } = useTranslation();
   const query = useDoors();
+  const isManager = useProfile().access === 'manager';
+  const setupPrompt = {
+    message: t('doors.devices.emptyMessage'),
+    action: { label: t('doors.devices.add'), onPress: () => router.push('/manager/doors/new') },
+  };
   const skeleton = (
     <>
       <Card className="items-center">
@@ -36,7 +42,11 @@ export default function EntryRoute(): ReactElement {
       <QueryState
         query={query}
         skeleton={skeleton}
-        empty={{ icon: 'door-closed-lock', title: t('doors.emptyTitle'), message: t('doors.emptyMessage') }}
+        empty={{
+          icon: 'door-closed-lock',
+          title: t('doors.emptyTitle'),
+          ...(isManager ? setupPrompt : { message: t('doors.emptyMessage') }),
+        }}
       >
         {(doors) => (
           <>

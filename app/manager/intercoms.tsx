@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,7 @@ import { Badge, Button, Callout, ListScreen, Row, Sheet, Text, useDialogs } from
 import type { Intercom } from '@/lib/api/generated/madang.schemas';
 import { useIntercoms, useIssueIntercomSecret, useRevokeIntercomSecret } from '@/lib/hooks/use-calls';
 import { useFormatter } from '@/lib/hooks/use-formatter';
-import { showBanner } from '@/lib/utils/banner';
+import { copyText } from '@/lib/utils/clipboard';
 
 const statusTones = { disabled: 'neutral', issued: 'success', missing: 'warning' } as const;
 
@@ -19,8 +18,7 @@ function getStatus({ enabled, secretIssuedAt }: Intercom): keyof typeof statusTo
 
 function SecretSheet({ secret, onClose }: { secret: string; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const copySecret = (): void =>
-    void setStringAsync(secret).then(() => showBanner('success', t('calls.intercoms.copied')));
+  const copySecret = (): void => void copyText(secret, t('calls.intercoms.copied'));
   return (
     <Sheet title={t('calls.intercoms.secretTitle')} onClose={onClose}>
       <Callout tone="warning" icon="key-outline" message={t('calls.intercoms.secretHint')} />

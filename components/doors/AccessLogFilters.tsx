@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { FieldRow } from '@/components/form';
 import { PickerBox } from '@/components/form/FieldFrame';
 import { Button, FilterChips, MonthCalendar, Sheet, useDialogs } from '@/components/ui';
 import type { ListAccessLogParams } from '@/lib/api/generated/madang.schemas';
@@ -87,14 +87,11 @@ export function AccessLogFilters({ filter, onChange }: Props): ReactElement {
 
   return (
     <>
-      <View className="flex-row gap-2">
-        <View className="flex-[6]">
-          <DoorFilter filter={filter} onChange={onChange} />
-        </View>
-        <View className="flex-[5]">
-          <DateFilter filter={filter} onChange={onChange} />
-        </View>
-      </View>
+      <FieldRow>
+        <DoorFilter filter={filter} onChange={onChange} />
+
+        <DateFilter filter={filter} onChange={onChange} />
+      </FieldRow>
       <FilterChips options={options} value={filter.result ?? filter.method ?? 'all'} onChange={selectOption} />
     </>
   );

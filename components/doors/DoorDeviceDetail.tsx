@@ -19,17 +19,29 @@ import {
 import type { DoorDevice } from '@/lib/api/generated/madang.schemas';
 import { useTestDoorDevice } from '@/lib/hooks/use-door-devices';
 import { useFormatter } from '@/lib/hooks/use-formatter';
+import { copyText } from '@/lib/utils/clipboard';
 import { playHaptic } from '@/lib/utils/haptics';
 
 import { doorKinds, formatPosition, getDeviceBadge } from './door-labels';
 
-function Identifier({ label, value }: { label: string; value: string }): ReactElement {
+function Identifier({ label, value }: { label: string; value?: string }): ReactElement {
+  const { t } = useTranslation();
   return (
-    <View>
-      <Text variant="caption">{label}</Text>
-      <Text selectable variant="secondary" color="text">
-        {value}
-      </Text>
+    <View className="-mr-3 flex-row items-center">
+      <View className="flex-1">
+        <Text variant="caption">{label}</Text>
+        <Text variant="secondary" color="text">
+          {value ?? t('doors.devices.notSet')}
+        </Text>
+      </View>
+      {value !== undefined && (
+        <IconButton
+          plain
+          icon="content-copy"
+          label={`${t('calls.intercoms.copy')}, ${label}`}
+          onPress={() => void copyText(value, t('calls.intercoms.copied'))}
+        />
+      )}
     </View>
   );
 }
@@ -101,9 +113,7 @@ export function DoorDeviceDetail({ device, onRefresh }: Props): ReactElement {
       </RowGroup>
       <Card title={t('doors.devices.installer')}>
         <Identifier label={t('doors.devices.topic')} value={device.topic} />
-        {kind === 'entrance' && (
-          <Identifier label={t('doors.devices.beacon')} value={device.beaconId ?? t('doors.devices.noBeacon')} />
-        )}
+        {kind === 'entrance' && <Identifier label={t('doors.devices.beacon')} value={device.beaconId} />}
       </Card>
       <RowGroup>
         {kind === 'intercom' && (

@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/lib/adapters';
+import { downloadBytes } from '@/lib/api/download';
 import {
   deleteProvisionedDevice,
   deleteProvisionedDeviceGroup,
@@ -60,11 +61,10 @@ export function useExportDeviceTopics(): ApiMutation<void> {
   const { files } = useAdapters();
   return useApiMutation({
     mutationFn: async () => {
-      const content: unknown = await exportProvisionedDevices({
-        responseType: 'arraybuffer',
-        timeout: BULK_TIMEOUT_MS,
-      });
-      await files.shareFile({ name: 'home-devices.xlsx', mimeType: XLSX_MIME_TYPE, content: content as ArrayBuffer });
+      const content = await downloadBytes((options) =>
+        exportProvisionedDevices({ ...options, timeout: BULK_TIMEOUT_MS }),
+      );
+      await files.shareFile({ name: 'home-devices.xlsx', mimeType: XLSX_MIME_TYPE, content });
     },
   });
 }

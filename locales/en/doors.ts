@@ -106,6 +106,7 @@ export default {
     topic: 'MQTT topic',
     beacon: 'Beacon ID',
     noBeacon: 'No beacon',
+    notSet: 'Not set',
     noneOffline: 'No device is offline',
     emptyTitle: 'No devices yet',
     emptyMessage: 'Add one, then give its topic to the installer.',

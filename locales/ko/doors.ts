@@ -103,6 +103,7 @@ export default {
     topic: 'MQTT 토픽',
     beacon: '비콘 ID',
     noBeacon: '비콘 없음',
+    notSet: '없음',
     noneOffline: '연결이 끊긴 장치가 없어요',
     emptyTitle: '등록한 장치가 없어요',
     emptyMessage: '장치를 추가한 뒤 설치 업체에 토픽을 알려 주세요.',

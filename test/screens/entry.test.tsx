@@ -145,6 +145,15 @@ it('scans only in the foreground, and finds the door again after returning', asy
   expect(await screen.findByText('Nearby')).toBeOnTheScreen();
 });
 
+it('offers a manager to add the first door', async () => {
+  const api = new FakeApi('manager').on('GET /doors', () => ({ items: [], complexPositions: [] }));
+  const app = await renderApp(api, '/entry');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Add a device' }));
+
+  expect(app.getPathname()).toBe('/manager/doors/new');
+});
+
 it('fills in the position of a new door from the phone', async () => {
   grantPermissions();
   await renderApp(new FakeApi('manager'), '/manager/doors/new');

@@ -3,7 +3,15 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BuildingsField, ChipsField, FormScreen, TextField, UnitFields, useSchemaForm } from '@/components/form';
+import {
+  BuildingsField,
+  ChipsField,
+  FieldRow,
+  FormScreen,
+  TextField,
+  UnitFields,
+  useSchemaForm,
+} from '@/components/form';
 import { deviceTypes } from '@/components/home-devices/device-labels';
 import { Button, Card, IconButton, Text } from '@/components/ui';
 import type { HomeDeviceType } from '@/lib/api/generated/madang.schemas';
@@ -31,24 +39,21 @@ function DeviceFields({ index, onRemove }: { index: number; onRemove?: () => voi
         label={t('doors.form.kind')}
         options={types.map((value) => ({ value, label: t(`homeDevices.types.${value}`) }))}
       />
-      <View className="flex-row gap-3">
-        <View className="flex-1">
-          <TextField
-            name={`devices.${index}.room`}
-            label={t('homeDevices.form.room')}
-            placeholder={t('homeDevices.form.roomPlaceholder')}
-            maxLength={20}
-          />
-        </View>
-        <View className="flex-1">
-          <TextField
-            name={`devices.${index}.name`}
-            label={t('doors.form.name')}
-            placeholder={t(`homeDevices.types.${type}`)}
-            maxLength={30}
-          />
-        </View>
-      </View>
+      <FieldRow>
+        <TextField
+          name={`devices.${index}.room`}
+          label={t('homeDevices.form.room')}
+          placeholder={t('homeDevices.form.roomPlaceholder')}
+          maxLength={20}
+        />
+
+        <TextField
+          name={`devices.${index}.name`}
+          label={t('doors.form.name')}
+          placeholder={t(`homeDevices.types.${type}`)}
+          maxLength={30}
+        />
+      </FieldRow>
     </Card>
   );
 }
