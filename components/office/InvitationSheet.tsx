@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +5,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { Button, Callout, Sheet, Text } from '@/components/ui';
 import { useFormatter } from '@/lib/hooks/use-formatter';
-import { showBanner } from '@/lib/utils/banner';
+import { copyText } from '@/lib/utils/clipboard';
 import { buildInvitationLink } from '@/lib/utils/invitation-letters';
 
 type Props = PropsWithChildren<{ title: string; code: string; expiresAt: string; onClose: () => void }>;
@@ -15,11 +14,6 @@ type Props = PropsWithChildren<{ title: string; code: string; expiresAt: string;
 export function InvitationSheet({ title, code, expiresAt, onClose, children }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-
-  async function copyCode(): Promise<void> {
-    if (await setStringAsync(code)) showBanner('success', t('invitations.copied'));
-  }
-
   return (
     <Sheet title={title} onClose={onClose}>
       <View className="items-center gap-1 pb-2">
@@ -37,7 +31,12 @@ export function InvitationSheet({ title, code, expiresAt, onClose, children }: P
         <Text variant="secondary">{t('invitations.expiresOn', { date: formatter.formatDateTime(expiresAt) })}</Text>
       </View>
       <Callout tone="warning" message={t('invitations.shownOnce')} />
-      <Button variant="soft" icon="content-copy" label={t('invitations.copy')} onPress={copyCode} />
+      <Button
+        variant="soft"
+        icon="content-copy"
+        label={t('invitations.copy')}
+        onPress={() => copyText(code, t('invitations.copied'))}
+      />
       {children}
     </Sheet>
   );

@@ -4,7 +4,6 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -23,10 +22,9 @@ import (
 )
 
 const (
-	previewLifetime   = 24 * time.Hour
-	maxListedErrors   = 200
-	maxListedUnits    = 10
-	maxFileNameLength = 200
+	previewLifetime = 24 * time.Hour
+	maxListedErrors = 200
+	maxListedUnits  = 10
 )
 
 var importLimit = ratelimit.Rule{Name: "unit_import", Limit: 300, Window: time.Hour}
@@ -56,7 +54,7 @@ func (h Handler) PreviewUnitImport(ctx context.Context, request api.PreviewUnitI
 	}
 	preview := buildPreview(rows, problems, existing)
 	preview.HasOtherSheets = sheet.HasOtherSheets
-	preview.FileName = fmt.Sprintf("%.*s", maxFileNameLength, strings.ToValidUTF8(strings.ReplaceAll(file.Name, "\x00", ""), "?"))
+	preview.FileName = file.Name
 	encodedRows, err := json.Marshal(rows)
 	if err != nil {
 		return nil, fmt.Errorf("encode %d unit rows: %w", len(rows), err)
