@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button, Card, CountBadge } from '@/components/ui';
 import type { Shortcut } from '@/lib/features/types';
 import { useShortcuts } from '@/lib/hooks/use-shortcuts';
+import { getLinkSection } from '@/lib/utils/link-section';
 
 import { ShortcutGroup, ShortcutTile } from './ShortcutTile';
 
@@ -14,24 +15,20 @@ type Props = {
   unreadCounts: Record<string, number>;
 };
 
-function getFirstSegment({ href }: Shortcut): string {
-  return href.split(/[/?]/)[1] ?? '';
-}
-
 export function ShortcutGrid({ unreadCounts }: Props): ReactElement {
   const { t } = useTranslation();
   const { pinned, groups } = useShortcuts();
   const [isExpanded, setExpanded] = useState(false);
 
-  const hiddenSegments = new Set(groups.flatMap(({ shortcuts }) => shortcuts.map(getFirstSegment)));
-  for (const shortcut of pinned) hiddenSegments.delete(getFirstSegment(shortcut));
-  const hiddenUnreadCount = [...hiddenSegments].reduce((sum, segment) => sum + (unreadCounts[segment] ?? 0), 0);
+  const hiddenSections = new Set(groups.flatMap(({ shortcuts }) => shortcuts.map(({ href }) => getLinkSection(href))));
+  for (const shortcut of pinned) hiddenSections.delete(getLinkSection(shortcut.href));
+  const hiddenUnreadCount = [...hiddenSections].reduce((sum, section) => sum + (unreadCounts[section] ?? 0), 0);
 
   function renderTile(shortcut: Shortcut): ReactElement {
     const { href, label, icon, tone } = shortcut;
     return (
       <ShortcutTile key={href} title={t(label)} icon={icon} tone={tone} onPress={() => router.push(href)}>
-        <CountBadge count={unreadCounts[getFirstSegment(shortcut)] ?? 0} />
+        <CountBadge count={unreadCounts[getLinkSection(href)] ?? 0} />
       </ShortcutTile>
     );
   }

@@ -8,5 +8,5 @@ import { showBanner } from './banner';
 export async function copyText(text: string, successMessage: string): Promise<void> {
   const isCopied = await setStringAsync(text).catch(() => false);
   if (isCopied) showBanner('success', successMessage);
-  else showBanner('danger', i18n.t('fees.copyFailed'));
+  else showBanner('danger', i18n.t('common.copyFailed'));
 }

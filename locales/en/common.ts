@@ -19,6 +19,7 @@ export default {
   save: 'Save',
   saved: 'Saved',
   saveFailed: 'It could not be saved. Please try again.',
+  copyFailed: 'It could not be copied',
   retry: 'Try again',
   seeAll: 'See all',
   loadMore: 'Load more',

@@ -31,7 +31,6 @@ export default {
   moveInMonth: 'You moved in this month, so the bill may cover days before that. Ask the office how it is split.',
   copyAccount: 'Copy account number',
   accountCopied: 'Account number copied',
-  copyFailed: 'It could not be copied',
   paymentHint: 'The app takes no payment and does not show whether you have paid.',
   certificate: {
     title: 'Repair reserve certificate',

@@ -16,6 +16,7 @@ export default {
   save: '저장',
   saved: '저장했어요',
   saveFailed: '저장하지 못했어요. 다시 시도해 주세요.',
+  copyFailed: '복사하지 못했어요',
   retry: '다시 시도',
   seeAll: '전체 보기',
   loadMore: '더 불러오기',

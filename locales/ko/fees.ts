@@ -28,7 +28,6 @@ export default {
   moveInMonth: '입주한 달이에요. 입주 전 기간의 금액이 들어 있을 수 있으니 정산은 관리사무소에 문의해 주세요.',
   copyAccount: '계좌번호 복사',
   accountCopied: '계좌번호를 복사했어요',
-  copyFailed: '복사하지 못했어요',
   paymentHint: '앱에서는 결제하지 않고, 납부 여부도 표시하지 않아요.',
   certificate: {
     title: '장기수선충당금 납부확인서',
