@@ -1,3 +1,4 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { router, usePathname } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,8 @@ import { useProfile } from '@/lib/hooks/use-profile';
 import { getLanguage } from '@/lib/i18n';
 import { pollInbox, takeNewAlerts } from '@/lib/notifications/alerts';
 import { showBanner } from '@/lib/utils/banner';
+
+const MAX_BANNER_AGE_MINUTES = 5;
 
 /** Delivery is best effort: the inbox and its badges show whatever fails here. */
 const ignoreFailure = (): void => undefined;
@@ -52,8 +55,10 @@ function useAlerts(): void {
   const alertUser = useEffectEvent(async () => {
     if (AppState.currentState === 'background') return pollInbox(adapters);
     const [item] = await takeNewAlerts();
+    // A withdrawal raises the same event, and must not announce an old unread item.
+    if (!item || differenceInMinutes(new Date(), item.deliveredAt) >= MAX_BANNER_AGE_MINUTES) return;
     // A ringing call has its own screen.
-    if (item && item.link !== pathname && !item.link.startsWith('/calls/'))
+    if (item.link !== pathname && !item.link.startsWith('/calls/'))
       showBanner('info', item.title[getLanguage()], () => router.push(item.link));
   });
   useEffect(() => subscribeToTopic('notifications', () => void alertUser().catch(ignoreFailure)), []);

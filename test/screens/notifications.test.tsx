@@ -6,7 +6,7 @@ import { pollInbox } from '@/lib/notifications/alerts';
 
 import { buildHome, buildPage } from '../fake-api/factories';
 import { FakeApi } from '../fake-api/server';
-import { renderApp } from '../support/render-app';
+import { renderApp, START_TIME } from '../support/render-app';
 
 const item = {
   id: 'notification-1',
@@ -64,13 +64,24 @@ it('marks a notification read when its subject is open', async () => {
 });
 
 it('shows a banner for a notification that arrives live', async () => {
-  const api = createApi();
+  const api = createApi([{ ...item, deliveredAt: START_TIME }]);
   await renderApp(api, '/');
   await screen.findByText('No notices yet');
 
   await act(async () => api.publishEvent('notifications'));
 
   expect(await screen.findByText('New schedule')).toBeOnTheScreen();
+});
+
+it('shows no banner for an old unread item when the inbox changes', async () => {
+  const api = createApi();
+  await renderApp(api, '/');
+  await screen.findByText('No notices yet');
+
+  await act(async () => api.publishEvent('notifications'));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.queryByText('New schedule')).toBeNull();
 });
 
 it('raises one local notification per item from the background poll', async () => {
