@@ -23,14 +23,7 @@ export function WeekSelector({ firstDate, allowsPast, onSelect }: SelectorProps)
         disabled={!allowsPast && firstDate <= formatter.getToday()}
         onPress={() => onSelect(shiftDate(firstDate, -7))}
       />
-      <Text
-        strong
-        variant="secondary"
-        color="text"
-        aria-live="polite"
-        maxFontSizeMultiplier={1.2}
-        className="shrink text-center"
-      >
+      <Text strong variant="secondary" color="text" aria-live="polite" className="shrink text-center">
         {`${formatter.formatDate(firstDate, 'short')} – ${formatter.formatDate(shiftDate(firstDate, 6), 'short')}`}
       </Text>
       <IconButton
