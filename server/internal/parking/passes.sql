@@ -74,7 +74,7 @@ WHERE household_id = @household_id AND NOT unannounced AND ends_at > sqlc.arg(mo
 -- name: ListRecentVisitors :many
 SELECT plate, memo, nights FROM (
     SELECT DISTINCT ON (plate) plate, memo, coalesce(nights, 1)::int AS nights, ends_at
-    FROM (SELECT plate, memo, nights, ends_at FROM visitor_passes WHERE household_id = @household_id ORDER BY ends_at DESC LIMIT 50) recent
+    FROM visitor_passes WHERE household_id = @household_id AND ends_at > @earliest_end::timestamptz
     ORDER BY plate, ends_at DESC
 ) latest
 WHERE ends_at <= @now::timestamptz

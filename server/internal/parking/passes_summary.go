@@ -45,7 +45,9 @@ func summarizeHousehold(ctx context.Context, queries *db.Queries, now time.Time)
 	if err != nil {
 		return api.VisitorSummary{}, fmt.Errorf("count household passes: %w", err)
 	}
-	visitors, err := queries.ListRecentVisitors(ctx, db.ListRecentVisitorsParams{HouseholdID: caller.HouseholdID, Now: now})
+	visitors, err := queries.ListRecentVisitors(ctx, db.ListRecentVisitorsParams{
+		HouseholdID: caller.HouseholdID, Now: now, EarliestEnd: now.AddDate(0, 0, -recordRetentionDays),
+	})
 	if err != nil {
 		return api.VisitorSummary{}, fmt.Errorf("list recent visitors: %w", err)
 	}
