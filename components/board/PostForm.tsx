@@ -28,7 +28,7 @@ export function PostForm({ post }: { post?: Post }): ReactElement {
       subtitle={t('community.nicknameHint')}
       submitLabel={t(post ? 'common.save' : 'board.publish')}
       onSubmit={async ({ photos, ...values }) => {
-        await save.mutateAsync({ ...values, photoUrls: await uploadAttachments(photos) });
+        await save.mutateAsync({ ...values, photoUrls: await uploadAttachments(photos, values.id) });
         navigateBack();
       }}
     >

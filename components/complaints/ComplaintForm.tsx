@@ -64,7 +64,7 @@ export function ComplaintForm({ unknownPlate = '' }: { unknownPlate?: string }):
   }: z.output<typeof complaintSchema>): Promise<void> {
     await creation.mutateAsync({
       ...content,
-      photoUrls: await uploadAttachments(photos),
+      photoUrls: await uploadAttachments(photos, content.id),
       unit: subject === 'unit' ? { building, number } : undefined,
       plate: subject === 'plate' ? plate : undefined,
     });

@@ -27,7 +27,7 @@ export function ListingForm({ listing }: { listing?: Listing }): ReactElement {
       subtitle={t('community.nicknameHint')}
       submitLabel={t(listing ? 'common.save' : 'market.publish')}
       onSubmit={async ({ photos: attachments, ...values }) => {
-        await save.mutateAsync({ ...values, photoUrls: await uploadAttachments(attachments) });
+        await save.mutateAsync({ ...values, photoUrls: await uploadAttachments(attachments, values.id) });
         navigateBack();
       }}
     >

@@ -1,6 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
+import { fakeAdapters } from '@/dev/adapters';
+import { useSimulatedDevice } from '@/dev/device';
+
 import { buildPage } from '../fake-api/factories';
 import { FakeApi, Refusal } from '../fake-api/server';
 import { renderApp, setOnline } from '../support/render-app';
@@ -197,6 +200,30 @@ describe('retry after a timeout', () => {
     await waitFor(() => expect(api.getRequests('POST /posts')).toHaveLength(2));
     const [first, second] = api.getRequests('POST /posts');
     expect(second.body).toEqual({ ...first.body, id: expect.not.stringMatching(first.body.id) });
+  });
+
+  it('uploads the photos again for a post with a new id', async () => {
+    useSimulatedDevice.setState({ permissions: { photos: 'granted' } });
+    const api = new FakeApi()
+      .on('POST /media', () => ({ url: '/media/photo.jpg' }))
+      .on('POST /posts', rejectAsDelivered);
+    const adapters = {
+      photoPicker: {
+        pickFromLibrary: async () => [{ uri: 'file:///photo.jpg', name: 'photo.jpg', mimeType: 'image/jpeg' }],
+      },
+      files: { ...fakeAdapters.files, toUploadPart: async () => 'content' },
+    };
+    await renderApp(api, '/posts/new', { adapters });
+    await typeText('Text', '전혀 다른 글');
+    await pressButton('Library');
+    await screen.findByRole('img', { name: 'Photo 1' });
+
+    for (const requestCount of [1, 2]) {
+      fireEvent.press(await screen.findByRole('button', { name: 'Post', disabled: false }));
+      await waitFor(() => expect(api.getRequests('POST /posts')).toHaveLength(requestCount));
+    }
+
+    expect(api.getRequests('POST /media')).toHaveLength(2);
   });
 });
 
