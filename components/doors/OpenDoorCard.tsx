@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import { Skyline } from '@/components/shell/Skyline';
 import { Icon, Text, Touchable } from '@/components/ui';
@@ -14,13 +14,15 @@ import { joinClasses } from '@/lib/utils/class-names';
 import { ConfirmDoorSheet } from './ConfirmDoorSheet';
 import { describeOpening, openingIcons } from './door-labels';
 
-/** A longer name would run over the skyline. */
+/** With a longer name or on a narrower screen, the text would run over the skyline. */
 const MAX_DECORATED_NAME_LENGTH = 12;
+const MIN_DECORATED_WIDTH = 375;
 
 export function OpenDoorCard({ doors }: { doors: Door[] }): ReactElement | null {
   const { t } = useTranslation();
   const palette = usePalette();
   const isLargeText = useLargeText();
+  const isWide = useWindowDimensions().width >= MIN_DECORATED_WIDTH;
   useRememberedDoors(doors);
   const { nearestDoor, defaultDoor, opening } = useDoorContext(doors);
   const [isConfirming, setConfirming] = useState(false);
@@ -52,7 +54,7 @@ export function OpenDoorCard({ doors }: { doors: Door[] }): ReactElement | null 
           status === 'failed' ? 'bg-danger' : 'bg-primary',
         )}
       >
-        {!opening && !isLargeText && door.name.length <= MAX_DECORATED_NAME_LENGTH && (
+        {!opening && !isLargeText && isWide && door.name.length <= MAX_DECORATED_NAME_LENGTH && (
           <View className="absolute bottom-0 right-3">
             <Skyline width={80} color={palette.onAccent} />
           </View>

@@ -77,7 +77,7 @@ export function Section({ title, action, children }: SectionProps): ReactElement
   return (
     <View>
       <View className="min-h-12 flex-row items-center justify-between gap-3">
-        <Text role="heading" variant="section" className="shrink">
+        <Text role="heading" variant="section" className="shrink py-2">
           {title}
         </Text>
         {action && <Button variant="link" {...action} />}

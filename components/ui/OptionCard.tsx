@@ -45,7 +45,7 @@ export function OptionCard(props: Props): ReactElement {
         <View className="flex-1">
           <Text strong>{title}</Text>
           {description ? <Text variant="caption">{description}</Text> : null}
-          {isLargeText && <View className="flex-row">{badge}</View>}
+          {isLargeText && badge ? <View className="mt-1 flex-row">{badge}</View> : null}
         </View>
         {!isLargeText && badge}
         <Icon name={isSelected ? selectedMark : emptyMark} color={isSelected ? 'primary' : 'borderStrong'} />
