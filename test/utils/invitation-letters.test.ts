@@ -9,5 +9,5 @@ it('names the last whole day on which the code of a letter works', () => {
 
   const letters = buildInvitationLetters(batch, '푸른숲아파트', new Formatter('en', 'Asia/Seoul'));
 
-  expect(letters).toContain('until Apr 8, 2027');
+  expect(letters).toContain('until Apr\u00a08, 2027');
 });
