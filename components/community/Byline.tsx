@@ -1,24 +1,18 @@
-import { joinClasses } from '@/lib/utils/class-names';
-import { useLargeText } from '@/lib/hooks/use-large-text';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MediaImage } from '@/components/media';
-import { Avatar, Badge, Icon, Text } from '@/components/ui';
+import { UserAvatar } from '@/components/profile/UserAvatar';
+import { Badge, Icon, Text } from '@/components/ui';
 import type { CommunityMember } from '@/lib/api/generated/madang.schemas';
+import { useLargeText } from '@/lib/hooks/use-large-text';
+import { joinClasses } from '@/lib/utils/class-names';
 
 /** `member` is undefined for a deleted account. */
 export function MemberAvatar({ member, size = 40 }: { member?: CommunityMember; size?: number }): ReactElement {
-  const style = { width: size, height: size };
-  if (member) {
-    const initial = <Avatar name={member.nickname} size={size} />;
-    if (!member.photoUrl) return initial;
-    // The server refuses the photo of a member who has left the complex.
-    return <MediaImage thumbnail url={member.photoUrl} fallback={initial} className="rounded-full" style={style} />;
-  }
+  if (member) return <UserAvatar name={member.nickname} photoUrl={member.photoUrl} size={size} />;
   return (
-    <View className="items-center justify-center rounded-full bg-surfaceMuted" style={style}>
+    <View className="items-center justify-center rounded-full bg-surfaceMuted" style={{ width: size, height: size }}>
       <Icon name="account-outline" color="textSecondary" />
     </View>
   );

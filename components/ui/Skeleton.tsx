@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,10 +10,19 @@ export function Skeleton({ className }: { className: string }): ReactElement {
   return <View className={joinClasses('bg-skeleton', !className.includes('rounded') && 'rounded-lg', className)} />;
 }
 
-export function SkeletonRows({ count = 4, hasIcon = true }: { count?: number; hasIcon?: boolean }): ReactElement {
+/** Announces its placeholders as one loading indicator. */
+export function SkeletonGroup({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="progressbar" aria-label={t('common.loading')}>
+    <View role="progressbar" aria-label={t('common.loading')} className="gap-3">
+      {children}
+    </View>
+  );
+}
+
+export function SkeletonRows({ count = 4, hasIcon = true }: { count?: number; hasIcon?: boolean }): ReactElement {
+  return (
+    <SkeletonGroup>
       <RowGroup>
         {Array.from({ length: count }, (_, index) => (
           <View key={index} className="flex-row items-center gap-3 py-3.5">
@@ -26,6 +35,6 @@ export function SkeletonRows({ count = 4, hasIcon = true }: { count?: number; ha
           </View>
         ))}
       </RowGroup>
-    </View>
+    </SkeletonGroup>
   );
 }

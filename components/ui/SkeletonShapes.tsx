@@ -1,19 +1,8 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from './Card';
-import { Skeleton } from './Skeleton';
-
-/** Announces its placeholders as one loading indicator. */
-export function SkeletonGroup({ children }: PropsWithChildren): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View role="progressbar" aria-label={t('common.loading')} className="gap-3">
-      {children}
-    </View>
-  );
-}
+import { Skeleton, SkeletonGroup } from './Skeleton';
 
 /** For a list with the `cards` layout. */
 export function SkeletonCards({ count = 3 }: { count?: number }): ReactElement {

@@ -2,7 +2,7 @@ import { buildFeeFile, previewFees } from '../support/fees';
 
 /** Fills the route's `[id]` from the first item of an API list that satisfies `predicate`. */
 function fromList(listPath, predicate = Boolean) {
-  return async (user, route) => route.replace('[id]', (await user.get(listPath)).items.find(predicate).id);
+  return async (user, route) => route.replace('[id]', (await findItem(user, listPath, predicate)).id);
 }
 
 async function findItem(user, listPath, predicate = Boolean) {

@@ -26,6 +26,11 @@ export function useBuildings(complexId?: string): UseQueryResult<string[]> {
   return useQuery({ queryKey: ['units', 'buildings', id], queryFn: async () => (await listBuildings(id)).items });
 }
 
+/** Loads the building options of a form in parallel with the record that the form waits for. */
+export function usePrefetchBuildings(): void {
+  useBuildings();
+}
+
 export function useComplexSettings(): UseQueryResult<ComplexSettings> {
   return useQuery({ queryKey: ['complexSettings'], queryFn: () => getComplexSettings() });
 }

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { NoticeForm } from '@/components/notices/NoticeForm';
 import { QueryGate, SkeletonForm } from '@/components/ui';
-import { useBuildings } from '@/lib/hooks/use-complexes';
+import { usePrefetchBuildings } from '@/lib/hooks/use-complexes';
 import { useNotice } from '@/lib/hooks/use-notices';
 
 export default function EditNoticeRoute(): ReactElement {
   const { t } = useTranslation();
-  // The form's buildings load in parallel with its record.
-  useBuildings();
+  usePrefetchBuildings();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <QueryGate query={useNotice(id)} title={t('notices.edit')} skeleton={<SkeletonForm />}>

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { VoteForm } from '@/components/votes/VoteForm';
 import { QueryGate, SkeletonForm } from '@/components/ui';
-import { useBuildings } from '@/lib/hooks/use-complexes';
+import { usePrefetchBuildings } from '@/lib/hooks/use-complexes';
 import { useVote } from '@/lib/hooks/use-votes';
 
 export default function EditVoteRoute(): ReactElement {
   const { t } = useTranslation();
-  // The form's buildings load in parallel with its record.
-  useBuildings();
+  usePrefetchBuildings();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <QueryGate query={useVote(id)} title={t('votes.edit')} skeleton={<SkeletonForm />}>
